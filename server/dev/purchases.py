@@ -1,0 +1,5 @@
+from pennyglow.services import Services
+
+
+def create_fake_purchase_services() -> Services:
+    return {}

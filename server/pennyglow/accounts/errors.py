@@ -1,0 +1,40 @@
+from pennyglow.api.errors import ApiError
+
+
+class InvalidCredentialsError(ApiError):
+    code = "invalid_credentials"
+    status = 400
+
+
+class InvalidPasswordError(ApiError):
+    code = "invalid_password"
+    status = 400
+
+
+class InvalidEmailCodeError(ApiError):
+    code = "invalid_email_code"
+    status = 400
+
+
+class InvalidPairingError(ApiError):
+    code = "invalid_pairing"
+    status = 400
+
+
+class InvalidPinError(ApiError):
+    code = "invalid_pin"
+    status = 400
+
+
+class ProfileLockedError(ApiError):
+    code = "profile_locked"
+    status = 423
+
+
+class DeviceRemovedError(ApiError):
+    code = "device_removed"
+    status = 410
+
+
+class ConsentRequiredError(ApiError):
+    code = "consent_required"

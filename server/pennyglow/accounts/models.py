@@ -1,0 +1,84 @@
+import enum
+import uuid
+from datetime import datetime
+
+from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from pennyglow.database import Base, ChildId, CreatedAt, PrimaryKey
+from pennyglow.families.models import Child
+
+
+class ParentRole(enum.StrEnum):
+    OWNER = "owner"
+    COPARENT = "coparent"
+
+
+class EmailCodePurpose(enum.StrEnum):
+    SIGN_UP = "sign_up"
+    CONSENT = "consent"
+
+
+class Parent(Base):
+    __tablename__ = "parent"
+
+    id: Mapped[PrimaryKey]
+    family_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("family.id", ondelete="CASCADE"), index=True
+    )
+    auth_subject: Mapped[str] = mapped_column(unique=True)  # The lowercase email address.
+    password_hash: Mapped[str]
+    display_name: Mapped[str]
+    role: Mapped[ParentRole] = mapped_column(default=ParentRole.OWNER)
+    created_at: Mapped[CreatedAt]
+
+
+class Device(Base):
+    """One person's sign-in on one phone. A shared phone has a row for each profile."""
+
+    __tablename__ = "device"
+    __table_args__ = (CheckConstraint("num_nonnulls(parent_id, child_id) = 1", name="one_user"),)
+
+    id: Mapped[PrimaryKey]
+    parent_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("parent.id", ondelete="CASCADE"), index=True
+    )
+    child_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("child.id", ondelete="CASCADE"), index=True
+    )
+    name: Mapped[str]
+    push_token: Mapped[str | None] = mapped_column(index=True)
+    token_version: Mapped[int] = mapped_column(default=0)  # Incremented to revoke access tokens.
+    refresh_token_hash: Mapped[str | None] = mapped_column(index=True)
+    previous_refresh_token_hash: Mapped[str | None] = mapped_column(index=True)
+    # With the PIN, the device secret obtains new tokens for a child's profile.
+    secret_hash: Mapped[str | None] = mapped_column(unique=True)
+    pin_failure_count: Mapped[int] = mapped_column(default=0)
+    locked_until: Mapped[datetime | None]
+    paired_at: Mapped[CreatedAt]
+
+    parent: Mapped[Parent | None] = relationship()
+    child: Mapped[Child | None] = relationship()
+
+
+class EmailCode(Base):
+    __tablename__ = "email_code"
+    __table_args__ = (UniqueConstraint("email", "purpose"),)
+
+    id: Mapped[PrimaryKey]
+    email: Mapped[str]
+    purpose: Mapped[EmailCodePurpose]
+    code_hash: Mapped[str | None]  # Set by the job that generates and mails the code.
+    failure_count: Mapped[int] = mapped_column(default=0)
+    expires_at: Mapped[datetime]
+
+
+class PairingCode(Base):
+    __tablename__ = "pairing_code"
+
+    child_id: Mapped[ChildId] = mapped_column(primary_key=True)
+    code_hash: Mapped[str] = mapped_column(unique=True)
+    failure_count: Mapped[int] = mapped_column(default=0)
+    expires_at: Mapped[datetime]
+
+    child: Mapped[Child] = relationship()

@@ -1,0 +1,105 @@
+from pennyglow.accounts import devices, service
+from pennyglow.accounts.email_codes import request_email_code
+from pennyglow.accounts.models import Device, EmailCodePurpose
+from pennyglow.accounts.pairing_routes import blueprint as pairing_blueprint
+from pennyglow.accounts.schemas import (
+    EmailRequest,
+    FamilySetupRequest,
+    ParentSummary,
+    PasswordRequest,
+    RefreshRequest,
+    SessionResponse,
+    SignInRequest,
+    SignInResponse,
+    SignUpRequest,
+    TokenResponse,
+)
+from pennyglow.api.blueprint import FeatureBlueprint
+from pennyglow.api.principal import (
+    PARENT_ROLES,
+    SIGNED_IN_ROLES,
+    Role,
+    get_current_parent,
+    get_principal,
+)
+from pennyglow.api.rate_limits import limit_authentication_rate
+from pennyglow.database import db
+from pennyglow.families.schemas import FamilyResponse
+
+blueprint = FeatureBlueprint("accounts", __name__)
+blueprint.register_blueprint(pairing_blueprint)
+
+
+@blueprint.post("/auth/sign-up-code")
+@limit_authentication_rate
+@blueprint.allow(Role.ANONYMOUS)
+@blueprint.input(EmailRequest, arg_name="body")
+@blueprint.output({}, status_code=204)
+def request_sign_up_code(body: EmailRequest) -> None:
+    request_email_code(body.email, EmailCodePurpose.SIGN_UP)
+
+
+@blueprint.post("/auth/sign-up")
+@limit_authentication_rate
+@blueprint.allow(Role.ANONYMOUS)
+@blueprint.input(SignUpRequest, arg_name="body")
+@blueprint.output(SignInResponse, status_code=201)
+def sign_up_parent(body: SignUpRequest) -> SignInResponse:
+    return service.sign_up_parent(body)
+
+
+@blueprint.post("/auth/sign-in")
+@limit_authentication_rate
+@blueprint.allow(Role.ANONYMOUS)
+@blueprint.input(SignInRequest, arg_name="body")
+@blueprint.output(SignInResponse)
+def sign_in_parent(body: SignInRequest) -> SignInResponse:
+    return service.sign_in_parent(body)
+
+
+@blueprint.post("/auth/refresh")
+@blueprint.allow(Role.ANONYMOUS)
+@blueprint.input(RefreshRequest, arg_name="body")
+@blueprint.output(TokenResponse)
+def refresh_tokens(body: RefreshRequest) -> TokenResponse:
+    return devices.rotate_tokens(body.refresh_token, body.device_secret)
+
+
+@blueprint.post("/auth/sign-out")
+@blueprint.allow(*SIGNED_IN_ROLES, when_lapsed=True)
+@blueprint.output({}, status_code=204)
+def sign_out_device() -> None:
+    if device := db.session.get(Device, get_principal().device_id, with_for_update=True):
+        devices.remove_device(device)
+
+
+@blueprint.post("/auth/verify-password")
+@limit_authentication_rate
+@blueprint.allow(*PARENT_ROLES, when_lapsed=True)
+@blueprint.input(PasswordRequest, arg_name="body")
+@blueprint.output({}, status_code=204)
+def verify_parent_password(body: PasswordRequest) -> None:
+    service.require_password(get_current_parent(), body.password)
+
+
+@blueprint.get("/session")
+@blueprint.allow(*SIGNED_IN_ROLES)
+@blueprint.output(SessionResponse)
+def get_session() -> SessionResponse:
+    principal = get_principal()
+    family = principal.family
+    parents = service.list_parents(family.id) if family else []
+    return SessionResponse(
+        device_id=principal.device_id,
+        email=principal.parent.auth_subject if principal.parent else None,
+        family=FamilyResponse.model_validate(family) if family else None,
+        parents=[ParentSummary.model_validate(parent) for parent in parents],
+    )
+
+
+@blueprint.post("/family")
+@blueprint.allow(Role.NEW_PARENT, Role.OWNER)
+@blueprint.input(FamilySetupRequest, arg_name="body")
+@blueprint.output(FamilyResponse, status_code=201)
+def set_up_family(body: FamilySetupRequest) -> FamilyResponse:
+    return FamilyResponse.model_validate(service.set_up_family(get_current_parent(), body))

@@ -1,0 +1,109 @@
+import uuid
+from datetime import datetime
+from typing import Annotated
+
+from pydantic import Field
+
+from pennyglow.accounts.models import ParentRole
+from pennyglow.api.schemas import (
+    EmailAddress,
+    NewPassword,
+    Password,
+    Pin,
+    RequestSchema,
+    Schema,
+    SixDigitCode,
+    limit_text,
+)
+from pennyglow.families.schemas import (
+    MAX_CHILD_COUNT,
+    ChildSummary,
+    FamilyResponse,
+    FamilySettingsRequest,
+    NewChildRequest,
+)
+
+DeviceName = Annotated[str, limit_text(100)]
+OpaqueToken = Annotated[str, Field(min_length=1, max_length=200)]
+
+
+class EmailRequest(RequestSchema):
+    email: EmailAddress
+
+
+class SignUpRequest(EmailRequest):
+    code: SixDigitCode
+    display_name: Annotated[str, limit_text(40)]
+    password: NewPassword
+    device_name: DeviceName
+
+
+class SignInRequest(EmailRequest):
+    password: Password
+    device_name: DeviceName
+
+
+class PasswordRequest(RequestSchema):
+    password: Password
+
+
+class RefreshRequest(RequestSchema):
+    refresh_token: OpaqueToken
+    device_secret: OpaqueToken | None = None
+
+
+class FamilySetupRequest(RequestSchema):
+    settings: FamilySettingsRequest
+    children: Annotated[list[NewChildRequest], Field(min_length=1, max_length=MAX_CHILD_COUNT)]
+
+
+class ConsentRequest(RequestSchema):
+    code: SixDigitCode
+
+
+class PairingCodeRequest(RequestSchema):
+    child_id: uuid.UUID
+
+
+class PairingClaimRequest(RequestSchema):
+    code: SixDigitCode
+    pin: Pin
+    device_name: DeviceName = "Phone"
+
+
+class UnlockRequest(RequestSchema):
+    device_secret: OpaqueToken
+    pin: Pin
+
+
+class TokenResponse(Schema):
+    access_token: str
+    refresh_token: str
+
+
+class ParentSummary(Schema):
+    id: uuid.UUID
+    display_name: str
+    role: ParentRole
+
+
+class SignInResponse(TokenResponse):
+    parent: ParentSummary
+
+
+class PairingCodeResponse(Schema):
+    code: str
+    expires_at: datetime
+
+
+class PairingClaimResponse(TokenResponse):
+    device_secret: str
+    child: ChildSummary
+    country: str
+
+
+class SessionResponse(Schema):
+    device_id: uuid.UUID
+    email: str | None
+    family: FamilyResponse | None
+    parents: list[ParentSummary]

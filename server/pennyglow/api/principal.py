@@ -1,0 +1,103 @@
+"""The authenticated caller of a request or socket."""
+
+import enum
+import uuid
+from dataclasses import dataclass
+from datetime import UTC, datetime
+
+from flask import g
+from flask_jwt_extended import decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import bindparam, func, select
+
+from pennyglow.accounts.models import Device, Parent
+from pennyglow.api.errors import ForbiddenError, NotFoundError, UnauthenticatedError
+from pennyglow.database import db
+from pennyglow.families.models import Child, Family
+
+
+class Role(enum.StrEnum):
+    ANONYMOUS = "anonymous"
+    NEW_PARENT = "new_parent"  # Signed in, but not yet in a family.
+    OWNER = "owner"
+    COPARENT = "coparent"
+    CHILD = "child"
+
+
+PARENT_ROLES = (Role.OWNER, Role.COPARENT)
+FAMILY_ROLES = (*PARENT_ROLES, Role.CHILD)
+SIGNED_IN_ROLES = (*FAMILY_ROLES, Role.NEW_PARENT)
+
+
+@dataclass(frozen=True)
+class Principal:
+    device_id: uuid.UUID
+    expires_at: datetime
+    family: Family | None
+    parent: Parent | None
+    child: Child | None
+
+    @property
+    def role(self) -> Role:
+        if self.parent is None:
+            return Role.CHILD
+        return Role(self.parent.role) if self.family else Role.NEW_PARENT
+
+
+PRINCIPAL_QUERY = (
+    select(Family, Parent, Child)
+    .select_from(Device)
+    .outerjoin(Parent, Parent.id == Device.parent_id)
+    .outerjoin(Child, Child.id == Device.child_id)
+    .outerjoin(Family, Family.id == func.coalesce(Parent.family_id, Child.family_id))
+    .where(Device.id == bindparam("device_id"), Device.token_version == bindparam("token_version"))
+)
+
+
+def authenticate_token(access_token: str) -> Principal:
+    """Load the caller in one query, which also makes a revocation take effect at once."""
+    try:
+        claims = decode_token(access_token)
+    except (PyJWTError, JWTExtendedException) as error:
+        raise UnauthenticatedError("access token is missing, malformed or expired") from error
+    device_id = uuid.UUID(claims["sub"])
+    parameters = {"device_id": device_id, "token_version": claims["version"]}
+    row = db.session.execute(PRINCIPAL_QUERY, parameters).one_or_none()
+    if row is None:
+        raise UnauthenticatedError(f"tokens of device {device_id} are revoked")
+    return Principal(device_id, datetime.fromtimestamp(claims["exp"], UTC), *row)
+
+
+def get_principal() -> Principal:
+    principal: Principal = g.principal
+    return principal
+
+
+def get_current_family() -> Family:
+    family = get_principal().family
+    if family is None:
+        raise ForbiddenError("caller has no family")
+    return family
+
+
+def get_current_parent() -> Parent:
+    parent = get_principal().parent
+    if parent is None:
+        raise ForbiddenError("caller is not a parent")
+    return parent
+
+
+def get_current_child() -> Child:
+    child = get_principal().child
+    if child is None:
+        raise ForbiddenError("caller is not a child")
+    return child
+
+
+def get_accessible_child(child_id: uuid.UUID) -> Child:
+    """Return the child if the caller is that child or a parent in that child's family."""
+    child = get_principal().child or db.session.get(Child, child_id)
+    if child is None or child.id != child_id or child.family_id != get_current_family().id:
+        raise NotFoundError(f"child {child_id} does not exist")
+    return child

@@ -1,0 +1,3 @@
+from pennyglow.api.blueprint import FeatureBlueprint
+
+blueprint = FeatureBlueprint("celebrations", __name__)

@@ -1,0 +1,3 @@
+from pennyglow.api.blueprint import FeatureBlueprint
+
+blueprint = FeatureBlueprint("home", __name__)

@@ -1,0 +1,3 @@
+from pennyglow.api.blueprint import FeatureBlueprint
+
+blueprint = FeatureBlueprint("payday", __name__)
