@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { createFakeBilling } from './standIns/billing';
+import { createBrowserServices } from './standIns/browserServices';
+
+import { createApp } from '@/App';
+import type { AppServices } from '@/services/appServices';
+
+
+/** The dev API listens on the host that serves the bundle, one port higher. */
+function deriveApiUrl(bundleHost: string): string {
+  const { hostname, port } = new URL(`http://${bundleHost}`);
+  return `http://${hostname}:${Number(port) + 1}`;
+}
+
+function createDevServices(): AppServices {
+  if (Platform.OS === 'web') {
+    return createBrowserServices(deriveApiUrl(window.location.host));
+  }
+  // Loaded here because some native modules throw when a browser imports them.
+  const { createDeviceServices } =
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    require('@/services/deviceServices') as typeof import('@/services/deviceServices');
+  const apiUrl = deriveApiUrl(Constants.expoConfig?.hostUri ?? '');
+  return { ...createDeviceServices(apiUrl), billing: createFakeBilling() };
+}
+
+registerRootComponent(createApp(createDevServices()));

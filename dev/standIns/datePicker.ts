@@ -1,0 +1,3 @@
+import type { DatePicker } from '@/services/datePicker';
+
+export const browserDatePicker: DatePicker = {};

@@ -1,0 +1,3 @@
+import type { PhotoFiles } from '@/services/photoFiles';
+
+export const browserPhotoFiles: PhotoFiles = {};

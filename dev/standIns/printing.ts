@@ -1,0 +1,3 @@
+import type { Printing } from '@/services/printing';
+
+export const browserPrinting: Printing = {};

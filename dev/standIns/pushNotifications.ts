@@ -1,0 +1,3 @@
+import type { PushNotifications } from '@/services/pushNotifications';
+
+export const browserPushNotifications: PushNotifications = {};

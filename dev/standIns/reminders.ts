@@ -1,0 +1,3 @@
+import type { Reminders } from '@/services/reminders';
+
+export const browserReminders: Reminders = {};

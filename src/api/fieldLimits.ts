@@ -1,0 +1,41 @@
+// Generated from server/openapi.json by `npm run api:generate`.
+
+export const fieldLimits = {
+  FamilySettingsRequest: {
+    autoSavePercent: {"maximum":50,"minimum":0},
+    name: {"maxLength":60,"minLength":1},
+    paydayWeekday: {"maximum":6,"minimum":0},
+    rateAmount: {"maximum":99999999,"minimum":1},
+    rateTokenCount: {"maximum":1000,"minimum":1},
+    timeZone: {"maxLength":64},
+  },
+  FamilySetupRequest: {
+    children: {"maxItems":12,"minItems":1},
+  },
+  NewChildRequest: {
+    birthYear: {"maximum":2200,"minimum":2000},
+    name: {"maxLength":30,"minLength":1},
+  },
+  PairingClaimRequest: {
+    deviceName: {"maxLength":100,"minLength":1},
+  },
+  PasswordRequest: {
+    password: {"maxLength":200,"minLength":1},
+  },
+  RefreshRequest: {
+    deviceSecret: {"maxLength":200,"minLength":1},
+    refreshToken: {"maxLength":200,"minLength":1},
+  },
+  SignInRequest: {
+    deviceName: {"maxLength":100,"minLength":1},
+    password: {"maxLength":200,"minLength":1},
+  },
+  SignUpRequest: {
+    deviceName: {"maxLength":100,"minLength":1},
+    displayName: {"maxLength":40,"minLength":1},
+    password: {"maxLength":200,"minLength":10},
+  },
+  UnlockRequest: {
+    deviceSecret: {"maxLength":200,"minLength":1},
+  },
+} as const;

@@ -1,0 +1,68 @@
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+
+import { fieldLimits } from '@/api/fieldLimits';
+import { FormField } from '@/features/shared/FormField';
+import { createTextRule, validateEmail } from '@/features/shared/formRules';
+import { translateMessage } from '@/i18n/translate';
+
+interface AccountFieldProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+  label?: string;
+  autoFocus?: boolean;
+  onSubmitEditing?: () => void;
+}
+
+export function EmailField<Values extends FieldValues>(props: AccountFieldProps<Values>) {
+  return (
+    <FormField
+      label={translateMessage('account.email')}
+      rule={validateEmail}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+export function PasswordField<Values extends FieldValues>({
+  isNew,
+  ...props
+}: AccountFieldProps<Values> & { isNew?: boolean }) {
+  const limits = fieldLimits[isNew ? 'SignUpRequest' : 'SignInRequest'].password;
+  return (
+    <FormField
+      label={translateMessage('account.password')}
+      hint={
+        isNew ? translateMessage('account.passwordHint', { count: limits.minLength }) : undefined
+      }
+      rule={createTextRule(limits)}
+      secureTextEntry
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+function validateCode(text: string): string | undefined {
+  const digits = text.replace(/[\s\-\u2010-\u2015]/g, '');
+  return /^\d{6}$/.test(digits) ? undefined : translateMessage('account.codeError');
+}
+
+export function CodeField<Values extends FieldValues>(props: AccountFieldProps<Values>) {
+  return (
+    <FormField
+      label={translateMessage('account.code')}
+      rule={validateCode}
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      placeholder="000 000"
+      autoFocus
+      {...props}
+    />
+  );
+}

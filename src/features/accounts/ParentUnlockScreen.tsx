@@ -1,0 +1,59 @@
+import { useForm } from 'react-hook-form';
+
+import { PasswordField } from './AccountFields';
+import { useOpenedProfile } from './useOpenedProfile';
+
+import { unlockParentProfile } from '@/auth/parentAccess';
+import { useProfileStore } from '@/auth/profileHooks';
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { translateMessage } from '@/i18n/translate';
+import { useServices } from '@/services/appServices';
+import { Button } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
+
+export function ParentUnlockScreen({ navigation, route }: ScreenProps<'ParentUnlock'>) {
+  const store = useProfileStore();
+  const { apiUrl } = useServices();
+  const profile = useOpenedProfile(route.params.profileId, 'parent');
+  const form = useForm({ defaultValues: { password: '' } });
+  const { submitForm, isSubmitting, error } = useFormSubmission(form, async ({ password }) => {
+    try {
+      await unlockParentProfile(store, apiUrl, profile, password);
+    } finally {
+      if (!store.findProfile(profile.id)) navigation.replace('SignIn');
+    }
+  });
+
+  return (
+    <Screen
+      title={translateMessage('profiles.greeting', { name: profile.name })}
+      footer={
+        <Button
+          label={translateMessage('profiles.unlock')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <Text tone="secondary">{translateMessage('profiles.passwordPrompt')}</Text>
+      <PasswordField
+        autoFocus
+        control={form.control}
+        name="password"
+        onSubmitEditing={submitForm}
+      />
+      <ErrorNotice error={error} />
+      <Button
+        variant="link"
+        size="medium"
+        className="self-start"
+        label={translateMessage('signIn.forgotPassword')}
+        onPress={() => navigation.navigate('ForgotPassword')}
+      />
+    </Screen>
+  );
+}

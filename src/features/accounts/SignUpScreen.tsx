@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { EmailField, PasswordField } from './AccountFields';
+import { EmailCodeForm } from './EmailCodeForm';
+import { useRequestSignUpCode, useSignUp } from './queries';
+
+import { fieldLimits } from '@/api/fieldLimits';
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { FormField } from '@/features/shared/FormField';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { createTextRule } from '@/features/shared/formRules';
+import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { translateMessage } from '@/i18n/translate';
+import { Button } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+
+
+export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
+  const requestCode = useRequestSignUpCode();
+  const signUp = useSignUp();
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  const form = useForm({ defaultValues: { displayName: '', email: '', password: '' } });
+  const { submitForm, isSubmitting, error } = useFormSubmission(form, async ({ email }) => {
+    await requestCode.mutateAsync(email);
+    setIsCodeSent(true);
+  });
+
+  if (isCodeSent) {
+    const values = form.getValues();
+    return (
+      <EmailCodeForm
+        title={translateMessage('signUp.codeTitle')}
+        email={values.email.trim()}
+        submitLabel={translateMessage('common.continue')}
+        onSubmit={(code) => signUp.mutateAsync({ ...values, code })}
+        onResend={() => requestCode.mutateAsync(values.email)}
+        onBack={() => setIsCodeSent(false)}
+      />
+    );
+  }
+  return (
+    <Screen
+      title={translateMessage('signUp.title')}
+      footer={
+        <>
+          <Button
+            label={translateMessage('signUp.submit')}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+          <Button
+            variant="link"
+            size="medium"
+            label={translateMessage('signUp.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </>
+      }
+    >
+      <FormField
+        control={form.control}
+        name="displayName"
+        label={translateMessage('account.name')}
+        rule={createTextRule(fieldLimits.SignUpRequest.displayName)}
+        autoComplete="given-name"
+      />
+      <EmailField control={form.control} name="email" />
+      <PasswordField isNew control={form.control} name="password" onSubmitEditing={submitForm} />
+      <ErrorNotice error={error} />
+      <Button
+        variant="link"
+        size="medium"
+        className="self-start"
+        label={translateMessage('account.privacyNotice')}
+        onPress={() => navigation.navigate('PrivacyNotice', { audience: 'parent' })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+import type { FeatureDefinition } from '@/features/shared/featureDefinition';
+
+export const celebrationsFeature: FeatureDefinition = {};

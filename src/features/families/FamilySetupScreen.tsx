@@ -1,0 +1,116 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { Fragment, useEffect, useState } from 'react';
+import { useFieldArray, useForm, type UseFormReturn } from 'react-hook-form';
+import { BackHandler } from 'react-native';
+
+import { ChildFields, type ChildrenFormValues, createDefaultChild } from './ChildFields';
+import { PaydayFields, RegionFields } from './FamilyFields';
+import { convertToSettings, createDefaultFamilyValues } from './familyForm';
+import { useSetUpFamily } from './queries';
+
+import { fieldLimits } from '@/api/fieldLimits';
+import { useSignOut } from '@/features/accounts/queries';
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { translateMessage } from '@/i18n/translate';
+import { Button } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+import { SectionHeader } from '@/ui/SectionHeader';
+
+
+const STEPS = ['family', 'payday', 'children'] as const;
+
+export function FamilySetupScreen() {
+  const setUpFamily = useSetUpFamily();
+  const signOut = useSignOut();
+  const [stepIndex, setStepIndex] = useState(0);
+  const step = STEPS[stepIndex] ?? 'children';
+  const familyForm = useForm({ defaultValues: createDefaultFamilyValues() });
+  const childrenForm = useForm<ChildrenFormValues>({
+    defaultValues: { children: [createDefaultChild(0)] },
+  });
+  const nextStep = useFormSubmission(familyForm, async () => setStepIndex(stepIndex + 1));
+  const lastStep = useFormSubmission(childrenForm, ({ children }) =>
+    setUpFamily.mutateAsync({ settings: convertToSettings(familyForm.getValues()), children }),
+  );
+
+  useEffect(() => {
+    if (stepIndex === 0) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStepIndex(stepIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [stepIndex]);
+
+  return (
+    <Screen
+      key={step}
+      overline={translateMessage('setup.step', { step: stepIndex + 1, total: STEPS.length })}
+      title={translateMessage(`setup.${step}.title`)}
+      onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
+      headerAction={
+        stepIndex === 0 && (
+          <Button
+            variant="link"
+            size="medium"
+            label={translateMessage('account.signOut')}
+            onPress={() => signOut.mutate()}
+          />
+        )
+      }
+      footer={
+        <>
+          <ErrorNotice error={lastStep.error ?? signOut.error} />
+          {step === 'children' ? (
+            <Button
+              label={translateMessage('setup.finish')}
+              isLoading={lastStep.isSubmitting}
+              onPress={lastStep.submitForm}
+            />
+          ) : (
+            <Button label={translateMessage('common.continue')} onPress={nextStep.submitForm} />
+          )}
+        </>
+      }
+    >
+      {step === 'family' && <RegionFields control={familyForm.control} />}
+      {step === 'payday' && <PaydayFields control={familyForm.control} />}
+      {step === 'children' && <ChildrenStep form={childrenForm} />}
+    </Screen>
+  );
+}
+
+function ChildrenStep({ form: { control } }: { form: UseFormReturn<ChildrenFormValues> }) {
+  const { fields, append, remove } = useFieldArray({ control, name: 'children' });
+  return (
+    <>
+      {fields.map((field, index) => (
+        <Fragment key={field.id}>
+          {fields.length > 1 && (
+            <SectionHeader
+              title={translateMessage('setup.childNumber', { number: index + 1 })}
+              trailing={
+                <Button
+                  variant="dangerLink"
+                  size="medium"
+                  label={translateMessage('setup.removeChild')}
+                  onPress={() => remove(index)}
+                />
+              }
+            />
+          )}
+          <ChildFields control={control} index={index} />
+        </Fragment>
+      ))}
+      {fields.length < fieldLimits.FamilySetupRequest.children.maxItems && (
+        <Button
+          variant="dashed"
+          icon={Plus}
+          label={translateMessage('setup.addChild')}
+          onPress={() => append(createDefaultChild(fields.length))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function useParentBadgeCounts() {
+  return { approvalCount: 0, alertCount: 0 };
+}

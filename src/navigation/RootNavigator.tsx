@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { ChildTabs } from './ChildTabs';
+import { ParentTabs } from './ParentTabs';
+import { RoleNavigator } from './RoleNavigator';
+
+import { ConnectionProvider } from '@/auth/ConnectionProvider';
+import { ActiveProfileContext, useProfile, useProfileStore } from '@/auth/profileHooks';
+import {
+  type Session,
+  SessionContext,
+  TodayContext,
+  useLocalDate,
+  useSessionQuery,
+} from '@/auth/session';
+import { useBackgroundLock } from '@/auth/useBackgroundLock';
+import { useLiveUpdates } from '@/auth/useLiveUpdates';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
+import { getWeekday } from '@/i18n/dates';
+import { translateMessage } from '@/i18n/translate';
+import { ThemeScope, useThemeName } from '@/theme/ThemeScope';
+import { Screen } from '@/ui/Screen';
+
+
+/** Chooses the navigator from the open profile. Changing profile discards all screen state. */
+export function RootNavigator() {
+  const store = useProfileStore();
+  const { profiles, activeProfileId } = useStore(store.state);
+  const profile = profiles.find(({ id }) => id === activeProfileId);
+  useBackgroundLock(store, profile?.role === 'child');
+
+  return (
+    <ConnectionProvider key={profile?.id} profileId={profile?.id}>
+      {profile ? (
+        <ActiveProfileContext value={profile}>
+          <ProfileNavigator />
+        </ActiveProfileContext>
+      ) : (
+        <RoleNavigator role="signedOut" initialRouteName="Start" />
+      )}
+    </ConnectionProvider>
+  );
+}
+
+function ProfileNavigator() {
+  const sessionQuery = useSessionQuery();
+  const { data } = sessionQuery;
+  const session = useMemo(() => data?.family && { ...data, family: data.family }, [data]);
+
+  if (session) return <FamilyNavigator session={session} />;
+  if (data) return <RoleNavigator role="setup" initialRouteName="FamilySetup" />;
+  return (
+    <Screen title={translateMessage('common.appName')}>
+      <QueryBoundary query={sessionQuery}>{() => null}</QueryBoundary>
+    </Screen>
+  );
+}
+
+function FamilyNavigator({ session }: { session: Session }) {
+  const { role } = useProfile();
+  const deviceThemeName = useThemeName();
+  const today = useLocalDate(session.family.timeZone);
+  const isPayday = getWeekday(today) === session.family.paydayWeekday;
+  useLiveUpdates(today);
+
+  return (
+    <SessionContext value={session}>
+      <TodayContext value={today}>
+        <ThemeScope name={isPayday ? 'gold' : deviceThemeName}>
+          {role === 'parent' ? (
+            <RoleNavigator
+              role="parent"
+              initialRouteName="ParentTabs"
+              extraScreens={{ ParentTabs }}
+            />
+          ) : (
+            <RoleNavigator role="child" initialRouteName="ChildTabs" extraScreens={{ ChildTabs }} />
+          )}
+        </ThemeScope>
+      </TodayContext>
+    </SessionContext>
+  );
+}

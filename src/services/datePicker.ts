@@ -1,0 +1,3 @@
+export type DatePicker = object;
+
+export const deviceDatePicker: DatePicker = {};

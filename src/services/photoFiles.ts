@@ -1,0 +1,3 @@
+export type PhotoFiles = object;
+
+export const devicePhotoFiles: PhotoFiles = {};

@@ -1,0 +1,3 @@
+export type Printing = object;
+
+export const devicePrinting: Printing = {};

@@ -1,0 +1,3 @@
+export type PushNotifications = object;
+
+export const devicePushNotifications: PushNotifications = {};

@@ -1,0 +1,44 @@
+import 'react-native-gesture-handler/jestSetup';
+import '@shopify/flash-list/jestSetup';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports. */
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list', () => jest.requireActual('@shopify/flash-list'));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [
+    { languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB', currencyCode: 'GBP' },
+  ],
+  getCalendars: () => [{ timeZone: 'Europe/London' }],
+}));
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => require('node:crypto').randomUUID(),
+  getRandomBytes: (byteCount) => new Uint8Array(require('node:crypto').randomBytes(byteCount)),
+}));
+jest.mock('expo-audio', () => {
+  const createPlayer = () => ({
+    play: jest.fn(),
+    pause: jest.fn(),
+    seekTo: jest.fn(),
+    remove: jest.fn(),
+    release: jest.fn(),
+  });
+  return {
+    createAudioPlayer: jest.fn(createPlayer),
+    useAudioPlayer: jest.fn(createPlayer),
+    setAudioModeAsync: jest.fn(async () => {}),
+  };
+});
+require('react-native-reanimated').setUpTests();
+
+beforeEach(() => AsyncStorage.clear());

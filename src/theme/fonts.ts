@@ -1,0 +1,11 @@
+import { Alegreya_800ExtraBold } from '@expo-google-fonts/alegreya/800ExtraBold';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+
+export const fontAssets = {
+  Alegreya_800ExtraBold,
+  Inter_400Regular,
+  Inter_600SemiBold,
+  Inter_700Bold,
+};

@@ -1,0 +1,29 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+
+import { type Tint, tintClassNames } from './tints';
+
+import { useThemeColors } from '@/theme/ThemeScope';
+import type { ColorRole } from '@/theme/colors';
+
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorRole;
+}
+
+export function Icon({ icon: Glyph, size = 22, color = 'text' }: IconProps) {
+  return <Glyph size={size} color={useThemeColors()[color]} strokeWidth={2.25} aria-hidden />;
+}
+
+export function IconCircle({ tint = 'blue', size = 44, ...props }: IconProps & { tint?: Tint }) {
+  return (
+    <View
+      className={`items-center justify-center rounded-full ${tintClassNames[tint]}`}
+      style={{ width: size, height: size }}
+    >
+      <Icon size={size / 2} {...props} />
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const NOTICE_STYLES = {
+  info: { icon: Info, color: 'text', ground: 'bg-tint-blue' },
+  warning: { icon: Info, color: 'text', ground: 'bg-tint-yellow' },
+  success: { icon: CircleCheck, color: 'success', ground: 'bg-tint-green' },
+  error: { icon: CircleAlert, color: 'danger', ground: 'bg-tint-orange' },
+} as const;
+
+interface NoticeProps {
+  message: string;
+  variant?: keyof typeof NOTICE_STYLES;
+  icon?: LucideIcon;
+}
+
+export function Notice({ message, variant = 'info', icon }: NoticeProps) {
+  const style = NOTICE_STYLES[variant];
+  return (
+    <View
+      role={variant === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      className={`flex-row items-center gap-2.5 rounded-field px-4 py-3 ${style.ground}`}
+    >
+      <Icon icon={icon ?? style.icon} size={18} color={style.color} />
+      <Text
+        variant="secondaryStrong"
+        tone={variant === 'error' ? 'danger' : 'default'}
+        className="flex-1"
+      >
+        {message}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, IconButton } from './Button';
+import { Text } from './Text';
+
+import { translateMessage } from '@/i18n/translate';
+import { ThemeScope, useThemeName } from '@/theme/ThemeScope';
+
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet. It is open while it is mounted. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <ThemeScope name={useThemeName()}>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: insets.top + 24 }}>
+            <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+            <View
+              className="w-full max-w-content shrink self-center rounded-t-card bg-background"
+              style={{ paddingBottom: insets.bottom }}
+            >
+              <View className="flex-row items-center gap-3 px-5 pb-2 pt-4">
+                <Text variant="heading" role="heading" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon={X} label={translateMessage('common.close')} onPress={onClose} />
+              </View>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-3 px-5 pb-5"
+              >
+                {children}
+              </ScrollView>
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}
+
+interface ConfirmSheetProps extends Omit<SheetProps, 'children'> {
+  /** Says what will be lost. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  variant?: 'danger' | 'primary';
+  isLoading?: boolean;
+  onConfirm: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel = translateMessage('common.cancel'),
+  variant = 'danger',
+  isLoading,
+  onConfirm,
+  children,
+  ...sheetProps
+}: ConfirmSheetProps) {
+  return (
+    <Sheet {...sheetProps}>
+      <Text tone="secondary">{message}</Text>
+      {children}
+      <Button label={confirmLabel} variant={variant} isLoading={isLoading} onPress={onConfirm} />
+      <Button label={cancelLabel} variant="outline" onPress={sheetProps.onClose} />
+    </Sheet>
+  );
+}
