@@ -3,7 +3,6 @@ import type { AccessTokenSource } from './client';
 type Listener<Data> = (data: Data) => void;
 
 const SUBPROTOCOL = 'pennyglow';
-const CLOSE_UNAUTHENTICATED = 4401;
 const INITIAL_RETRY_DELAY_MILLISECONDS = 500;
 const MAX_RETRY_DELAY_MILLISECONDS = 15_000;
 const PING_INTERVAL_MILLISECONDS = 20_000;
@@ -68,8 +67,9 @@ export class EventSocket {
     const url = `${this.apiUrl.replace(/^http/, 'ws')}/socket`;
     this.webSocket = new WebSocket(url, [SUBPROTOCOL, accessToken]);
     this.webSocket.onmessage = (message) => this.handleFrame(message.data);
-    this.webSocket.onclose = ({ code }) => {
-      if (code === CLOSE_UNAUTHENTICATED) this.tokenSource.discardAccessToken(accessToken);
+    this.webSocket.onclose = () => {
+      // A refused handshake exposes no status, so an expired token is the assumed cause.
+      if (!this.isConnected) this.tokenSource.discardAccessToken(accessToken);
       this.scheduleReconnection();
     };
     this.schedulePing();

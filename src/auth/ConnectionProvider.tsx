@@ -15,7 +15,6 @@ import { createQueryClient, invalidateTopics } from '@/api/queryClient';
 import { EventSocket } from '@/api/socket';
 import { useServices } from '@/services/appServices';
 
-
 const SIGNED_OUT_ID = 'signed-out';
 
 function createProfileResources(store: ProfileStore, apiUrl: string, profileId: string) {

@@ -9,7 +9,6 @@ import { createApiClient, unwrapResponse } from '@/api/client';
 import { ApiError, hasErrorCode, isTransientError } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 
-
 const MAX_PIN_FAILURE_COUNT = 5;
 const MILLISECONDS_PER_MINUTE = 60_000;
 const LOCKOUT_MINUTES = 15;

@@ -5,7 +5,6 @@ import { createTokenSource } from './tokenSource';
 import { createApiClient, unwrapResponse } from '@/api/client';
 import type { Schemas } from '@/api/types';
 
-
 export async function openParentProfile(
   store: ProfileStore,
   response: Schemas['SignInResponse'],

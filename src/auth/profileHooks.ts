@@ -6,7 +6,6 @@ import type { Profile } from './profiles';
 
 import { useRequiredContext } from '@/services/useRequiredContext';
 
-
 export const ProfileStoreContext = createContext<ProfileStore | null>(null);
 export const ActiveProfileContext = createContext<Profile | null>(null);
 

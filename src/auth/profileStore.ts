@@ -5,7 +5,6 @@ import { getProfileStorageKey, type Profile } from './profiles';
 
 import type { SecureStorage } from '@/services/secureStorage';
 
-
 interface ProfileState {
   isLoaded: boolean;
   profiles: Profile[];

@@ -4,7 +4,6 @@ import type { Profile } from './profiles';
 import { type AccessTokenSource, createApiClient, unwrapResponse } from '@/api/client';
 import { ApiError, hasErrorCode } from '@/api/errors';
 
-
 /** Supplies the access token of one profile. Concurrent callers share one refresh. */
 export function createTokenSource(
   store: ProfileStore,

@@ -4,35 +4,37 @@ import contextlib
 import threading
 
 from apiflask import APIBlueprint
-from flask import current_app, request
+from flask import current_app, g, request
 from flask_sock import Sock
 from simple_websocket import ConnectionClosed, Server
 
-from pennyglow.api.errors import UnauthenticatedError
-from pennyglow.api.principal import authenticate_token
+from pennyglow.api.principal import authenticate_token, get_principal
 from pennyglow.clock import get_current_time
+from pennyglow.database import db
 from pennyglow.realtime.client_events import handle_frame
 from pennyglow.realtime.hub import Connection, SocketHub
 from pennyglow.services import get_service
 
 SUBPROTOCOL = "pennyglow"
 MAX_FRAME_BYTES = 32_768
-CLOSE_UNAUTHENTICATED = 4401
 CLOSE_TRY_AGAIN = 1013
 SUBSCRIBE_TIMEOUT_SECONDS = 5
 
 blueprint = APIBlueprint("realtime", __name__, enable_openapi=False)
 
 
+def get_access_token() -> str:
+    return request.headers.get("Sec-WebSocket-Protocol", "").rpartition(",")[2].strip()
+
+
+@blueprint.before_request
+def authenticate_handshake() -> None:
+    g.principal = authenticate_token(get_access_token())
+    db.session.close()  # An open socket must not hold a database connection.
+
+
 def serve_socket(socket: Server) -> None:
-    access_token = request.headers.get("Sec-WebSocket-Protocol", "").rpartition(",")[2].strip()
-    try:
-        # An app context of its own returns the database connection to the pool at once.
-        with current_app.app_context():
-            principal = authenticate_token(access_token)
-    except UnauthenticatedError:
-        socket.close(CLOSE_UNAUTHENTICATED)
-        return
+    access_token, principal = get_access_token(), get_principal()
     hub = get_service(SocketHub)
     if principal.family is None or not hub.wait_until_subscribed(SUBSCRIBE_TIMEOUT_SECONDS):
         socket.close(CLOSE_TRY_AGAIN)

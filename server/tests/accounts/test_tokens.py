@@ -1,0 +1,46 @@
+import pytest
+
+from tests.factories.accounts import PASSWORD
+
+
+@pytest.fixture
+def tokens(anonymous_client, parent):
+    body = {"email": parent.auth_subject, "password": PASSWORD, "deviceName": "Phone"}
+    tokens = anonymous_client.post("/auth/sign-in", json=body).json
+    anonymous_client.access_token = tokens["accessToken"]
+    return tokens
+
+
+def refresh_tokens(client, tokens):
+    return client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
+
+
+def test_access_token_expires_after_fifteen_minutes(anonymous_client, tokens, set_time):
+    set_time("2027-01-11 12:16")
+
+    assert anonymous_client.get("/session").status_code == 401
+
+
+def test_refresh_token_survives_a_lost_response(anonymous_client, tokens):
+    refresh_tokens(anonymous_client, tokens)
+
+    assert refresh_tokens(anonymous_client, tokens).status_code == 200
+
+
+def test_refresh_token_ends_when_its_successor_is_used(anonymous_client, tokens):
+    successor = refresh_tokens(anonymous_client, tokens).json
+    refresh_tokens(anonymous_client, successor)
+
+    assert refresh_tokens(anonymous_client, tokens).status_code == 401
+
+
+def test_sign_out_revokes_the_access_token(anonymous_client, tokens):
+    anonymous_client.post("/auth/sign-out")
+
+    assert anonymous_client.get("/session").status_code == 401
+
+
+def test_sign_out_revokes_the_refresh_token(anonymous_client, tokens):
+    anonymous_client.post("/auth/sign-out")
+
+    assert refresh_tokens(anonymous_client, tokens).status_code == 401
