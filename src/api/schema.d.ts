@@ -188,6 +188,57 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/media": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload Photo */
+        post: operations["upload_photo"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{photo_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Photo */
+        get: operations["get_photo"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{photo_id}/thumbnail": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Photo Thumbnail */
+        get: operations["get_photo_thumbnail"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/pair/claim": {
         parameters: {
             query?: never;
@@ -330,7 +381,7 @@ export interface components {
              * Code
              * @enum {string}
              */
-            code: "child_limit_reached" | "consent_required" | "device_removed" | "forbidden" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_request" | "not_found" | "profile_locked" | "rate_limited" | "request_too_large" | "subscription_lapsed" | "unauthenticated";
+            code: "child_limit_reached" | "consent_required" | "device_removed" | "forbidden" | "image_too_large" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_request" | "not_found" | "photo_unavailable" | "profile_locked" | "rate_limited" | "request_too_large" | "storage_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
             /** Details */
             details: {
                 [key: string]: string | number;
@@ -422,6 +473,8 @@ export interface components {
             children: components["schemas"]["NewChildRequest"][];
             settings: components["schemas"]["FamilySettingsRequest"];
         };
+        JpegImage: Record<string, never>;
+        JpegThumbnail: Record<string, never>;
         /** NewChildRequest */
         NewChildRequest: {
             avatar: components["schemas"]["Avatar"];
@@ -508,6 +561,39 @@ export interface components {
         PasswordRequest: {
             /** Password */
             password: string;
+        };
+        /**
+         * PhotoContext
+         * @enum {string}
+         */
+        PhotoContext: "chore" | "memory" | "business";
+        /**
+         * PhotoState
+         * @enum {string}
+         */
+        PhotoState: "pending" | "approved" | "rejected";
+        /** PhotoSummary */
+        PhotoSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            state: components["schemas"]["PhotoState"];
+        };
+        /** PhotoUploadRequest */
+        PhotoUploadRequest: {
+            context: components["schemas"]["PhotoContext"];
+            /**
+             * File
+             * Format: binary
+             */
+            file: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
         };
         /** RefreshRequest */
         RefreshRequest: {
@@ -926,6 +1012,101 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    upload_photo: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "multipart/form-data": components["schemas"]["PhotoUploadRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PhotoSummary"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_photo: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                photo_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/jpeg": components["schemas"]["JpegImage"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_photo_thumbnail: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                photo_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/jpeg": components["schemas"]["JpegThumbnail"];
+                };
             };
             /** @description Refusal or failure */
             default: {
