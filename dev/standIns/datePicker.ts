@@ -1,3 +1,0 @@
-import type { DatePicker } from '@/services/datePicker';
-
-export const browserDatePicker: DatePicker = {};

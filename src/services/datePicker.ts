@@ -1,3 +1,0 @@
-export type DatePicker = object;
-
-export const deviceDatePicker: DatePicker = {};
