@@ -1,1 +1,27 @@
-export const mediaMessages = {} as const;
+export const mediaMessages = {
+  'media.takePhoto': 'Take a photo',
+  'media.addPhoto': 'Add a photo',
+  'media.approvalHint': 'A grown-up checks it first',
+  'media.preview': 'Your new photo',
+  'media.retake': 'Retake',
+  'media.remove': 'Remove photo',
+  'media.pending': 'Photo waiting for approval',
+  'media.rejected': 'This photo wasn’t kept',
+  'media.loadFailed': 'Photo didn’t load',
+  'media.expand': 'View full screen: {label}',
+  'media.camera.title': 'Camera',
+  'media.camera.shutter': 'Take the photo',
+  'media.camera.flip': 'Switch camera',
+  'media.camera.failed': 'The camera didn’t work that time. Please try again.',
+  'media.permission.title': 'The camera is turned off',
+  'media.permission.message':
+    'Ask a grown-up to open Settings on this device, choose Pennyglow and turn on Camera.',
+  'media.permission.allow': 'Allow the camera',
+  'media.permission.openSettings': 'Open Settings',
+
+  'errors.invalid_image': 'That photo didn’t come out right. Please take another.',
+  'errors.image_too_large': 'That photo is too big. Please take another.',
+  'errors.photo_unavailable': 'That photo can’t be used any more. Please take another.',
+  'errors.upload_limit_reached': 'That’s a lot of photos for one day. Please try tomorrow.',
+  'errors.storage_unavailable': 'We can’t save photos right now. Please try again soon.',
+} as const;

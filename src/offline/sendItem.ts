@@ -1,0 +1,40 @@
+import type { QueueStore } from './queueStore';
+import type { QueuedItem } from './queuedItems';
+import { uploadPhoto } from './uploads';
+
+import { type ApiClient, unwrapResponse } from '@/api/client';
+import { ApiError, hasErrorCode, isTransientError } from '@/api/errors';
+
+/** Uploads the item's photo, then creates its record. Both steps are safe to repeat. */
+export async function sendItem(api: ApiClient, store: QueueStore, item: QueuedItem): Promise<void> {
+  const { id, date, photoId } = item;
+  if (photoId) {
+    const file = await store.readPhoto(photoId);
+    if (!file) throw new ApiError('photo_unavailable', `file of photo ${photoId} is missing`);
+    const context = item.kind === 'completion' ? 'chore' : 'memory';
+    await uploadPhoto(api, { id: photoId, context, file });
+  }
+  if (item.kind === 'completion') {
+    const body = { id, date, photoId, choreId: item.choreId };
+    await unwrapResponse(api.POST('/completions', { body }));
+  } else {
+    const { memoryKind: kind, text, sealedText } = item;
+    const body = { id, date, photoId, kind, text, sealedText };
+    await unwrapResponse(api.POST('/memories', { body }));
+  }
+}
+
+/** True if the server rejected the item itself, so that sending it again would not help. */
+export function isRefusal(error: unknown): error is ApiError {
+  const isRecoverable =
+    isTransientError(error) ||
+    hasErrorCode(
+      error,
+      'unauthenticated',
+      'device_removed',
+      'plaintext_refused',
+      'storage_unavailable',
+      'upload_limit_reached',
+    );
+  return error instanceof ApiError && !isRecoverable;
+}

@@ -1,0 +1,88 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { QueueStore } from './queueStore';
+import { hasPlaintext, type QueuedItem } from './queuedItems';
+import { isRefusal, sendItem } from './sendItem';
+import { useUploadClient } from './uploads';
+
+import { useIsSocketConnected } from '@/api/connection';
+import { hasErrorCode } from '@/api/errors';
+import { useIsInForeground, useIsOnline } from '@/api/network';
+import { invalidateTopics } from '@/api/queryClient';
+import type { Topic } from '@/api/types';
+import { useFamilyCipher } from '@/auth/familyCipher';
+
+const MAX_RETRY_DELAY_MILLISECONDS = 60_000;
+const CHANGED_TOPICS: Record<QueuedItem['kind'], Topic[]> = {
+  completion: ['chores', 'streaks'],
+  memory: ['memories', 'streaks', 'celebrations'],
+};
+
+/** Seals the text that was queued before Private Mode began, as soon as the key is present. */
+export function useQueueSealing(store: QueueStore): void {
+  const cipher = useFamilyCipher();
+  const item = useStore(store.state, ({ items }) => items.find(hasPlaintext));
+  useEffect(() => {
+    const sealedFields = item && cipher.isPrivateMode && cipher.encodeText(item.id, item.text);
+    if (sealedFields) void store.updateItem(item.id, sealedFields);
+  }, [store, cipher, item]);
+}
+
+/**
+ * Sends the oldest item that can be sent, and retries it with backoff until it is accepted or
+ * refused. Returns the error of the latest attempt that will be retried, or null.
+ */
+export function useQueueSync(store: QueueStore): unknown {
+  const api = useUploadClient();
+  const queryClient = useQueryClient();
+  const { isPrivateMode } = useFamilyCipher();
+  const isOnline = useIsOnline();
+  const isInForeground = useIsInForeground();
+  const isSocketConnected = useIsSocketConnected();
+  const [failure, setFailure] = useState<{ item: QueuedItem; error: unknown } | null>(null);
+  const nextItem = useStore(store.state, ({ items }) =>
+    items.find((item) => item.refusal === null && !(isPrivateMode && hasPlaintext(item))),
+  );
+
+  useEffect(() => {
+    if (!nextItem || !isOnline || !isInForeground) return;
+    let isCancelled = false;
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+    async function syncItem(item: QueuedItem): Promise<void> {
+      try {
+        await sendItem(api, store, item);
+      } catch (error) {
+        if (!isRefusal(error)) throw error;
+        const refusal = { code: error.code, details: error.details };
+        // The profile may have been removed meanwhile, and must not gain a storage key.
+        if (!isCancelled) await store.updateItem(item.id, { refusal });
+        return;
+      }
+      // Screens show the item until the server's record has replaced it.
+      await invalidateTopics(queryClient, CHANGED_TOPICS[item.kind]);
+      await store.removeItem(item.id);
+    }
+
+    function startAttempt(item: QueuedItem, retryDelayMilliseconds: number): void {
+      syncItem(item).catch((error: unknown) => {
+        if (isCancelled) return;
+        setFailure({ item, error });
+        if (hasErrorCode(error, 'plaintext_refused')) void invalidateTopics(queryClient, ['family']);
+        const nextDelay = Math.min(retryDelayMilliseconds * 2, MAX_RETRY_DELAY_MILLISECONDS);
+        retryTimer = setTimeout(() => startAttempt(item, nextDelay), retryDelayMilliseconds);
+      });
+    }
+
+    startAttempt(nextItem, 1000);
+    return () => {
+      isCancelled = true;
+      clearTimeout(retryTimer);
+    };
+    // A socket that reconnects shows that the server is back, which ends the backoff.
+  }, [api, store, queryClient, nextItem, isOnline, isInForeground, isSocketConnected]);
+
+  return failure?.item === nextItem ? (failure?.error ?? null) : null;
+}
