@@ -1,6 +1,6 @@
 import { gcm } from '@noble/ciphers/aes.js';
 import { concatBytes } from '@noble/ciphers/utils.js';
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 
 export interface FamilyKey {
   /** Eight lowercase hexadecimal digits. */
@@ -17,7 +17,7 @@ function createCipher(key: FamilyKey, nonce: Uint8Array, recordId: string) {
 
 /** Returns "pg1.<key id>.<base64 of nonce, ciphertext and tag>", valid only for `recordId`. */
 export function sealEnvelope(key: FamilyKey, recordId: string, text: string): string {
-  const nonce = getRandomBytes(NONCE_LENGTH);
+  const nonce = getRandomValues(new Uint8Array(NONCE_LENGTH));
   const ciphertext = createCipher(key, nonce, recordId).encrypt(new TextEncoder().encode(text));
   return `${VERSION}.${key.id}.${btoa(String.fromCharCode(...concatBytes(nonce, ciphertext)))}`;
 }

@@ -11,7 +11,6 @@ import { ProfileStore } from '@/auth/profileStore';
 import { SessionContext, TodayContext } from '@/auth/session';
 import { ServicesContext } from '@/services/appServices';
 
-
 export const TODAY = '2027-01-11';
 export const MAYA = {
   id: 'maya-id',

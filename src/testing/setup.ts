@@ -23,7 +23,7 @@ jest.mock('expo-localization', () => ({
 }));
 jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
-  getRandomBytes: (byteCount) => new Uint8Array(require('node:crypto').randomBytes(byteCount)),
+  getRandomValues: (array) => require('node:crypto').randomFillSync(array),
 }));
 jest.mock('expo-audio', () => {
   const createPlayer = () => ({
