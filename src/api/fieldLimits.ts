@@ -1,6 +1,13 @@
 // Generated from server/openapi.json by `npm run api:generate`.
 
 export const fieldLimits = {
+  AccountRequest: {
+    displayName: {"maxLength":40,"minLength":1},
+  },
+  ChildProfileRequest: {
+    birthYear: {"maximum":2200,"minimum":2000},
+    name: {"maxLength":30,"minLength":1},
+  },
   FamilySettingsRequest: {
     autoSavePercent: {"maximum":50,"minimum":0},
     name: {"maxLength":60,"minLength":1},
@@ -19,8 +26,19 @@ export const fieldLimits = {
   PairingClaimRequest: {
     deviceName: {"maxLength":100,"minLength":1},
   },
+  PasswordChangeRequest: {
+    newPassword: {"maxLength":200,"minLength":10},
+    password: {"maxLength":200,"minLength":1},
+  },
   PasswordRequest: {
     password: {"maxLength":200,"minLength":1},
+  },
+  PasswordResetRequest: {
+    deviceName: {"maxLength":100,"minLength":1},
+    password: {"maxLength":200,"minLength":10},
+  },
+  PurchaseRequest: {
+    reference: {"maxLength":1000,"minLength":1},
   },
   RefreshRequest: {
     deviceSecret: {"maxLength":200,"minLength":1},

@@ -29,6 +29,8 @@ def upgrade() -> None:
         ),
         sa.Column("trial_ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("subscription_ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deletion_scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deletion_warning_count", sa.Integer(), nullable=False),
         sa.Column("consented_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("private_mode", sa.Boolean(), nullable=False),
         sa.Column("private_key_id", sa.Text(), nullable=True),

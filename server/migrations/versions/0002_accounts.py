@@ -9,19 +9,16 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
-        "email_code",
+        "invitation",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("family_id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
-        sa.Column(
-            "purpose",
-            sa.Enum("sign_up", "consent", name="emailcodepurpose", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("code_hash", sa.Text(), nullable=True),
-        sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_code")),
-        sa.UniqueConstraint("email", "purpose", name=op.f("uq_email_code_email_purpose")),
+        sa.ForeignKeyConstraint(
+            ["family_id"], ["family.id"], name=op.f("fk_invitation_family_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitation")),
+        sa.UniqueConstraint("family_id", "email", name=op.f("uq_invitation_family_id_email")),
     )
     op.create_table(
         "parent",
@@ -82,6 +79,42 @@ def upgrade() -> None:
         op.f("ix_device_refresh_token_hash"), "device", ["refresh_token_hash"], unique=False
     )
     op.create_table(
+        "email_code",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "sign_up",
+                "consent",
+                "password_reset",
+                "invitation",
+                name="emailcodepurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("invitation_id", sa.Uuid(), nullable=True),
+        sa.Column("window_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("window_request_count", sa.Integer(), nullable=False),
+        sa.Column("window_failure_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invitation_id"],
+            ["invitation.id"],
+            name=op.f("fk_email_code_invitation_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_code")),
+        sa.UniqueConstraint("email", "purpose", name=op.f("uq_email_code_email_purpose")),
+    )
+    op.create_index(
+        op.f("ix_email_code_invitation_id"), "email_code", ["invitation_id"], unique=False
+    )
+    op.create_table(
         "pairing_code",
         sa.Column("child_id", sa.Uuid(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -97,6 +130,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("pairing_code")
+    op.drop_table("email_code")
     op.drop_table("device")
     op.drop_table("parent")
-    op.drop_table("email_code")
+    op.drop_table("invitation")

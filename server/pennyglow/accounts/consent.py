@@ -4,6 +4,7 @@ import uuid
 from datetime import timedelta
 
 from pennyglow.accounts import emails
+from pennyglow.accounts.devices import lock_devices, revoke_tokens
 from pennyglow.accounts.email_codes import consume_email_code
 from pennyglow.accounts.errors import ConsentRequiredError
 from pennyglow.accounts.models import EmailCodePurpose, Parent
@@ -27,6 +28,16 @@ def record_consent(family: Family, parent: Parent, code: str) -> None:
     publish_change(family.id, "family")
 
 
+def withdraw_consent(family: Family) -> None:
+    """Sign the children out. Pairing and unlocking are refused until a parent consents again."""
+    family.consented_at = None
+    for child in family.children:
+        for device in lock_devices(child):
+            device.push_token = None
+            revoke_tokens(device)
+    publish_change(family.id, "family")
+
+
 def require_consent(family: Family) -> None:
     if family.consented_at is None:
         raise ConsentRequiredError(f"family {family.id} has no parental consent")
@@ -34,5 +45,6 @@ def require_consent(family: Family) -> None:
 
 @register_job
 def send_consent_confirmation(parent_id: uuid.UUID) -> None:
-    if parent := db.session.get(Parent, parent_id):
+    parent = db.session.get(Parent, parent_id)
+    if parent and db.session.get_one(Family, parent.family_id).consented_at:
         get_service(Mailer).send_email(parent.auth_subject, *emails.CONSENT_CONFIRMATION)

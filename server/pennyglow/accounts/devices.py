@@ -1,14 +1,16 @@
 """Issuing, rotating and revoking the tokens of a device."""
 
 import secrets
+import uuid
 
 from flask_jwt_extended import create_access_token
-from sqlalchemy import or_, select
+from sqlalchemy import Select, or_, select, union_all
+from sqlalchemy.orm import joinedload
 
 from pennyglow.accounts.errors import DeviceRemovedError
-from pennyglow.accounts.models import Device
-from pennyglow.accounts.schemas import TokenResponse
-from pennyglow.api.errors import UnauthenticatedError
+from pennyglow.accounts.models import Device, Parent, ParentRole
+from pennyglow.accounts.schemas import DeviceSummary, TokenResponse
+from pennyglow.api.errors import NotFoundError, UnauthenticatedError
 from pennyglow.database import db
 from pennyglow.families.models import Child
 from pennyglow.hashing import hash_token
@@ -66,3 +68,51 @@ def revoke_tokens(device: Device) -> None:
 def remove_device(device: Device) -> None:
     revoke_tokens(device)
     db.session.delete(device)
+
+
+def lock_devices(user: Parent | Child) -> list[Device]:
+    user_id_column = Device.child_id if isinstance(user, Child) else Device.parent_id
+    statement = select(Device).where(user_id_column == user.id).order_by(Device.id)
+    return list(db.session.scalars(statement.with_for_update()))
+
+
+def remove_devices(user: Parent | Child, *, excluded_device_id: uuid.UUID | None = None) -> None:
+    for device in lock_devices(user):
+        if device.id != excluded_device_id:
+            remove_device(device)
+
+
+def list_managed_devices(parent: Parent) -> list[DeviceSummary]:
+    statement = _select_managed_devices(parent).order_by(Device.paired_at.desc())
+    statement = statement.options(joinedload(Device.parent), joinedload(Device.child))
+    return [
+        DeviceSummary(
+            id=device.id,
+            name=device.name,
+            paired_at=device.paired_at,
+            user_name=device.user_name,
+            avatar=device.child.avatar if device.child else None,
+        )
+        for device in db.session.scalars(statement)
+    ]
+
+
+def remove_managed_device(parent: Parent, device_id: uuid.UUID) -> None:
+    statement = _select_managed_devices(parent).where(Device.id == device_id)
+    device = db.session.scalar(statement.with_for_update())
+    if device is None:
+        raise NotFoundError(f"device {device_id} does not exist")
+    remove_device(device)
+
+
+def _select_managed_devices(parent: Parent) -> Select[Device]:
+    """The owner manages every device of the family; a co-parent, their own and the children's."""
+    parent_ids = select(Parent.id).filter_by(family_id=parent.family_id)
+    if parent.role is ParentRole.COPARENT:
+        parent_ids = parent_ids.filter_by(id=parent.id)
+    child_ids = select(Child.id).filter_by(family_id=parent.family_id)
+    device_ids = union_all(
+        select(Device.id).where(Device.parent_id.in_(parent_ids)),
+        select(Device.id).where(Device.child_id.in_(child_ids)),
+    )
+    return select(Device).where(Device.id.in_(device_ids))

@@ -1,6 +1,11 @@
-"""Single-use six-digit codes sent by email."""
+"""Single-use six-digit codes sent by email.
+
+Requests and failures are also counted per address and purpose over a window, so that asking for
+new codes, from any number of clients, yields no more guesses.
+"""
 
 import hmac
+import math
 import uuid
 from datetime import timedelta
 
@@ -8,8 +13,8 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from pennyglow.accounts import emails
-from pennyglow.accounts.errors import InvalidEmailCodeError
-from pennyglow.accounts.models import EmailCode, EmailCodePurpose, Parent
+from pennyglow.accounts.errors import EmailCodeLimitError, InvalidEmailCodeError
+from pennyglow.accounts.models import EmailCode, EmailCodePurpose, Invitation, Parent
 from pennyglow.clock import get_current_time
 from pennyglow.database import db
 from pennyglow.hashing import generate_six_digit_code, hash_token
@@ -20,57 +25,101 @@ from pennyglow.services import get_service
 
 CODE_LIFETIME = timedelta(minutes=30)
 MAX_FAILURE_COUNT = 5
+WINDOW_DURATION = timedelta(hours=24)
+MAX_WINDOW_REQUEST_COUNT = 8
+MAX_WINDOW_FAILURE_COUNT = 10
 
 
-def request_email_code(email: str, purpose: EmailCodePurpose) -> None:
+def request_email_code(
+    email: str, purpose: EmailCodePurpose, invitation: Invitation | None = None
+) -> None:
     """Replace any earlier code. Does the same work whether or not email has an account."""
-    values = {
-        "id": uuid.uuid4(),
-        "code_hash": None,
-        "failure_count": 0,
-        "expires_at": get_current_time() + CODE_LIFETIME,
-    }
-    email_code_id = db.session.execute(
+    email_code = _lock_or_create_email_code(email, purpose)
+    _count_request(email_code)
+    email_code.id = uuid.uuid4()  # The job of an earlier request then finds no row.
+    email_code.code_hash = None
+    email_code.failure_count = 0
+    email_code.invitation = invitation
+    email_code.expires_at = (
+        invitation.expires_at if invitation else get_current_time() + CODE_LIFETIME
+    )
+    enqueue_job(send_email_code, email_code.id)
+
+
+def _lock_or_create_email_code(email: str, purpose: EmailCodePurpose) -> EmailCode:
+    return db.session.scalars(
         insert(EmailCode)
-        .values(email=email, purpose=purpose, **values)
-        .on_conflict_do_update(index_elements=["email", "purpose"], set_=values)
-        .returning(EmailCode.id)
-    ).scalar_one()
-    enqueue_job(send_email_code, email_code_id)
+        .values(email=email, purpose=purpose, expires_at=get_current_time())
+        .on_conflict_do_update(index_elements=["email", "purpose"], set_={"email": email})
+        .returning(EmailCode)
+    ).one()
+
+
+def _count_request(email_code: EmailCode) -> None:
+    now = get_current_time()
+    if email_code.window_ends_at <= now:
+        email_code.window_ends_at = now + WINDOW_DURATION
+        email_code.window_request_count = email_code.window_failure_count = 0
+    if (
+        email_code.window_request_count >= MAX_WINDOW_REQUEST_COUNT
+        or email_code.window_failure_count >= MAX_WINDOW_FAILURE_COUNT
+    ):
+        raise EmailCodeLimitError(
+            f"address accepts no {email_code.purpose} code until {email_code.window_ends_at}",
+            details={"count": math.ceil((email_code.window_ends_at - now) / timedelta(hours=1))},
+        )
+    email_code.window_request_count += 1
 
 
 @register_job
 def send_email_code(email_code_id: uuid.UUID) -> None:
     email_code = db.session.get(EmailCode, email_code_id, with_for_update=True)
-    if email_code is None:
-        return
-    has_account = db.session.scalar(select(Parent.id).filter_by(auth_subject=email_code.email))
-    if email_code.purpose is EmailCodePurpose.SIGN_UP and has_account:
-        subject, body = emails.EXISTING_ACCOUNT
-    else:
-        code = generate_six_digit_code()
-        email_code.code_hash = hash_token(code)
-        subject, body = emails.render_code_email(email_code.purpose, code)
-    get_service(Mailer).send_email(email_code.email, subject, body)
+    if email_code and (message := _create_message(email_code)):
+        get_service(Mailer).send_email(email_code.email, *message)
 
 
-def consume_email_code(email: str, purpose: EmailCodePurpose, code: str) -> None:
+def _create_message(email_code: EmailCode) -> tuple[str, str] | None:
+    """Return the subject and body, generating a code only if the address can use one."""
+    parent = db.session.scalar(select(Parent).filter_by(auth_subject=email_code.email))
+    match email_code.purpose:
+        case EmailCodePurpose.SIGN_UP if parent:
+            return emails.EXISTING_ACCOUNT
+        case EmailCodePurpose.PASSWORD_RESET if parent is None:
+            return None
+        case EmailCodePurpose.INVITATION if email_code.invitation is None:
+            return None
+        case EmailCodePurpose.INVITATION if parent and parent.family_id:
+            return emails.EXISTING_FAMILY
+    code = generate_six_digit_code()
+    email_code.code_hash = hash_token(code)
+    if email_code.invitation:
+        return emails.render_invitation_email(email_code.invitation.family.name, code)
+    return emails.render_code_email(email_code.purpose, code)
+
+
+def consume_email_code(email: str, purpose: EmailCodePurpose, code: str) -> EmailCode:
     email_code = db.session.scalar(
         select(EmailCode)
         .filter_by(email=email, purpose=purpose)
         .where(EmailCode.expires_at > get_current_time())
         .where(EmailCode.failure_count < MAX_FAILURE_COUNT)
+        .where(EmailCode.window_failure_count < MAX_WINDOW_FAILURE_COUNT)
         .with_for_update()
     )
     if email_code and hmac.compare_digest(email_code.code_hash or "", hash_token(code)):
         db.session.delete(email_code)
-        return
+        return email_code
     if email_code:
         email_code.failure_count += 1
-        db.session.commit()  # The count must outlast the refusal.
+        email_code.window_failure_count += 1
+        db.session.commit()  # The counts must outlast the refusal.
     raise InvalidEmailCodeError("code is incorrect, used or expired")
 
 
 @register_periodic_job(timedelta(hours=1))
 def delete_expired_email_codes() -> None:
-    db.session.execute(delete(EmailCode).where(EmailCode.expires_at <= get_current_time()))
+    now = get_current_time()
+    db.session.execute(delete(Invitation).where(Invitation.expires_at <= now))
+    db.session.execute(
+        delete(EmailCode).where(EmailCode.expires_at <= now, EmailCode.window_ends_at <= now)
+    )

@@ -8,6 +8,7 @@ CODE_INSTRUCTIONS = {
         "By typing it into the app, you confirm that you are the parent or guardian and agree "
         "that Pennyglow may keep your children's information as the privacy notice describes."
     ),
+    EmailCodePurpose.PASSWORD_RESET: "Type it into the app to choose a new password.",
 }
 
 EXISTING_ACCOUNT = (
@@ -15,6 +16,20 @@ EXISTING_ACCOUNT = (
     "Someone tried to create a Pennyglow account with this address, but you already have one.\n\n"
     "Open the app and sign in, or choose “Forgot password?”. If it wasn’t you, there is nothing "
     "you need to do.",
+)
+
+EXISTING_FAMILY = (
+    "You’re invited to a family on Pennyglow",
+    "Someone invited this address to join their family on Pennyglow, but your account already "
+    "belongs to a family. They have not been told that you have an account.\n\n"
+    "To join them, ask for an invitation to another address. Otherwise there is nothing you "
+    "need to do.",
+)
+
+PASSWORD_CHANGED = (
+    "Your Pennyglow password has changed",
+    "Your password was just changed, and your other devices were signed out.\n\n"
+    "If it wasn’t you, open the app and choose “Forgot password?” straight away.",
 )
 
 CONSENT_CONFIRMATION = (
@@ -31,4 +46,14 @@ def render_code_email(purpose: EmailCodePurpose, code: str) -> tuple[str, str]:
         f"{code} is your Pennyglow code",
         f"Your code is {code}\n\n{CODE_INSTRUCTIONS[purpose]}\n\n"
         "It works once, for 30 minutes. If you didn’t ask for it, you can ignore this email.",
+    )
+
+
+def render_invitation_email(family_name: str, code: str) -> tuple[str, str]:
+    return (
+        "You’re invited to a family on Pennyglow",
+        f"Your code is {code}\n\nYou’re invited to join “{family_name}” as a co-parent.\n\n"
+        "Open Pennyglow, tap “I’m a parent”, then “I have an invitation”, and type this email "
+        "address and the code. If you have started setting up a family, sign out first.\n\n"
+        "The code works once, for 7 days. If you don’t know this family, ignore this email.",
     )

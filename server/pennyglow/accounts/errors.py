@@ -38,3 +38,16 @@ class DeviceRemovedError(ApiError):
 
 class ConsentRequiredError(ApiError):
     code = "consent_required"
+
+
+class EmailCodeLimitError(ApiError):
+    code = "email_code_limit_reached"
+    status = 429
+
+
+class CoparentLimitError(ApiError):
+    code = "coparent_limit_reached"
+
+
+class AlreadyInFamilyError(ApiError):
+    code = "already_in_family"

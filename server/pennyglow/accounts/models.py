@@ -1,12 +1,14 @@
 import enum
 import uuid
 from datetime import datetime
+from typing import cast
 
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from pennyglow.database import Base, ChildId, CreatedAt, PrimaryKey
-from pennyglow.families.models import Child
+from pennyglow.clock import get_current_time
+from pennyglow.database import Base, ChildId, CreatedAt, FamilyId, PrimaryKey
+from pennyglow.families.models import Child, Family
 
 
 class ParentRole(enum.StrEnum):
@@ -17,6 +19,8 @@ class ParentRole(enum.StrEnum):
 class EmailCodePurpose(enum.StrEnum):
     SIGN_UP = "sign_up"
     CONSENT = "consent"
+    PASSWORD_RESET = "password_reset"
+    INVITATION = "invitation"
 
 
 class Parent(Base):
@@ -60,8 +64,26 @@ class Device(Base):
     parent: Mapped[Parent | None] = relationship()
     child: Mapped[Child | None] = relationship()
 
+    @property
+    def user_name(self) -> str:
+        return self.child.name if self.child else cast(Parent, self.parent).display_name
+
+
+class Invitation(Base):
+    __tablename__ = "invitation"
+    __table_args__ = (UniqueConstraint("family_id", "email"),)
+
+    id: Mapped[PrimaryKey]
+    family_id: Mapped[FamilyId]
+    email: Mapped[str]
+    expires_at: Mapped[datetime]
+
+    family: Mapped[Family] = relationship()
+
 
 class EmailCode(Base):
+    """The latest code for an address and purpose. The window's counts outlast each code."""
+
     __tablename__ = "email_code"
     __table_args__ = (UniqueConstraint("email", "purpose"),)
 
@@ -71,6 +93,14 @@ class EmailCode(Base):
     code_hash: Mapped[str | None]  # Set by the job that generates and mails the code.
     failure_count: Mapped[int] = mapped_column(default=0)
     expires_at: Mapped[datetime]
+    invitation_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("invitation.id", ondelete="SET NULL"), index=True
+    )
+    window_ends_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    window_request_count: Mapped[int] = mapped_column(default=0)
+    window_failure_count: Mapped[int] = mapped_column(default=0)
+
+    invitation: Mapped[Invitation | None] = relationship()
 
 
 class PairingCode(Base):

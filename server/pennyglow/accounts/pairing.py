@@ -8,7 +8,7 @@ from sqlalchemy import delete, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from pennyglow.accounts.consent import require_consent
-from pennyglow.accounts.devices import issue_tokens, lock_paired_device
+from pennyglow.accounts.devices import issue_tokens, lock_devices, lock_paired_device, revoke_tokens
 from pennyglow.accounts.errors import (
     InvalidPairingError,
     InvalidPinError,
@@ -27,7 +27,7 @@ from pennyglow.database import db
 from pennyglow.families.models import Child
 from pennyglow.families.schemas import ChildSummary
 from pennyglow.families.service import lock_child
-from pennyglow.hashing import generate_six_digit_code, hash_token, verify_password
+from pennyglow.hashing import generate_six_digit_code, hash_password, hash_token, verify_password
 from pennyglow.realtime.events import publish_change, publish_event
 
 CODE_LIFETIME = timedelta(minutes=10)
@@ -93,6 +93,15 @@ def unlock_profile(request: UnlockRequest) -> TokenResponse:
     device.pin_failure_count = 0
     device.previous_refresh_token_hash = None
     return issue_tokens(device)
+
+
+def reset_pin(child: Child, pin: str) -> None:
+    """Replace the PIN. Each paired profile stays on its device and asks for the new one."""
+    child.pin_hash = hash_password(pin)
+    for device in lock_devices(child):
+        device.pin_failure_count = 0
+        device.locked_until = None
+        revoke_tokens(device)
 
 
 def _require_no_lockout(device: Device) -> None:

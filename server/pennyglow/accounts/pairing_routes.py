@@ -39,6 +39,13 @@ def record_consent(body: ConsentRequest) -> None:
     consent.record_consent(get_current_family(), get_current_parent(), body.code)
 
 
+@blueprint.delete("/consent")
+@blueprint.allow(*PARENT_ROLES, when_lapsed=True)
+@blueprint.output({}, status_code=204)
+def withdraw_consent() -> None:
+    consent.withdraw_consent(get_current_family())
+
+
 @blueprint.post("/pair/code")
 @blueprint.allow(*PARENT_ROLES, when_lapsed=True)
 @blueprint.input(PairingCodeRequest, arg_name="body")

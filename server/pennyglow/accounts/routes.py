@@ -1,8 +1,10 @@
 from pennyglow.accounts import devices, service
+from pennyglow.accounts.coparent_routes import blueprint as coparent_blueprint
 from pennyglow.accounts.email_codes import request_email_code
 from pennyglow.accounts.models import Device, EmailCodePurpose
 from pennyglow.accounts.pairing_routes import blueprint as pairing_blueprint
 from pennyglow.accounts.schemas import (
+    AccountRequest,
     EmailRequest,
     FamilySetupRequest,
     ParentSummary,
@@ -14,6 +16,7 @@ from pennyglow.accounts.schemas import (
     SignUpRequest,
     TokenResponse,
 )
+from pennyglow.accounts.security_routes import blueprint as security_blueprint
 from pennyglow.api.blueprint import FeatureBlueprint
 from pennyglow.api.principal import (
     PARENT_ROLES,
@@ -28,6 +31,8 @@ from pennyglow.families.schemas import FamilyResponse
 
 blueprint = FeatureBlueprint("accounts", __name__)
 blueprint.register_blueprint(pairing_blueprint)
+blueprint.register_blueprint(coparent_blueprint)
+blueprint.register_blueprint(security_blueprint)
 
 
 @blueprint.post("/auth/sign-up-code")
@@ -103,3 +108,11 @@ def get_session() -> SessionResponse:
 @blueprint.output(FamilyResponse, status_code=201)
 def set_up_family(body: FamilySetupRequest) -> FamilyResponse:
     return FamilyResponse.model_validate(service.set_up_family(get_current_parent(), body))
+
+
+@blueprint.put("/account")
+@blueprint.allow(*PARENT_ROLES)
+@blueprint.input(AccountRequest, arg_name="body")
+@blueprint.output({}, status_code=204)
+def update_account(body: AccountRequest) -> None:
+    service.rename_parent(get_current_parent(), body.display_name)

@@ -15,6 +15,7 @@ from pennyglow.api.schemas import (
     SixDigitCode,
     limit_text,
 )
+from pennyglow.families.models import Avatar
 from pennyglow.families.schemas import (
     MAX_CHILD_COUNT,
     ChildSummary,
@@ -24,6 +25,7 @@ from pennyglow.families.schemas import (
 )
 
 DeviceName = Annotated[str, limit_text(100)]
+DisplayName = Annotated[str, limit_text(40)]
 OpaqueToken = Annotated[str, Field(min_length=1, max_length=200)]
 
 
@@ -33,7 +35,7 @@ class EmailRequest(RequestSchema):
 
 class SignUpRequest(EmailRequest):
     code: SixDigitCode
-    display_name: Annotated[str, limit_text(40)]
+    display_name: DisplayName
     password: NewPassword
     device_name: DeviceName
 
@@ -45,6 +47,24 @@ class SignInRequest(EmailRequest):
 
 class PasswordRequest(RequestSchema):
     password: Password
+
+
+class PasswordResetRequest(EmailRequest):
+    code: SixDigitCode
+    password: NewPassword
+    device_name: DeviceName
+
+
+class PasswordChangeRequest(PasswordRequest):
+    new_password: NewPassword
+
+
+class AccountRequest(RequestSchema):
+    display_name: DisplayName
+
+
+class PinRequest(RequestSchema):
+    pin: Pin
 
 
 class RefreshRequest(RequestSchema):
@@ -107,3 +127,30 @@ class SessionResponse(Schema):
     email: str | None
     family: FamilyResponse | None
     parents: list[ParentSummary]
+
+
+class DeviceSummary(Schema):
+    id: uuid.UUID
+    name: str
+    paired_at: datetime
+    user_name: str
+    avatar: Avatar | None  # None for a parent.
+
+
+class DeviceListResponse(Schema):
+    devices: list[DeviceSummary]
+
+
+class InvitationSummary(Schema):
+    id: uuid.UUID
+    email: str
+    expires_at: datetime
+
+
+class ParentDetail(ParentSummary):
+    email: str
+
+
+class ParentListResponse(Schema):
+    parents: list[ParentDetail]
+    invitations: list[InvitationSummary]

@@ -6,7 +6,11 @@ from sqlalchemy import select
 
 from pennyglow.accounts.devices import issue_tokens
 from pennyglow.accounts.email_codes import consume_email_code
-from pennyglow.accounts.errors import InvalidCredentialsError, InvalidPasswordError
+from pennyglow.accounts.errors import (
+    InvalidCredentialsError,
+    InvalidEmailCodeError,
+    InvalidPasswordError,
+)
 from pennyglow.accounts.models import Device, EmailCodePurpose, Parent
 from pennyglow.accounts.schemas import (
     FamilySetupRequest,
@@ -19,10 +23,13 @@ from pennyglow.database import db
 from pennyglow.families.models import Family
 from pennyglow.families.service import create_child, create_family
 from pennyglow.hashing import hash_password, verify_password
+from pennyglow.realtime.events import publish_change
 
 
 def sign_up_parent(request: SignUpRequest) -> SignInResponse:
     consume_email_code(request.email, EmailCodePurpose.SIGN_UP, request.code)
+    if find_parent(request.email):
+        raise InvalidEmailCodeError("code predates the account that now has this address")
     parent = Parent(
         auth_subject=request.email,
         password_hash=hash_password(request.password),
@@ -32,7 +39,7 @@ def sign_up_parent(request: SignUpRequest) -> SignInResponse:
 
 
 def sign_in_parent(request: SignInRequest) -> SignInResponse:
-    parent = db.session.scalar(select(Parent).filter_by(auth_subject=request.email))
+    parent = find_parent(request.email)
     is_match = verify_password(request.password, parent.password_hash if parent else None)
     if parent is None or not is_match:
         raise InvalidCredentialsError("email and password do not match an account")
@@ -41,6 +48,8 @@ def sign_in_parent(request: SignInRequest) -> SignInResponse:
 
 def create_parent_device(parent: Parent, device_name: str) -> SignInResponse:
     tokens = issue_tokens(Device(parent=parent, name=device_name))
+    if parent.family_id:
+        publish_change(parent.family_id, "devices")
     return SignInResponse(**tokens.model_dump(), parent=ParentSummary.model_validate(parent))
 
 
@@ -59,6 +68,16 @@ def set_up_family(parent: Parent, request: FamilySetupRequest) -> Family:
     for child_request in request.children:
         create_child(family, child_request)
     return family
+
+
+def rename_parent(parent: Parent, display_name: str) -> None:
+    parent.display_name = display_name
+    if parent.family_id:
+        publish_change(parent.family_id, "family")
+
+
+def find_parent(email: str) -> Parent | None:
+    return db.session.scalar(select(Parent).filter_by(auth_subject=email))
 
 
 def list_parents(family_id: uuid.UUID) -> list[Parent]:

@@ -45,6 +45,8 @@ class Family(Base):
     )
     trial_ends_at: Mapped[datetime]
     subscription_ended_at: Mapped[datetime | None]
+    deletion_scheduled_at: Mapped[datetime | None]
+    deletion_warning_count: Mapped[int] = mapped_column(default=0)
     consented_at: Mapped[datetime | None]
     private_mode: Mapped[bool] = mapped_column(default=False)
     private_key_id: Mapped[str | None]

@@ -51,6 +51,10 @@ class NewChildRequest(ChildProfileRequest):
     pin: Pin
 
 
+class CompassAccessRequest(RequestSchema):
+    is_enabled: bool
+
+
 class ChildSummary(Schema):
     id: uuid.UUID
     name: str

@@ -8,7 +8,12 @@ from pennyglow.api.idempotency import find_replayed_record
 from pennyglow.clock import get_current_time
 from pennyglow.database import db
 from pennyglow.families.models import Child, Family
-from pennyglow.families.schemas import MAX_CHILD_COUNT, FamilySettingsRequest, NewChildRequest
+from pennyglow.families.schemas import (
+    MAX_CHILD_COUNT,
+    ChildProfileRequest,
+    FamilySettingsRequest,
+    NewChildRequest,
+)
 from pennyglow.hashing import hash_password
 from pennyglow.realtime.events import publish_change
 
@@ -21,11 +26,24 @@ class ChildLimitError(ApiError):
     code = "child_limit_reached"
 
 
+class CurrencyLockedError(ApiError):
+    code = "currency_locked"
+
+
 def create_family(settings: FamilySettingsRequest) -> Family:
     family = Family(**settings.model_dump(), trial_ends_at=get_current_time() + TRIAL_DURATION)
     db.session.add(family)
     db.session.flush()
     return family
+
+
+def update_family(family: Family, settings: FamilySettingsRequest) -> None:
+    lock_family(family)
+    if family.is_currency_locked and settings.currency != family.currency:
+        raise CurrencyLockedError(f"family {family.id} has transactions in {family.currency}")
+    for name, value in settings:
+        setattr(family, name, value)
+    publish_change(family.id, "family")
 
 
 def create_child(family: Family, request: NewChildRequest) -> Child:
@@ -42,6 +60,18 @@ def create_child(family: Family, request: NewChildRequest) -> Child:
     db.session.flush()
     publish_change(family.id, "family")
     return child
+
+
+def update_child(child: Child, request: ChildProfileRequest) -> None:
+    if request.birth_year != child.birth_year:
+        validate_birth_year(child.family, request.birth_year)
+    child.name, child.birth_year, child.avatar = request.name, request.birth_year, request.avatar
+    publish_change(child.family_id, "family")
+
+
+def set_compass_access(child: Child, is_enabled: bool) -> None:
+    child.is_compass_enabled = is_enabled
+    publish_change(child.family_id, "family", child_id=child.id)
 
 
 def validate_birth_year(family: Family, birth_year: int) -> None:

@@ -1,6 +1,8 @@
 import uuid
+from datetime import timedelta
 
-from pennyglow.accounts.models import Device, Parent
+from pennyglow.accounts.models import Device, Invitation, Parent, ParentRole
+from pennyglow.clock import get_current_time
 from pennyglow.hashing import hash_password
 from tests.support import save_record
 
@@ -19,3 +21,14 @@ def create_parent(family, **overrides):
 
 def create_device(child):
     return save_record(Device(child=child, name="Tablet"))
+
+
+def create_coparent(child):
+    return create_parent(child.family, role=ParentRole.COPARENT, display_name="Ben")
+
+
+def create_invitation(child):
+    expires_at = get_current_time() + timedelta(days=7)
+    return save_record(
+        Invitation(family_id=child.family_id, email="ben@example.com", expires_at=expires_at)
+    )
