@@ -12,6 +12,7 @@ import { observeDeviceState } from './api/network';
 import { ProfileStoreContext } from './auth/profileHooks';
 import { ProfileStore } from './auth/profileStore';
 import { RootNavigator } from './navigation/RootNavigator';
+import { registerPhotoCleanup } from './offline/photoCleanup';
 import { type AppServices, ServicesContext } from './services/appServices';
 import { usePreferences } from './services/preferences';
 import { ThemeScope } from './theme/ThemeScope';
@@ -22,6 +23,7 @@ export function createApp(services: AppServices): ComponentType {
   const profileStore = new ProfileStore(services.secureStorage);
   void SplashScreen.preventAutoHideAsync();
   void profileStore.loadProfiles();
+  registerPhotoCleanup(profileStore, services.photoFiles);
   observeDeviceState();
 
   return function App() {
