@@ -44,6 +44,9 @@ export const fieldLimits = {
     deviceSecret: {"maxLength":200,"minLength":1},
     refreshToken: {"maxLength":200,"minLength":1},
   },
+  SeenCelebrationsRequest: {
+    celebrationIds: {"maxItems":500,"minItems":1},
+  },
   SignInRequest: {
     deviceName: {"maxLength":100,"minLength":1},
     password: {"maxLength":200,"minLength":1},
@@ -52,6 +55,9 @@ export const fieldLimits = {
     deviceName: {"maxLength":100,"minLength":1},
     displayName: {"maxLength":40,"minLength":1},
     password: {"maxLength":200,"minLength":10},
+  },
+  StreakPauseRequest: {
+    dayCount: {"maximum":30,"minimum":1},
   },
   UnlockRequest: {
     deviceSecret: {"maxLength":200,"minLength":1},

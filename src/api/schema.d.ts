@@ -205,6 +205,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/celebrations": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Unseen Celebrations */
+        get: operations["list_unseen_celebrations"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/celebrations/seen": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark Celebrations Seen */
+        post: operations["mark_celebrations_seen"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/children": {
         parameters: {
             query?: never;
@@ -268,6 +302,57 @@ export interface paths {
         put: operations["reset_pin"];
         post?: never;
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/children/{child_id}/streak": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Streak */
+        get: operations["get_streak"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/children/{child_id}/streak-pauses": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Streak Pause */
+        post: operations["create_streak_pause"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/children/{child_id}/streak-pauses/{streak_pause_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** End Streak Pause */
+        delete: operations["end_streak_pause"];
         options?: never;
         head?: never;
         patch?: never;
@@ -629,6 +714,40 @@ export interface components {
          * @enum {string}
          */
         Avatar: "fox" | "frog" | "owl" | "rabbit" | "bear" | "cat" | "panda" | "penguin";
+        /**
+         * CelebrationGroup
+         * @description Celebrations that play as one. A group of several is a merged celebration.
+         */
+        CelebrationGroup: {
+            /** Celebrations */
+            celebrations: components["schemas"]["CelebrationResponse"][];
+        };
+        /**
+         * CelebrationKind
+         * @enum {string}
+         */
+        CelebrationKind: "approval" | "bonus" | "gift" | "paid_job" | "goal" | "milestone" | "payday";
+        /** CelebrationResponse */
+        CelebrationResponse: {
+            /** Amount */
+            amount: number | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["CelebrationKind"];
+            /** Note */
+            note: string | null;
+            /** Savedamount */
+            savedAmount: number | null;
+            /** Streaklength */
+            streakLength: number | null;
+            /** Title */
+            title: string | null;
+            /** Tokencount */
+            tokenCount: number | null;
+        };
         /** ChildProfile */
         ChildProfile: {
             avatar: components["schemas"]["Avatar"];
@@ -676,6 +795,11 @@ export interface components {
              */
             code: string;
         };
+        /**
+         * DayStatus
+         * @enum {string}
+         */
+        DayStatus: "open" | "active" | "pending" | "exempt" | "shielded" | "missed";
         /** DeviceListResponse */
         DeviceListResponse: {
             /** Devices */
@@ -713,7 +837,7 @@ export interface components {
              * Code
              * @enum {string}
              */
-            code: "already_in_family" | "child_limit_reached" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "device_removed" | "email_code_limit_reached" | "forbidden" | "image_too_large" | "inactive_purchase" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "not_found" | "photo_unavailable" | "profile_locked" | "purchase_in_use" | "rate_limited" | "request_too_large" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
+            code: "already_in_family" | "child_limit_reached" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "device_removed" | "email_code_limit_reached" | "forbidden" | "image_too_large" | "inactive_purchase" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "not_found" | "pause_overlaps" | "photo_unavailable" | "profile_locked" | "purchase_in_use" | "rate_limited" | "request_too_large" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
             /** Details */
             details: {
                 [key: string]: string | number;
@@ -1026,6 +1150,11 @@ export interface components {
             /** Refreshtoken */
             refreshToken: string;
         };
+        /** SeenCelebrationsRequest */
+        SeenCelebrationsRequest: {
+            /** Celebrationids */
+            celebrationIds: string[];
+        };
         /** SessionResponse */
         SessionResponse: {
             /**
@@ -1083,6 +1212,120 @@ export interface components {
          * @enum {string}
          */
         Store: "app_store" | "google_play";
+        /** StreakDaySummary */
+        StreakDaySummary: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            status: components["schemas"]["DayStatus"];
+        };
+        /** StreakDetails */
+        StreakDetails: {
+            /** Daysuntilshield */
+            daysUntilShield: number | null;
+            /**
+             * Firstdate
+             * Format: date
+             */
+            firstDate: string;
+            /** Maxshieldcount */
+            maxShieldCount: number;
+            /** Milestones */
+            milestones: number[];
+            /**
+             * Monthdays
+             * @description The month's days to today
+             */
+            monthDays: components["schemas"]["StreakDaySummary"][];
+            /**
+             * Pauses
+             * @description Current and planned pauses
+             */
+            pauses: components["schemas"]["StreakPauseResponse"][];
+            summary: components["schemas"]["StreakSummary"];
+        };
+        /**
+         * StreakNotice
+         * @description A shield or a reset in the past week, with no active day after it.
+         */
+        StreakNotice: {
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "shield_used" | "reset";
+            /**
+             * Length
+             * @description The streak that was kept or that ended
+             */
+            length: number;
+        };
+        /** StreakPauseRequest */
+        StreakPauseRequest: {
+            /** Daycount */
+            dayCount: number;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+        };
+        /** StreakPauseResponse */
+        StreakPauseResponse: {
+            /**
+             * Enddate
+             * Format: date
+             */
+            endDate: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+        };
+        /** StreakSummary */
+        StreakSummary: {
+            /** Bestlength */
+            bestLength: number;
+            /** Familylength */
+            familyLength: number;
+            /** Ispaused */
+            isPaused: boolean;
+            /** Length */
+            length: number;
+            /** Nextmilestone */
+            nextMilestone: number | null;
+            notice: components["schemas"]["StreakNotice"] | null;
+            /** Shieldcount */
+            shieldCount: number;
+            /**
+             * Today
+             * Format: date
+             */
+            today: string;
+            /**
+             * Week
+             * @description Monday to Sunday
+             */
+            week: components["schemas"]["StreakDaySummary"][];
+        };
         /** SubscriptionResponse */
         SubscriptionResponse: {
             /** Configuredstores */
@@ -1117,6 +1360,11 @@ export interface components {
              * @example 4821
              */
             pin: string;
+        };
+        /** UnseenCelebrationsResponse */
+        UnseenCelebrationsResponse: {
+            /** Groups */
+            groups: components["schemas"]["CelebrationGroup"][];
         };
     };
     responses: never;
@@ -1505,6 +1753,66 @@ export interface operations {
             };
         };
     };
+    list_unseen_celebrations: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UnseenCelebrationsResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    mark_celebrations_seen: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["SeenCelebrationsRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     create_child: {
         parameters: {
             query?: never;
@@ -1618,6 +1926,104 @@ export interface operations {
                 "application/json": components["schemas"]["PinRequest"];
             };
         };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_streak: {
+        parameters: {
+            query?: {
+                month?: string | null;
+            };
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StreakDetails"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_streak_pause: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["StreakPauseRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StreakPauseResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    end_streak_pause: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                child_id: string;
+                streak_pause_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
         responses: {
             /** @description Successful response */
             204: {

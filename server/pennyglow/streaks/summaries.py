@@ -1,0 +1,143 @@
+"""Reads for the screens. Each loads a bounded window of rows, whatever the history's length.
+
+A read writes only if it is the family's first use of a date and the periodic job has not run.
+"""
+
+import uuid
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, timedelta
+from itertools import pairwise
+
+from sqlalchemy import Row, func, select
+
+from pennyglow.database import db
+from pennyglow.families.models import Child, Family
+from pennyglow.streaks.days import close_family_days, list_dates
+from pennyglow.streaks.models import FamilyStreakDay, StreakDay
+from pennyglow.streaks.pauses import list_unfinished_pauses
+from pennyglow.streaks.rules import (
+    DAYS_PER_SHIELD,
+    MAX_SHIELD_COUNT,
+    MILESTONES,
+    DayStatus,
+    StreakState,
+    get_next_milestone,
+)
+from pennyglow.streaks.schemas import (
+    StreakDaySummary,
+    StreakDetails,
+    StreakNotice,
+    StreakPauseResponse,
+    StreakSummary,
+)
+
+# The past week, and the day before it, which holds the length that a reset ended.
+SUMMARY_WINDOW = timedelta(days=8)
+
+RecentDay = Row[uuid.UUID, date, StreakState, bool, int]
+
+
+@dataclass(frozen=True)
+class FamilyStreaks:
+    family_length: int
+    summaries_by_child_id: dict[uuid.UUID, StreakSummary]
+
+
+def get_streak_summary(child: Child) -> StreakSummary:
+    """One SQL statement."""
+    return _load_summaries(child.family, [child])[child.id]
+
+
+def get_family_streaks(family: Family) -> FamilyStreaks:
+    """One SQL statement, given that family.children is loaded."""
+    summaries = _load_summaries(family, family.children)
+    family_length = max((summary.family_length for summary in summaries.values()), default=0)
+    return FamilyStreaks(family_length, summaries)
+
+
+def get_streak_details(child: Child, month: date | None) -> StreakDetails:
+    """month is the first date of the calendar's month. None selects the current month."""
+    summary = get_streak_summary(child)
+    first_date = month or summary.today.replace(day=1)
+    next_month = (first_date + timedelta(days=31)).replace(day=1)
+    is_own_day = StreakDay.child_id == child.id
+    month_days = db.session.execute(
+        select(StreakDay.day, StreakDay.state)
+        .where(is_own_day, StreakDay.day >= first_date, StreakDay.day < next_month)
+        .order_by(StreakDay.day)
+    )
+    can_earn_shield = summary.shield_count < MAX_SHIELD_COUNT
+    days_until_shield = DAYS_PER_SHIELD - summary.length % DAYS_PER_SHIELD
+    return StreakDetails(
+        summary=summary,
+        milestones=list(MILESTONES),
+        max_shield_count=MAX_SHIELD_COUNT,
+        days_until_shield=days_until_shield if can_earn_shield else None,
+        first_date=db.session.scalars(select(func.min(StreakDay.day)).where(is_own_day)).one(),
+        month_days=[StreakDaySummary(date=day, status=state.status) for day, state in month_days],
+        pauses=[StreakPauseResponse.model_validate(row) for row in list_unfinished_pauses(child)],
+    )
+
+
+def _load_summaries(family: Family, children: Sequence[Child]) -> dict[uuid.UUID, StreakSummary]:
+    today = family.today
+    child_ids = [child.id for child in children]
+    statement = (
+        select(
+            StreakDay.child_id,
+            StreakDay.day,
+            StreakDay.state,
+            StreakDay.is_paused,
+            FamilyStreakDay.length,
+        )
+        .join(FamilyStreakDay, FamilyStreakDay.day == StreakDay.day)
+        .where(
+            StreakDay.child_id.in_(child_ids),
+            StreakDay.day >= today - SUMMARY_WINDOW,
+            FamilyStreakDay.family_id == family.id,
+            FamilyStreakDay.day >= today - SUMMARY_WINDOW,
+        )
+        .order_by(StreakDay.day)
+    )
+    rows = db.session.execute(statement).all()
+    if sum(row.day == today for row in rows) < len(child_ids):
+        close_family_days(family)
+        rows = db.session.execute(statement).all()
+    return {
+        child_id: _summarize_days([row for row in rows if row.child_id == child_id], today)
+        for child_id in child_ids
+    }
+
+
+def _summarize_days(rows: Sequence[RecentDay], today: date) -> StreakSummary:
+    # The last row is dated after today if the family has moved to an earlier time zone.
+    _, _, state, _, family_length = rows[-1]
+    statuses = {row.day: row.state.status for row in rows if row.day <= today}
+    monday = today - timedelta(days=today.weekday())
+    return StreakSummary(
+        today=today,
+        length=state.length,
+        best_length=state.best_length,
+        shield_count=state.shield_count,
+        next_milestone=get_next_milestone(state.length),
+        is_paused=any(row.is_paused for row in rows if row.day == today),
+        week=[
+            StreakDaySummary(date=day, status=statuses.get(day, DayStatus.OPEN))
+            for day in list_dates(monday, monday + timedelta(days=6))
+        ],
+        notice=_find_notice(rows),
+        family_length=family_length,
+    )
+
+
+def _find_notice(rows: Sequence[RecentDay]) -> StreakNotice | None:
+    for row, previous_row in pairwise(reversed(rows)):
+        status, previous_length = row.state.status, previous_row.state.length
+        if status is DayStatus.ACTIVE:
+            return None
+        if status is DayStatus.SHIELDED:
+            return StreakNotice(kind="shield_used", date=row.day, length=previous_length)
+        if status is DayStatus.MISSED and previous_length > 0:
+            return StreakNotice(kind="reset", date=row.day, length=previous_length)
+    return None
