@@ -26,7 +26,14 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
-      'import/order': ['error', { 'newlines-between': 'always', alphabetize: { order: 'asc' } }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // tsc reports these, and faster.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
