@@ -43,7 +43,7 @@ def record_transaction(
     if balance + amount < 0:
         raise InsufficientBalanceError(
             f"amount {-amount} exceeds {account} balance {balance}",
-            details={"account": account.value, "balance": balance},
+            details={"account": account.value, "balanceAmount": balance},
         )
     setattr(child, account, balance + amount)
     if transaction_type in EARNING_TYPES:
