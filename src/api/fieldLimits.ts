@@ -4,6 +4,10 @@ export const fieldLimits = {
   AccountRequest: {
     displayName: {"maxLength":40,"minLength":1},
   },
+  AdjustmentRequest: {
+    amount: {"maximum":99999999,"minimum":-99999999},
+    note: {"maxLength":80,"minLength":1},
+  },
   ChildProfileRequest: {
     birthYear: {"maximum":2200,"minimum":2000},
     name: {"maxLength":30,"minLength":1},
@@ -19,9 +23,27 @@ export const fieldLimits = {
   FamilySetupRequest: {
     children: {"maxItems":12,"minItems":1},
   },
+  GiftRequest: {
+    amount: {"maximum":99999999,"minimum":1},
+    sender: {"maxLength":40,"minLength":1},
+  },
+  GoalPositionRequest: {
+    index: {"minimum":0},
+  },
+  GoalPurchaseRequest: {
+    amount: {"maximum":99999999,"minimum":1},
+  },
+  GoalRequest: {
+    name: {"maxLength":40,"minLength":1},
+    target: {"maximum":99999999,"minimum":1},
+  },
   NewChildRequest: {
     birthYear: {"maximum":2200,"minimum":2000},
     name: {"maxLength":30,"minLength":1},
+  },
+  NewGoalRequest: {
+    name: {"maxLength":40,"minLength":1},
+    target: {"maximum":99999999,"minimum":1},
   },
   PairingClaimRequest: {
     deviceName: {"maxLength":100,"minLength":1},
@@ -56,8 +78,15 @@ export const fieldLimits = {
     displayName: {"maxLength":40,"minLength":1},
     password: {"maxLength":200,"minLength":10},
   },
+  SpendRequest: {
+    amount: {"maximum":99999999,"minimum":1},
+    note: {"maxLength":80,"minLength":1},
+  },
   StreakPauseRequest: {
     dayCount: {"maximum":30,"minimum":1},
+  },
+  TransferRequest: {
+    amount: {"maximum":99999999,"minimum":1},
   },
   UnlockRequest: {
     deviceSecret: {"maxLength":200,"minLength":1},

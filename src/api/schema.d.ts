@@ -273,6 +273,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/children/{child_id}/adjustments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record Adjustment */
+        post: operations["record_adjustment"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/children/{child_id}/bank": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Bank Page */
+        get: operations["get_bank_page"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/children/{child_id}/compass-access": {
         parameters: {
             query?: never;
@@ -290,6 +324,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/children/{child_id}/gifts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record Gift */
+        post: operations["record_gift"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/children/{child_id}/goals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Goal */
+        post: operations["create_goal"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/children/{child_id}/pin": {
         parameters: {
             query?: never;
@@ -301,6 +369,23 @@ export interface paths {
         /** Reset Pin */
         put: operations["reset_pin"];
         post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/children/{child_id}/spends": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record Spend */
+        post: operations["record_spend"];
         delete?: never;
         options?: never;
         head?: never;
@@ -353,6 +438,23 @@ export interface paths {
         post?: never;
         /** End Streak Pause */
         delete: operations["end_streak_pause"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/children/{child_id}/transfers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record Transfer */
+        post: operations["record_transfer"];
+        delete?: never;
         options?: never;
         head?: never;
         patch?: never;
@@ -456,6 +558,58 @@ export interface paths {
         put: operations["update_family"];
         /** Set Up Family */
         post: operations["set_up_family"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/goals/{goal_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Update Goal */
+        put: operations["update_goal"];
+        post?: never;
+        /** Delete Goal */
+        delete: operations["delete_goal"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/goals/{goal_id}/position": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Move Goal */
+        put: operations["move_goal"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/goals/{goal_id}/purchase": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Purchase Goal */
+        post: operations["purchase_goal"];
         delete?: never;
         options?: never;
         head?: never;
@@ -704,16 +858,60 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /**
+         * Account
+         * @description Each value is the name of the Child column that holds the account's balance.
+         * @enum {string}
+         */
+        Account: "everyday" | "savings";
         /** AccountRequest */
         AccountRequest: {
             /** Displayname */
             displayName: string;
+        };
+        /** AdjustmentRequest */
+        AdjustmentRequest: {
+            account: components["schemas"]["Account"];
+            /**
+             * Amount
+             * @description Negative to debit
+             */
+            amount: number;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Note */
+            note: string;
         };
         /**
          * Avatar
          * @enum {string}
          */
         Avatar: "fox" | "frog" | "owl" | "rabbit" | "bear" | "cat" | "panda" | "penguin";
+        /** BankPage */
+        BankPage: {
+            /** Items */
+            items: components["schemas"]["TransactionResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+            /** @description Present on the first page only */
+            summary: components["schemas"]["BankSummary"] | null;
+        };
+        /** BankSummary */
+        BankSummary: {
+            /** Everyday */
+            everyday: number;
+            /** Goals */
+            goals: components["schemas"]["GoalResponse"][];
+            /** Lifetimeearned */
+            lifetimeEarned: number;
+            /** Savings */
+            savings: number;
+            /** Savingshistory */
+            savingsHistory: components["schemas"]["SavingsPoint"][];
+        };
         /**
          * CelebrationGroup
          * @description Celebrations that play as one. A group of several is a merged celebration.
@@ -837,7 +1035,7 @@ export interface components {
              * Code
              * @enum {string}
              */
-            code: "already_in_family" | "child_limit_reached" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "device_removed" | "email_code_limit_reached" | "forbidden" | "image_too_large" | "inactive_purchase" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "not_found" | "pause_overlaps" | "photo_unavailable" | "profile_locked" | "purchase_in_use" | "rate_limited" | "request_too_large" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
+            code: "already_in_family" | "child_limit_reached" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "device_removed" | "email_code_limit_reached" | "forbidden" | "goal_limit_reached" | "image_too_large" | "inactive_purchase" | "insufficient_balance" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "not_found" | "pause_overlaps" | "photo_unavailable" | "profile_locked" | "purchase_in_use" | "rate_limited" | "request_too_large" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
             /** Details */
             details: {
                 [key: string]: string | number;
@@ -929,6 +1127,75 @@ export interface components {
             children: components["schemas"]["NewChildRequest"][];
             settings: components["schemas"]["FamilySettingsRequest"];
         };
+        /** GiftRequest */
+        GiftRequest: {
+            account: components["schemas"]["Account"];
+            /** Amount */
+            amount: number;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Sender */
+            sender: string;
+        };
+        /**
+         * GoalIcon
+         * @enum {string}
+         */
+        GoalIcon: "star" | "bike" | "game" | "toy" | "book" | "music" | "clothes" | "art" | "pet" | "trip" | "gift" | "tools";
+        /**
+         * GoalKind
+         * @enum {string}
+         */
+        GoalKind: "personal" | "business";
+        /** GoalPositionRequest */
+        GoalPositionRequest: {
+            /** Index */
+            index: number;
+        };
+        /** GoalPurchaseRequest */
+        GoalPurchaseRequest: {
+            /** Amount */
+            amount: number;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+        };
+        /** GoalRequest */
+        GoalRequest: {
+            icon: components["schemas"]["GoalIcon"];
+            /** Name */
+            name: string;
+            /** Target */
+            target: number;
+        };
+        /** GoalResponse */
+        GoalResponse: {
+            icon: components["schemas"]["GoalIcon"];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["GoalKind"];
+            /** Name */
+            name: string;
+            /** Remainingpaydaycount */
+            remainingPaydayCount: number | null;
+            /** Saved */
+            saved: number;
+            /** Target */
+            target: number;
+        };
+        /**
+         * HandOverMethod
+         * @enum {string}
+         */
+        HandOverMethod: "cash" | "transfer" | "jar";
         /** InvitationSummary */
         InvitationSummary: {
             /** Email */
@@ -963,6 +1230,21 @@ export interface components {
              * @example 4821
              */
             pin: string;
+        };
+        /** NewGoalRequest */
+        NewGoalRequest: {
+            icon: components["schemas"]["GoalIcon"];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** @default personal */
+            kind?: components["schemas"]["GoalKind"];
+            /** Name */
+            name: string;
+            /** Target */
+            target: number;
         };
         /** PairingClaimRequest */
         PairingClaimRequest: {
@@ -1150,6 +1432,16 @@ export interface components {
             /** Refreshtoken */
             refreshToken: string;
         };
+        /** SavingsPoint */
+        SavingsPoint: {
+            /** Balance */
+            balance: number;
+            /**
+             * Weekstart
+             * Format: date
+             */
+            weekStart: string;
+        };
         /** SeenCelebrationsRequest */
         SeenCelebrationsRequest: {
             /** Celebrationids */
@@ -1206,6 +1498,20 @@ export interface components {
             email: string;
             /** Password */
             password: string;
+        };
+        /** SpendRequest */
+        SpendRequest: {
+            /** @default everyday */
+            account?: components["schemas"]["Account"];
+            /** Amount */
+            amount: number;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Note */
+            note: string;
         };
         /**
          * Store
@@ -1351,6 +1657,42 @@ export interface components {
         };
         /** @enum {string} */
         Topic: "approvals" | "bank" | "business" | "celebrations" | "chores" | "compass" | "devices" | "family" | "memories" | "payday" | "privacy" | "streaks" | "wellbeing";
+        /** TransactionResponse */
+        TransactionResponse: {
+            account: components["schemas"]["Account"];
+            /** Amount */
+            amount: number;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            method: components["schemas"]["HandOverMethod"] | null;
+            /** Note */
+            note: string | null;
+            type: components["schemas"]["TransactionType"];
+        };
+        /**
+         * TransactionType
+         * @enum {string}
+         */
+        TransactionType: "payday" | "autosave" | "allowance" | "interest" | "gift" | "invoice" | "transfer" | "spend" | "adjustment";
+        /** TransferRequest */
+        TransferRequest: {
+            /** Amount */
+            amount: number;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            toAccount: components["schemas"]["Account"];
+        };
         /** UnlockRequest */
         UnlockRequest: {
             /** Devicesecret */
@@ -1879,6 +2221,74 @@ export interface operations {
             };
         };
     };
+    record_adjustment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["AdjustmentRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TransactionResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_bank_page: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+            };
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BankPage"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     set_compass_access: {
         parameters: {
             query?: never;
@@ -1891,6 +2301,74 @@ export interface operations {
         requestBody?: {
             content: {
                 "application/json": components["schemas"]["CompassAccessRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_gift: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["GiftRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TransactionResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_goal: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["NewGoalRequest"];
             };
         };
         responses: {
@@ -1933,6 +2411,41 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_spend: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["SpendRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TransactionResponse"];
+                };
             };
             /** @description Refusal or failure */
             default: {
@@ -2031,6 +2544,41 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    record_transfer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["TransferRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TransactionResponse"];
+                };
             };
             /** @description Refusal or failure */
             default: {
@@ -2270,6 +2818,136 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["FamilyResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_goal: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                goal_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["GoalRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_goal: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                goal_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    move_goal: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                goal_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["GoalPositionRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    purchase_goal: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                goal_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["GoalPurchaseRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TransactionResponse"];
                 };
             };
             /** @description Refusal or failure */

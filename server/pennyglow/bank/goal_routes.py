@@ -6,25 +6,16 @@ from pennyglow.api.principal import FAMILY_ROLES, get_accessible_child
 from pennyglow.bank import goals
 from pennyglow.bank.models import Goal
 from pennyglow.bank.schemas import (
-    GoalListResponse,
     GoalPositionRequest,
     GoalPurchaseRequest,
     GoalRequest,
     NewGoalRequest,
     TransactionResponse,
 )
-from pennyglow.bank.summary import list_goal_responses
 from pennyglow.database import db
 from pennyglow.families.models import Child
 
 blueprint = FeatureBlueprint("goals", __name__)
-
-
-@blueprint.get("/children/<uuid:child_id>/goals")
-@blueprint.allow(*FAMILY_ROLES)
-@blueprint.output(GoalListResponse)
-def list_goals(child_id: uuid.UUID) -> GoalListResponse:
-    return GoalListResponse(goals=list_goal_responses(get_accessible_child(child_id)))
 
 
 @blueprint.post("/children/<uuid:child_id>/goals")

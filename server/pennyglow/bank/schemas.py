@@ -86,21 +86,14 @@ class GoalResponse(Schema):
     remaining_payday_count: int | None
 
 
-class GoalListResponse(Schema):
-    goals: list[GoalResponse]
-
-
 class SavingsPoint(Schema):
     week_start: date
     balance: int
 
 
-class BankBalances(Schema):
+class BankSummary(Schema):
     everyday: int
     savings: int
-
-
-class BankSummary(BankBalances):
     lifetime_earned: int
     goals: list[GoalResponse]
     savings_history: list[SavingsPoint]

@@ -33,10 +33,10 @@ def get_bank_page(child: Child, cursor: str | None) -> BankPage:
     )
 
 
-def list_goal_responses(child: Child, kind: GoalKind | None = None) -> list[GoalResponse]:
-    """Return the active goals of kind (default: all). Goals of every kind share one order."""
+def list_goal_responses(child: Child, kind: GoalKind) -> list[GoalResponse]:
+    """Return the active goals of kind. Goals of every kind share one order."""
     goals = _build_goal_responses(child, list_weekly_totals(child, HISTORY_WEEK_COUNT))
-    return [goal for goal in goals if kind in (None, goal.kind)]
+    return [goal for goal in goals if goal.kind is kind]
 
 
 def _get_summary(child: Child) -> BankSummary:

@@ -1,6 +1,8 @@
+import { BankScreen } from './BankScreen';
+
+import { useProfile } from '@/auth/profileHooks';
 import { translateMessage } from '@/i18n/translate';
-import { Screen } from '@/ui/Screen';
 
 export function KidBankScreen() {
-  return <Screen title={translateMessage('tabs.bank')}>{null}</Screen>;
+  return <BankScreen childId={useProfile().id} title={translateMessage('bank.title.child')} />;
 }

@@ -1,0 +1,69 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { View } from 'react-native';
+
+import { BalanceCards } from './BalanceCards';
+import { BankActions } from './BankActions';
+import { GoalsSection } from './GoalsSection';
+import { SavingsChart } from './SavingsChart';
+import { TransactionRow } from './TransactionRow';
+import { useBank } from './queries';
+
+import { useProfile } from '@/auth/profileHooks';
+import { useFamily } from '@/auth/session';
+import { PagedList } from '@/features/shared/PagedList';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
+import { formatAmount } from '@/i18n/numbers';
+import { translateMessage } from '@/i18n/translate';
+import { Badge } from '@/ui/Badge';
+import { EmptyState } from '@/ui/EmptyState';
+import { Screen } from '@/ui/Screen';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { Skeleton } from '@/ui/Skeleton';
+import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
+
+/** One child's bank, as that child or a parent sees it. */
+export function BankScreen({ childId, title }: { childId: string; title: string }) {
+  const { role } = useProfile();
+  const bankQuery = useBank(childId);
+  const lifetimeBadge = bankQuery.data && <LifetimeBadge amount={bankQuery.data.lifetimeEarned} />;
+
+  return (
+    <Screen
+      title={title}
+      isScrollable={false}
+      headerAction={role === 'child' && <View className="max-w-[55%]">{lifetimeBadge}</View>}
+    >
+      <QueryBoundary hasGutter query={bankQuery} fallback={<Skeleton heights={[124, 54, 130, 210]} />}>
+        {(bank) => (
+          <PagedList
+            query={bankQuery}
+            items={bank.transactions}
+            renderItem={(transaction) => <TransactionRow transaction={transaction} />}
+            header={
+              <>
+                {role === 'parent' && <View className="flex-row">{lifetimeBadge}</View>}
+                <BalanceCards balances={bank} />
+                <BankActions childId={childId} />
+                <GoalsSection childId={childId} goals={bank.goals} />
+                <SavingsChart points={bank.savingsHistory} />
+                <SectionHeader title={translateMessage('bank.history')} />
+              </>
+            }
+            emptyState={
+              <EmptyState
+                illustration={<MoneyJarIllustration size={88} />}
+                title={translateMessage('bank.empty.title')}
+                message={translateMessage(`bank.empty.${role}`)}
+              />
+            }
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+function LifetimeBadge({ amount }: { amount: number }) {
+  const label = translateMessage('bank.lifetime', { amount: formatAmount(amount, useFamily()) });
+  return <Badge icon={Sparkles} label={label} />;
+}

@@ -1,0 +1,65 @@
+import { useForm } from 'react-hook-form';
+
+import { AccountField } from './AccountField';
+import { MoneyFormScreen } from './MoneyFormScreen';
+import { type Account, useRecordSpend } from './queries';
+
+import { fieldLimits } from '@/api/fieldLimits';
+import { useProfile } from '@/auth/profileHooks';
+import { useFamily } from '@/auth/session';
+import { AmountField, FormField } from '@/features/shared/FormField';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { createTextRule } from '@/features/shared/formRules';
+import { formatAmount } from '@/i18n/numbers';
+import { translateMessage } from '@/i18n/translate';
+
+export function SpendScreen({ route }: ScreenProps<'Spend'>) {
+  const { childId } = route.params;
+  const family = useFamily();
+  const { role } = useProfile();
+  const recordSpend = useRecordSpend(childId);
+  const form = useForm({ defaultValues: { account: 'everyday' as Account, amount: '', note: '' } });
+
+  return (
+    <MoneyFormScreen
+      childId={childId}
+      title={translateMessage(`bank.spend.title.${role}`)}
+      submitLabel={translateMessage('common.save')}
+      form={form}
+      onSubmit={recordSpend.mutateAsync}
+    >
+      {(bank) => (
+        <>
+          <AmountField
+            control={form.control}
+            name="amount"
+            currency={family}
+            label={translateMessage('bank.field.amount')}
+            hint={
+              role === 'child'
+                ? translateMessage('bank.source.everyday', {
+                    amount: formatAmount(bank.everyday, family),
+                  })
+                : undefined
+            }
+          />
+          <FormField
+            control={form.control}
+            name="note"
+            label={translateMessage('bank.spend.note')}
+            placeholder={translateMessage('bank.spend.note.placeholder')}
+            rule={createTextRule(fieldLimits.SpendRequest.note)}
+          />
+          {role === 'parent' && (
+            <AccountField
+              control={form.control}
+              name="account"
+              label={translateMessage('bank.field.fromAccount')}
+              balances={bank}
+            />
+          )}
+        </>
+      )}
+    </MoneyFormScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useForm, useWatch } from 'react-hook-form';
+
+import { AccountField } from './AccountField';
+import { MoneyFormScreen } from './MoneyFormScreen';
+import { type Account, useRecordTransfer } from './queries';
+
+import { useFamily } from '@/auth/session';
+import { AmountField } from '@/features/shared/FormField';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { formatAmount, formatAmountInput, MAX_AMOUNT } from '@/i18n/numbers';
+import { translateMessage } from '@/i18n/translate';
+import { Button } from '@/ui/Button';
+
+export function TransferScreen({ route }: ScreenProps<'Transfer'>) {
+  const { childId } = route.params;
+  const family = useFamily();
+  const recordTransfer = useRecordTransfer(childId);
+  const form = useForm({ defaultValues: { toAccount: 'savings' as Account, amount: '' } });
+  const toAccount = useWatch({ control: form.control, name: 'toAccount' });
+  const fromAccount = toAccount === 'savings' ? 'everyday' : 'savings';
+
+  return (
+    <MoneyFormScreen
+      childId={childId}
+      title={translateMessage('bank.transfer.title')}
+      submitLabel={translateMessage(`bank.transfer.submit.${toAccount}`)}
+      form={form}
+      onSubmit={recordTransfer.mutateAsync}
+    >
+      {(bank) => (
+        <>
+          <AccountField
+            control={form.control}
+            name="toAccount"
+            label={translateMessage('bank.field.toAccount')}
+            balances={bank}
+          />
+          <AmountField
+            control={form.control}
+            name="amount"
+            currency={family}
+            label={translateMessage('bank.field.amount')}
+            hint={translateMessage(`bank.source.${fromAccount}`, {
+              amount: formatAmount(bank[fromAccount], family),
+            })}
+          />
+          {bank[fromAccount] > 0 && bank[fromAccount] <= MAX_AMOUNT && (
+            <Button
+              variant="outline"
+              size="medium"
+              className="self-start"
+              label={translateMessage('bank.transfer.all')}
+              onPress={() =>
+                form.setValue('amount', formatAmountInput(bank[fromAccount], family), {
+                  shouldValidate: true,
+                })
+              }
+            />
+          )}
+        </>
+      )}
+    </MoneyFormScreen>
+  );
+}
