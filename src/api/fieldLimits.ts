@@ -62,9 +62,15 @@ export const fieldLimits = {
   PurchaseRequest: {
     reference: {"maxLength":1000,"minLength":1},
   },
+  PushTokenRequest: {
+    token: {"maxLength":1000,"minLength":1},
+  },
   RefreshRequest: {
     deviceSecret: {"maxLength":200,"minLength":1},
     refreshToken: {"maxLength":200,"minLength":1},
+  },
+  SealedReplyRequest: {
+    sealedText: {"maxLength":6000},
   },
   SeenCelebrationsRequest: {
     celebrationIds: {"maxItems":500,"minItems":1},

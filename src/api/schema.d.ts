@@ -52,6 +52,57 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/alerts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Alerts */
+        get: operations["list_alerts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/alerts/{alert_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Alert */
+        get: operations["get_alert"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/alerts/{alert_id}/handle": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark Alert Handled */
+        post: operations["mark_alert_handled"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/accept-invitation": {
         parameters: {
             query?: never;
@@ -375,6 +426,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/children/{child_id}/snapshots": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Snapshots */
+        get: operations["list_snapshots"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/children/{child_id}/spends": {
         parameters: {
             query?: never;
@@ -454,6 +522,74 @@ export interface paths {
         put?: never;
         /** Record Transfer */
         post: operations["record_transfer"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/compass/agreement": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Agree To Compass Notice */
+        put: operations["agree_to_compass_notice"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/compass/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Compass Messages */
+        get: operations["list_compass_messages"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/compass/replies/{compass_reply_id}/report": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Report Compass Reply */
+        put: operations["report_compass_reply"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/compass/replies/{compass_reply_id}/sealed-text": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Seal Compass Reply */
+        put: operations["seal_compass_reply"];
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -786,6 +922,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/push-token": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Register Push Token */
+        put: operations["register_push_token"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/ready": {
         parameters: {
             query?: never;
@@ -854,6 +1007,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/talk-requests": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Talk Request */
+        post: operations["create_talk_request"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/wellbeing": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Wellbeing */
+        get: operations["get_wellbeing"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -884,6 +1071,48 @@ export interface components {
             id: string;
             /** Note */
             note: string;
+        };
+        /**
+         * AlertKind
+         * @enum {string}
+         */
+        AlertKind: "urgent_message" | "talk_request";
+        /** AlertPage */
+        AlertPage: {
+            /** Items */
+            items: components["schemas"]["AlertResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** AlertResponse */
+        AlertResponse: {
+            category: components["schemas"]["RiskCategory"] | null;
+            /**
+             * Childid
+             * Format: uuid
+             */
+            childId: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Excerpt */
+            excerpt: string | null;
+            /** Handledat */
+            handledAt: string | null;
+            /** Handledbyid */
+            handledById: string | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["AlertKind"];
+            /** Messageid */
+            messageId: string | null;
+            /** Sealedexcerpt */
+            sealedExcerpt: string | null;
         };
         /**
          * Avatar
@@ -985,6 +1214,45 @@ export interface components {
             /** Isenabled */
             isEnabled: boolean;
         };
+        /**
+         * CompassActivity
+         * @description A guided activity. The app shows a button for it below the reply.
+         * @enum {string}
+         */
+        CompassActivity: "breathing" | "worry_plan" | "friend_script" | "save_memory";
+        /** CompassHistoryPage */
+        CompassHistoryPage: {
+            /** Hasagreed */
+            hasAgreed: boolean;
+            /** Items */
+            items: components["schemas"]["CompassMessageResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** CompassMessageResponse */
+        CompassMessageResponse: {
+            activity: components["schemas"]["CompassActivity"] | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Isbreaksuggested */
+            isBreakSuggested: boolean;
+            /** Isclassificationpending */
+            isClassificationPending: boolean;
+            riskLevel: components["schemas"]["RiskLevel"];
+            /** Sealedtext */
+            sealedText: string | null;
+            sender: components["schemas"]["MessageSender"];
+            /** Text */
+            text: string | null;
+        };
         /** ConsentRequest */
         ConsentRequest: {
             /**
@@ -1035,7 +1303,7 @@ export interface components {
              * Code
              * @enum {string}
              */
-            code: "already_in_family" | "child_limit_reached" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "device_removed" | "email_code_limit_reached" | "forbidden" | "goal_limit_reached" | "image_too_large" | "inactive_purchase" | "insufficient_balance" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "not_found" | "pause_overlaps" | "photo_unavailable" | "profile_locked" | "purchase_in_use" | "rate_limited" | "request_too_large" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
+            code: "already_in_family" | "child_limit_reached" | "compass_agreement_required" | "compass_disabled" | "compass_rate_limited" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "device_removed" | "email_code_limit_reached" | "forbidden" | "goal_limit_reached" | "image_too_large" | "inactive_purchase" | "insufficient_balance" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "not_found" | "pause_overlaps" | "photo_unavailable" | "plaintext_refused" | "profile_locked" | "purchase_in_use" | "rate_limited" | "request_too_large" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
             /** Details */
             details: {
                 [key: string]: string | number;
@@ -1213,6 +1481,11 @@ export interface components {
         };
         JpegImage: Record<string, never>;
         JpegThumbnail: Record<string, never>;
+        /**
+         * MessageSender
+         * @enum {string}
+         */
+        MessageSender: "child" | "compass";
         /** NewChildRequest */
         NewChildRequest: {
             avatar: components["schemas"]["Avatar"];
@@ -1422,6 +1695,11 @@ export interface components {
             /** Willrenew */
             willRenew: boolean;
         };
+        /** PushTokenRequest */
+        PushTokenRequest: {
+            /** Token */
+            token: string;
+        };
         /** RefreshRequest */
         RefreshRequest: {
             /**
@@ -1432,6 +1710,25 @@ export interface components {
             /** Refreshtoken */
             refreshToken: string;
         };
+        /** ReplyReportRequest */
+        ReplyReportRequest: {
+            reason: components["schemas"]["ReportReason"];
+        };
+        /**
+         * ReportReason
+         * @enum {string}
+         */
+        ReportReason: "upsetting" | "wrong" | "confusing";
+        /**
+         * RiskCategory
+         * @enum {string}
+         */
+        RiskCategory: "self_harm" | "abuse" | "grooming" | "violence" | "running_away" | "medical" | "eating" | "bullying" | "friend_at_risk";
+        /**
+         * RiskLevel
+         * @enum {string}
+         */
+        RiskLevel: "none" | "watch" | "urgent";
         /** SavingsPoint */
         SavingsPoint: {
             /** Balance */
@@ -1441,6 +1738,14 @@ export interface components {
              * Format: date
              */
             weekStart: string;
+        };
+        /** SealedReplyRequest */
+        SealedReplyRequest: {
+            /**
+             * Sealedtext
+             * @example pg1.00000000.AAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAA
+             */
+            sealedText: string;
         };
         /** SeenCelebrationsRequest */
         SeenCelebrationsRequest: {
@@ -1498,6 +1803,48 @@ export interface components {
             email: string;
             /** Password */
             password: string;
+        };
+        /** SnapshotList */
+        SnapshotList: {
+            /** Items */
+            items: components["schemas"]["SnapshotResponse"][];
+        };
+        /**
+         * SnapshotMood
+         * @enum {string}
+         */
+        SnapshotMood: "low" | "mixed" | "good";
+        /**
+         * SnapshotOverview
+         * @description mood_trend has one entry a week, oldest first, and ends with the week of snapshot.
+         */
+        SnapshotOverview: {
+            /** Moodtrend */
+            moodTrend: (components["schemas"]["SnapshotMood"] | null)[];
+            snapshot: components["schemas"]["SnapshotResponse"];
+        };
+        /** SnapshotResponse */
+        SnapshotResponse: {
+            /**
+             * Childid
+             * Format: uuid
+             */
+            childId: string;
+            /** Conversationstarter */
+            conversationStarter: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            mood: components["schemas"]["SnapshotMood"] | null;
+            /** Summary */
+            summary: string;
+            /**
+             * Weekof
+             * Format: date
+             */
+            weekOf: string;
         };
         /** SpendRequest */
         SpendRequest: {
@@ -1648,6 +1995,19 @@ export interface components {
          * @enum {string}
          */
         SubscriptionStatus: "trial" | "active" | "lapsed";
+        /** TalkRequest */
+        TalkRequest: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Recipientid
+             * Format: uuid
+             */
+            recipientId: string;
+        };
         /** TokenResponse */
         TokenResponse: {
             /** Accesstoken */
@@ -1707,6 +2067,15 @@ export interface components {
         UnseenCelebrationsResponse: {
             /** Groups */
             groups: components["schemas"]["CelebrationGroup"][];
+        };
+        /** WellbeingResponse */
+        WellbeingResponse: {
+            /** Openalertcount */
+            openAlertCount: number;
+            /** Openalerts */
+            openAlerts: components["schemas"]["AlertResponse"][];
+            /** Snapshots */
+            snapshots: components["schemas"]["SnapshotOverview"][];
         };
     };
     responses: never;
@@ -1798,6 +2167,99 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_alerts: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AlertPage"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_alert: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                alert_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AlertResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    mark_alert_handled: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                alert_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AlertResponse"];
+                };
             };
             /** @description Refusal or failure */
             default: {
@@ -2423,6 +2885,37 @@ export interface operations {
             };
         };
     };
+    list_snapshots: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SnapshotList"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     record_spend: {
         parameters: {
             query?: never;
@@ -2579,6 +3072,130 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["TransactionResponse"];
                 };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    agree_to_compass_notice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_compass_messages: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CompassHistoryPage"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    report_compass_reply: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                compass_reply_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["ReplyReportRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    seal_compass_reply: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                compass_reply_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["SealedReplyRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Refusal or failure */
             default: {
@@ -3271,6 +3888,37 @@ export interface operations {
             };
         };
     };
+    register_push_token: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["PushTokenRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     check_readiness: {
         parameters: {
             query?: never;
@@ -3375,6 +4023,66 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_talk_request: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["TalkRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_wellbeing: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WellbeingResponse"];
+                };
             };
             /** @description Refusal or failure */
             default: {
