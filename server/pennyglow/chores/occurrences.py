@@ -1,0 +1,81 @@
+"""The state of a chore on a date for a child, as a pure function of its completions."""
+
+import uuid
+from collections.abc import Sequence
+from datetime import date, datetime, timedelta
+
+from pennyglow.chores.models import Chore, Completion, CompletionState, Recurrence, Sharing
+from pennyglow.chores.schemas import ChoreOccurrence, ChoreSummary, OccurrenceState
+
+RETRY_WINDOW = timedelta(hours=48)
+
+
+def filter_competing_completions(
+    chore: Chore, completions: Sequence[Completion], child_id: uuid.UUID, day: date
+) -> list[Completion]:
+    """Return the attempts at the occurrence that child_id would complete on day."""
+    is_once = chore.recurrence is Recurrence.ONCE
+    return [
+        completion
+        for completion in completions
+        if (completion.date == day or (is_once and completion.date >= chore.start_date))
+        and (completion.child_id == child_id or chore.sharing is not Sharing.EVERYONE)
+    ]
+
+
+def find_standing_completion(
+    attempts: Sequence[Completion], child_id: uuid.UUID
+) -> Completion | None:
+    """Return the attempt that is pending or approved, preferring that of child_id."""
+    standing = [attempt for attempt in attempts if attempt.state is not CompletionState.REJECTED]
+    return max(standing, key=lambda attempt: attempt.child_id == child_id, default=None)
+
+
+def find_latest_attempt(attempts: Sequence[Completion], child_id: uuid.UUID) -> Completion | None:
+    own_attempts = [attempt for attempt in attempts if attempt.child_id == child_id]
+    return max(own_attempts, key=lambda attempt: attempt.created_at, default=None)
+
+
+def get_retry_deadline(completion: Completion) -> datetime | None:
+    if completion.state is CompletionState.REJECTED and completion.decided_at:
+        return completion.decided_at + RETRY_WINDOW
+    return None
+
+
+def build_occurrence(
+    chore: Chore, completions: Sequence[Completion], child_id: uuid.UUID, day: date
+) -> ChoreOccurrence:
+    """A once-only chore has one occurrence, which takes the date of its completion."""
+    attempts = filter_competing_completions(chore, completions, child_id, day)
+    completion = find_standing_completion(attempts, child_id) or find_latest_attempt(
+        attempts, child_id
+    )
+    occurrence = build_open_occurrence(chore, completion.date if completion else day)
+    if completion is None:
+        return occurrence
+    if completion.child_id != child_id:
+        occurrence.state = OccurrenceState.TAKEN
+        occurrence.taken_by_child_id = completion.child_id
+        return occurrence
+    occurrence.state = OccurrenceState(completion.state)
+    occurrence.completion_id = completion.id
+    occurrence.photo_id = completion.photo_id
+    occurrence.note = completion.note
+    if completion.state is not CompletionState.REJECTED:
+        occurrence.chore.title, occurrence.chore.tokens = completion.title, completion.tokens
+    elif chore.archived_on is None:
+        occurrence.retry_until = get_retry_deadline(completion)
+    return occurrence
+
+
+def build_open_occurrence(chore: Chore, day: date) -> ChoreOccurrence:
+    return ChoreOccurrence(
+        chore=ChoreSummary.model_validate(chore),
+        date=day,
+        state=OccurrenceState.OPEN,
+        completion_id=None,
+        photo_id=None,
+        note=None,
+        retry_until=None,
+        taken_by_child_id=None,
+    )

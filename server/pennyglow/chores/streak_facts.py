@@ -1,0 +1,27 @@
+"""What chores tell the streaks feature."""
+
+from collections import Counter
+from datetime import date
+
+from sqlalchemy import select
+
+from pennyglow.chores.models import Completion, CompletionState
+from pennyglow.database import db
+from pennyglow.families.models import Child
+from pennyglow.realtime.events import publish_change
+from pennyglow.streaks.service import record_chore_facts
+
+
+def report_completion_change(child: Child, day: date) -> None:
+    """Recount the child's completions on day for the streak, and refresh the family's screens."""
+    states = Counter(
+        db.session.scalars(select(Completion.state).filter_by(child_id=child.id, date=day))
+    )
+    record_chore_facts(
+        child,
+        day,
+        approved_count=states[CompletionState.APPROVED],
+        pending_count=states[CompletionState.PENDING],
+    )
+    publish_change(child.family_id, "chores")
+    publish_change(child.family_id, "approvals", child_id=child.id)
