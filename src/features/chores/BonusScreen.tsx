@@ -1,0 +1,75 @@
+import { Controller, useForm } from 'react-hook-form';
+
+import { TokenField, validateTokens } from './TokenField';
+import { getChildName } from './choreText';
+import { useAwardBonus } from './queries';
+
+import { fieldLimits } from '@/api/fieldLimits';
+import { useRecordId } from '@/api/hooks';
+import { useFamily } from '@/auth/session';
+import { DiscardGuard } from '@/features/shared/DiscardGuard';
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { FormField } from '@/features/shared/FormField';
+import { WriteButton } from '@/features/shared/WriteButton';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { createTextRule } from '@/features/shared/formRules';
+import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { translateMessage } from '@/i18n/translate';
+import { Card } from '@/ui/Card';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { showToast } from '@/ui/Toast';
+import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
+
+export function BonusScreen({ route, navigation }: ScreenProps<'Bonus'>) {
+  const { childId } = route.params;
+  const name = getChildName(useFamily(), childId);
+  const id = useRecordId();
+  const bonus = useAwardBonus(childId);
+  const form = useForm({ defaultValues: { tokens: '10', note: '' } });
+  const submission = useFormSubmission(form, async ({ tokens, note }) => {
+    const { tokens: count } = await bonus.mutateAsync({ id, tokens: Number(tokens), note });
+    showToast(translateMessage('chores.bonus.given', { name, count }));
+    navigation.goBack();
+  });
+
+  const footer = (
+    <>
+      <ErrorNotice error={submission.error} />
+      <WriteButton
+        label={translateMessage('chores.bonus.submit')}
+        isLoading={submission.isSubmitting}
+        onPress={submission.submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={translateMessage('chores.bonus.title')} footer={footer}>
+      <Card tint="yellow">
+        <Row
+          leading={<TokenIllustration size={52} />}
+          title={translateMessage('chores.bonus.heading', { name })}
+          subtitle={translateMessage('chores.bonus.intro')}
+        />
+      </Card>
+      <Controller
+        control={form.control}
+        name="tokens"
+        rules={{ validate: validateTokens }}
+        render={({ field, fieldState }) => (
+          <TokenField {...field} error={fieldState.error?.message} />
+        )}
+      />
+      <FormField
+        control={form.control}
+        name="note"
+        label={translateMessage('chores.bonus.note')}
+        placeholder={translateMessage('chores.bonus.notePlaceholder')}
+        rule={createTextRule(fieldLimits.BonusRequest.note)}
+        multiline
+      />
+      <DiscardGuard hasUnsavedChanges={submission.hasUnsavedChanges} />
+    </Screen>
+  );
+}

@@ -1,0 +1,129 @@
+import Check from 'lucide-react-native/icons/check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { ChoreIcon, ChoresIllustration } from './ChoreIcon';
+import { ChoreStatusCard } from './ChoreStatusCard';
+import { WithdrawButton } from './WithdrawButton';
+import { canSubmit, type ChoreItem, findChoreItem } from './choreItems';
+import { useChoreAgenda } from './queries';
+import { useChoreItems, useSubmitCompletion } from './useChoreItems';
+
+import type { Schemas } from '@/api/types';
+import { useToday } from '@/auth/session';
+import { PhotoCapture } from '@/features/media/PhotoCapture';
+import { RemotePhoto } from '@/features/media/RemotePhoto';
+import { DiscardGuard } from '@/features/shared/DiscardGuard';
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
+import { WriteButton } from '@/features/shared/WriteButton';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { formatRelativeDate } from '@/i18n/dates';
+import { translateMessage } from '@/i18n/translate';
+import { Badge } from '@/ui/Badge';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { EmptyState } from '@/ui/EmptyState';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
+
+type DetailProps = ScreenProps<'ChoreDetail'>;
+
+export function ChoreDetailScreen(props: DetailProps) {
+  const agendaQuery = useChoreAgenda();
+  if (agendaQuery.data) return <AgendaItemDetail agenda={agendaQuery.data} {...props} />;
+  return (
+    <Screen>
+      <QueryBoundary query={agendaQuery}>{() => null}</QueryBoundary>
+    </Screen>
+  );
+}
+
+function AgendaItemDetail({
+  agenda,
+  route: { params },
+  navigation,
+}: DetailProps & { agenda: Schemas['ChoreAgenda'] }) {
+  const item = findChoreItem(useChoreItems(agenda), params.choreId, params.date);
+  if (item) return <ChoreDetail item={item} />;
+  return (
+    <Screen>
+      <EmptyState
+        illustration={<ChoresIllustration />}
+        title={translateMessage('chores.detail.goneTitle')}
+        message={translateMessage('chores.detail.goneMessage')}
+        action={
+          <Button label={translateMessage('chores.detail.goBack')} onPress={navigation.goBack} />
+        }
+      />
+    </Screen>
+  );
+}
+
+function ChoreDetail({ item }: { item: ChoreItem }) {
+  const { chore, state, photoId } = item;
+  const [photoUri, setPhotoUri] = useState<string | null>(null);
+  const submission = useSubmitCompletion(item);
+  const isRetry = state === 'rejected';
+
+  const footer = canSubmit(item) ? (
+    <>
+      <ErrorNotice error={submission.error} />
+      <WriteButton
+        worksOffline
+        label={translateMessage(isRetry ? 'chores.retry' : 'common.done')}
+        icon={isRetry ? RotateCcw : Check}
+        disabled={chore.isPhotoRequired && photoUri === null}
+        isLoading={submission.isPending}
+        onPress={() => submission.mutate(photoUri, { onSuccess: () => setPhotoUri(null) })}
+      />
+    </>
+  ) : (
+    <WithdrawButton item={item} />
+  );
+
+  return (
+    <Screen title={formatRelativeDate(item.date, useToday())} footer={footer}>
+      <ChoreHero chore={chore} />
+      <ChoreStatusCard item={item} />
+      {canSubmit(item) && chore.isPhotoRequired && (
+        <PhotoCapture photoUri={photoUri} onChange={setPhotoUri} />
+      )}
+      {photoId && (state === 'pending' || state === 'approved') && (
+        <RemotePhoto
+          photo={{ id: photoId, state }}
+          label={translateMessage('approvals.photoLabel', { title: chore.title })}
+          height={220}
+        />
+      )}
+      <DiscardGuard hasUnsavedChanges={photoUri !== null && canSubmit(item)} />
+    </Screen>
+  );
+}
+
+function ChoreHero({ chore }: { chore: ChoreItem['chore'] }) {
+  return (
+    <Card className="items-center py-6">
+      <ChoreIcon name={chore.icon} size={96} />
+      <Text variant="title" role="heading" className="text-center">
+        {chore.title}
+      </Text>
+      <View className="flex-row flex-wrap justify-center gap-2">
+        {chore.tokens > 0 && (
+          <Badge
+            leading={<TokenIllustration size={18} />}
+            label={translateMessage('common.tokens', { count: chore.tokens })}
+          />
+        )}
+        {chore.timeOfDay !== 'any_time' && (
+          <Badge tint="blue" label={translateMessage(`chores.time.${chore.timeOfDay}`)} />
+        )}
+        {chore.sharing !== 'everyone' && (
+          <Badge tint="purple" label={translateMessage(`chores.sharingTag.${chore.sharing}`)} />
+        )}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,124 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { ChoreRowIcon, ChoresIllustration } from './ChoreIcon';
+import { ChoreStateBadge } from './ChoreStateBadge';
+import { getChildName } from './choreText';
+import { useMarkableOccurrences, useMarkChoreDone } from './queries';
+
+import type { Schemas } from '@/api/types';
+import { useFamily, useToday } from '@/auth/session';
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
+import { useWriteRestriction } from '@/features/shared/WriteButton';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { addDays, formatRelativeDate, type IsoDate } from '@/i18n/dates';
+import { translateMessage } from '@/i18n/translate';
+import { TokenCount } from '@/ui/Badge';
+import { Button } from '@/ui/Button';
+import { Chip } from '@/ui/Chip';
+import { EmptyState } from '@/ui/EmptyState';
+import { Notice } from '@/ui/Notice';
+import { Row, RowGroup } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Skeleton } from '@/ui/Skeleton';
+import { Text } from '@/ui/Text';
+
+const PAST_DAY_COUNT = 7;
+
+export function MarkDoneScreen({ route }: ScreenProps<'MarkDone'>) {
+  const { childId } = route.params;
+  const name = getChildName(useFamily(), childId);
+  const [date, setDate] = useState(useToday());
+  const occurrencesQuery = useMarkableOccurrences(childId);
+  const restriction = useWriteRestriction();
+  const occurrences = occurrencesQuery.data?.occurrences.filter((item) => item.date === date) ?? [];
+
+  return (
+    <Screen title={translateMessage('chores.markDone.title')}>
+      <Text tone="secondary">{translateMessage('chores.markDone.intro', { name })}</Text>
+      <DayPicker date={date} onChange={setDate} />
+      {restriction && <Notice message={restriction} />}
+      <QueryBoundary query={occurrencesQuery} fallback={<Skeleton heights={[220]} />}>
+        {() =>
+          occurrences.length > 0 ? (
+            <RowGroup>
+              {occurrences.map((occurrence) => (
+                <OccurrenceRow
+                  key={occurrence.chore.id + date}
+                  childId={childId}
+                  occurrence={occurrence}
+                />
+              ))}
+            </RowGroup>
+          ) : (
+            <EmptyState
+              tint="surface"
+              illustration={<ChoresIllustration />}
+              title={translateMessage('chores.markDone.emptyTitle')}
+              message={translateMessage('chores.markDone.emptyMessage', { name })}
+            />
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+function DayPicker({ date, onChange }: { date: IsoDate; onChange: (date: IsoDate) => void }) {
+  const today = useToday();
+  const days = Array.from({ length: PAST_DAY_COUNT + 1 }, (_, offset) => addDays(today, -offset));
+  return (
+    <View role="radiogroup" aria-label={translateMessage('chores.markDone.day')} className="-mx-5">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-2 px-5"
+      >
+        {days.map((day) => (
+          <Chip
+            key={day}
+            label={formatRelativeDate(day, today)}
+            isSelected={day === date}
+            onPress={() => onChange(day)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+interface OccurrenceRowProps {
+  childId: string;
+  occurrence: Schemas['ChoreOccurrence'];
+}
+
+function OccurrenceRow({ childId, occurrence: { chore, date, state } }: OccurrenceRowProps) {
+  const marking = useMarkChoreDone(childId);
+  const isRestricted = useWriteRestriction() !== null;
+  return (
+    <View className="gap-2" testID="occurrence-row">
+      <Row
+        title={chore.title}
+        subtitle={<TokenCount count={chore.tokens} tone="secondary" />}
+        leading={<ChoreRowIcon name={chore.icon} />}
+        trailing={
+          state === 'open' || state === 'rejected' ? (
+            <Button
+              size="medium"
+              label={translateMessage('common.done')}
+              accessibilityLabel={translateMessage('chores.doneItem', { title: chore.title })}
+              disabled={isRestricted}
+              isLoading={marking.isPending}
+              onPress={() => marking.mutate({ id: randomUUID(), choreId: chore.id, date })}
+            />
+          ) : (
+            <ChoreStateBadge state={state} />
+          )
+        }
+      />
+      <ErrorNotice error={marking.error} />
+    </View>
+  );
+}

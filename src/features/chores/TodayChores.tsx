@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { ChoresIllustration } from './ChoreIcon';
+import { ChoreRow } from './ChoreRow';
+import { type ChoreItem, isDone } from './choreItems';
+import { TIMES_OF_DAY } from './choreText';
+import { useSeedChoreAgenda } from './queries';
+import { useChoreItems } from './useChoreItems';
+
+import type { Schemas } from '@/api/types';
+import { useToday } from '@/auth/session';
+import { translateMessage } from '@/i18n/translate';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Icon } from '@/ui/Icon';
+import { RowGroup } from '@/ui/Row';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { Text } from '@/ui/Text';
+
+const TIME_ICONS = { morning: Sunrise, afternoon: Sun, evening: Moon, any_time: Clock };
+
+/** The chores section of Child Home, with its heading. */
+export function TodayChores({ agenda }: { agenda: Schemas['ChoreAgenda'] }) {
+  const navigation = useNavigation();
+  const seedAgenda = useSeedChoreAgenda();
+  const today = useToday();
+  const items = useChoreItems(agenda);
+  const todayItems = items.filter(({ date }) => date === today);
+  const hasTimes = todayItems.some(({ chore }) => chore.timeOfDay !== 'any_time');
+
+  function openItem({ chore, date }: ChoreItem): void {
+    seedAgenda(agenda);
+    navigation.navigate('ChoreDetail', { choreId: chore.id, date });
+  }
+
+  return (
+    <View className="gap-3">
+      <SectionHeader
+        title={translateMessage('chores.today.title')}
+        trailing={<Progress items={todayItems} />}
+      />
+      {todayItems.length === 0 && (
+        <EmptyState
+          tint="surface"
+          illustration={<ChoresIllustration />}
+          title={translateMessage('chores.today.emptyTitle')}
+          message={translateMessage('chores.today.emptyMessage')}
+        />
+      )}
+      {TIMES_OF_DAY.map((time) => (
+        <ChoreGroup
+          key={time}
+          title={hasTimes ? translateMessage(`chores.time.${time}`) : undefined}
+          icon={TIME_ICONS[time]}
+          items={todayItems.filter(({ chore }) => chore.timeOfDay === time)}
+          onOpen={openItem}
+        />
+      ))}
+      <EarlierChores items={items.filter(({ date }) => date !== today)} onOpen={openItem} />
+    </View>
+  );
+}
+
+function Progress({ items }: { items: ChoreItem[] }) {
+  const total = items.filter(({ state }) => state !== 'taken').length;
+  if (total === 0) return null;
+  const done = items.filter(isDone).length;
+  return done === total ? (
+    <Text variant="secondaryStrong" tone="success">
+      {translateMessage('chores.today.allDone')}
+    </Text>
+  ) : (
+    <Text variant="secondary">{translateMessage('chores.today.progress', { done, total })}</Text>
+  );
+}
+
+interface ItemListProps {
+  items: ChoreItem[];
+  onOpen: (item: ChoreItem) => void;
+}
+
+/** Items that only wait for a parent are collapsed, since a slow parent leaves many. */
+function EarlierChores({ items, onOpen }: ItemListProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleItems = items.filter(({ state }) => isExpanded || state !== 'pending');
+  const hiddenCount = items.length - visibleItems.length;
+  return (
+    <>
+      <ChoreGroup
+        title={translateMessage('chores.today.earlier')}
+        icon={CalendarCheck}
+        items={visibleItems}
+        onOpen={onOpen}
+      />
+      {hiddenCount > 0 && (
+        <Button
+          variant="link"
+          size="medium"
+          label={translateMessage('chores.today.earlierPending', { count: hiddenCount })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+}
+
+function ChoreGroup({
+  title,
+  icon,
+  items,
+  onOpen,
+}: ItemListProps & { title?: string; icon: LucideIcon }) {
+  if (items.length === 0) return null;
+  return (
+    <View className="gap-2" testID="chore-group">
+      {title && (
+        <View className="flex-row items-center gap-2 px-1">
+          <Icon icon={icon} size={18} color="textSecondary" />
+          <Text variant="label" tone="secondary" role="heading">
+            {title}
+          </Text>
+        </View>
+      )}
+      <RowGroup>
+        {items.map((item) => (
+          <ChoreRow key={item.chore.id + item.date} item={item} onOpen={() => onOpen(item)} />
+        ))}
+      </RowGroup>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { ChoreForm } from './ChoreForm';
+import { convertToFormValues, createDefaultValues } from './choreForm';
+import { useChores } from '../queries';
+
+import { useFamily, useToday } from '@/auth/session';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { translateMessage } from '@/i18n/translate';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { useState } from 'react';
+
+export function ChoreEditorScreen({ route }: ScreenProps<'ChoreEditor'>) {
+  const { choreId, childId } = route.params ?? {};
+  const { children } = useFamily();
+  const today = useToday();
+  if (choreId) return <ExistingChoreEditor choreId={choreId} />;
+  const childIds = childId ? [childId] : children.map(({ id }) => id);
+  return <ChoreForm defaultValues={createDefaultValues(childIds, today)} />;
+}
+
+function ExistingChoreEditor({ choreId }: { choreId: string }) {
+  const choresQuery = useChores();
+  const today = useToday();
+  const listedChore = choresQuery.data?.chores.find(({ id }) => id === choreId);
+  // The form stays open, with its input, if the chore leaves the list meanwhile.
+  const [chore, setChore] = useState(listedChore);
+  if (listedChore && !chore) setChore(listedChore);
+
+  if (chore) return <ChoreForm choreId={choreId} defaultValues={convertToFormValues(chore, today)} />;
+  return (
+    <Screen title={translateMessage('chores.editor.editTitle')}>
+      <QueryBoundary query={choresQuery}>
+        {() => <Notice message={translateMessage('errors.not_found')} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { ScrollView, View } from 'react-native';
+
+import type { ChoreFormValues } from './choreForm';
+import { type ChoreIdea, listChoreIdeas } from './choreIdeas';
+import { ChoreIcon } from '../ChoreIcon';
+
+import { useFamily, useToday } from '@/auth/session';
+import { translateMessage } from '@/i18n/translate';
+import { FieldFrame } from '@/ui/FieldFrame';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+/** Ideas that suit the youngest assigned child. Picking one fills in the form. */
+export function IdeaPicker({ form }: { form: UseFormReturn<ChoreFormValues> }) {
+  const { children } = useFamily();
+  const currentYear = Number(useToday().slice(0, 4));
+  const [title, childIds] = useWatch({ control: form.control, name: ['title', 'childIds'] });
+  const birthYears = children
+    .filter(({ id }) => childIds.length === 0 || childIds.includes(id))
+    .map(({ birthYear }) => birthYear);
+  if (birthYears.length === 0) return null;
+  const age = currentYear - Math.max(...birthYears);
+
+  function applyIdea(idea: ChoreIdea): void {
+    const options = { shouldDirty: true, shouldValidate: true };
+    form.setValue('title', idea.title, options);
+    form.setValue('tokens', String(idea.tokens), options);
+    form.setValue('icon', idea.icon, options);
+    form.setValue('recurrence', idea.recurrence, options);
+  }
+
+  return (
+    <FieldFrame label={translateMessage('chores.editor.ideas', { age })}>
+      <View className="-mx-5">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-2 px-5"
+        >
+          {listChoreIdeas(age).map((idea) => (
+            <Touchable
+              key={idea.title}
+              className={`w-28 items-center gap-1.5 rounded-field border-2 bg-surface px-2 py-2.5 ${idea.title === title ? 'border-primary' : 'border-border'}`}
+              onPress={() => applyIdea(idea)}
+            >
+              <ChoreIcon name={idea.icon} size={40} />
+              <Text variant="secondaryStrong" maxFontSizeMultiplier={1.3} className="text-center">
+                {idea.title}
+              </Text>
+            </Touchable>
+          ))}
+        </ScrollView>
+      </View>
+    </FieldFrame>
+  );
+}
