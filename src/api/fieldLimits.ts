@@ -8,9 +8,26 @@ export const fieldLimits = {
     amount: {"maximum":99999999,"minimum":-99999999},
     note: {"maxLength":80,"minLength":1},
   },
+  BonusRequest: {
+    note: {"maxLength":200,"minLength":1},
+    tokens: {"maximum":500,"minimum":1},
+  },
+  BulkApprovalRequest: {
+    completionIds: {"maxItems":100,"minItems":1},
+  },
   ChildProfileRequest: {
     birthYear: {"maximum":2200,"minimum":2000},
     name: {"maxLength":30,"minLength":1},
+  },
+  ChoreRequest: {
+    childIds: {"maxItems":12,"minItems":1},
+    dayOfMonth: {"maximum":31,"minimum":1},
+    title: {"maxLength":60,"minLength":1},
+    tokens: {"maximum":500,"minimum":1},
+    weekdays: {"maxItems":7},
+  },
+  DecisionRequest: {
+    note: {"maxLength":200,"minLength":0},
   },
   FamilySettingsRequest: {
     autoSavePercent: {"maximum":50,"minimum":0},
@@ -40,6 +57,13 @@ export const fieldLimits = {
   NewChildRequest: {
     birthYear: {"maximum":2200,"minimum":2000},
     name: {"maxLength":30,"minLength":1},
+  },
+  NewChoreRequest: {
+    childIds: {"maxItems":12,"minItems":1},
+    dayOfMonth: {"maximum":31,"minimum":1},
+    title: {"maxLength":60,"minLength":1},
+    tokens: {"maximum":500,"minimum":1},
+    weekdays: {"maxItems":7},
   },
   NewGoalRequest: {
     name: {"maxLength":40,"minLength":1},

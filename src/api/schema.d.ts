@@ -52,6 +52,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/agenda": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Chore Agenda */
+        get: operations["get_chore_agenda"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/alerts": {
         parameters: {
             query?: never;
@@ -97,6 +114,23 @@ export interface paths {
         put?: never;
         /** Mark Alert Handled */
         post: operations["mark_alert_handled"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/approvals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Approval Queue */
+        get: operations["get_approval_queue"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -358,6 +392,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/children/{child_id}/bonuses": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Award Bonus */
+        post: operations["award_bonus"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/children/{child_id}/compass-access": {
         parameters: {
             query?: never;
@@ -369,6 +420,23 @@ export interface paths {
         /** Set Compass Access */
         put: operations["set_compass_access"];
         post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/children/{child_id}/completions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark Chore Done */
+        post: operations["mark_chore_done"];
         delete?: never;
         options?: never;
         head?: never;
@@ -403,6 +471,23 @@ export interface paths {
         put?: never;
         /** Create Goal */
         post: operations["create_goal"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/children/{child_id}/occurrences": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Markable Occurrences */
+        get: operations["list_markable_occurrences"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -528,6 +613,42 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/chores": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Chores */
+        get: operations["list_chores"];
+        put?: never;
+        /** Create Chore */
+        post: operations["create_chore"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/chores/{chore_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Update Chore */
+        put: operations["update_chore"];
+        post?: never;
+        /** Archive Chore */
+        delete: operations["archive_chore"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/compass/agreement": {
         parameters: {
             query?: never;
@@ -596,6 +717,108 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/completions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Submit Completion */
+        post: operations["submit_completion"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/completions/approve": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Approve Completions */
+        post: operations["approve_completions"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/completions/{completion_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Withdraw Completion */
+        delete: operations["withdraw_completion"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/completions/{completion_id}/approve": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Approve Completion */
+        post: operations["approve_completion"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/completions/{completion_id}/reject": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reject Completion */
+        post: operations["reject_completion"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/completions/{completion_id}/undo": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Undo Completion Decision */
+        post: operations["undo_completion_decision"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/consent": {
         parameters: {
             query?: never;
@@ -642,6 +865,23 @@ export interface paths {
         put?: never;
         /** Remove Coparent */
         post: operations["remove_coparent"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/decisions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Recent Decisions */
+        get: operations["list_recent_decisions"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -1114,6 +1354,11 @@ export interface components {
             /** Sealedexcerpt */
             sealedExcerpt: string | null;
         };
+        /** ApprovalQueueResponse */
+        ApprovalQueueResponse: {
+            /** Completions */
+            completions: components["schemas"]["CompletionResponse"][];
+        };
         /**
          * Avatar
          * @enum {string}
@@ -1140,6 +1385,40 @@ export interface components {
             savings: number;
             /** Savingshistory */
             savingsHistory: components["schemas"]["SavingsPoint"][];
+        };
+        /** BonusRequest */
+        BonusRequest: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Note */
+            note: string;
+            /** Tokens */
+            tokens: number;
+        };
+        /** BonusResponse */
+        BonusResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Note */
+            note: string;
+            /** Tokens */
+            tokens: number;
+        };
+        /** BulkApprovalRequest */
+        BulkApprovalRequest: {
+            /** Completionids */
+            completionIds: string[];
+        };
+        /** BulkApprovalResponse */
+        BulkApprovalResponse: {
+            /** Approvedcount */
+            approvedCount: number;
         };
         /**
          * CelebrationGroup
@@ -1209,6 +1488,143 @@ export interface components {
             /** Name */
             name: string;
         };
+        /**
+         * ChoreAgenda
+         * @description Today's occurrences, earlier pending or rejected ones, and the due dates for offline use.
+         */
+        ChoreAgenda: {
+            /** Occurrences */
+            occurrences: components["schemas"]["ChoreOccurrence"][];
+            /** Upcoming */
+            upcoming: components["schemas"]["UpcomingChore"][];
+        };
+        /**
+         * ChoreIcon
+         * @enum {string}
+         */
+        ChoreIcon: "star" | "bed" | "dishes" | "pet" | "book" | "homework" | "laundry" | "bin" | "recycling" | "plant" | "cleaning" | "toys" | "cooking" | "bath" | "bag" | "music" | "car" | "shopping";
+        /** ChoreListResponse */
+        ChoreListResponse: {
+            /** Chores */
+            chores: components["schemas"]["ChoreResponse"][];
+        };
+        /**
+         * ChoreOccurrence
+         * @description One chore on one date, for one child.
+         */
+        ChoreOccurrence: {
+            chore: components["schemas"]["ChoreSummary"];
+            /** Completionid */
+            completionId: string | null;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Note */
+            note: string | null;
+            /** Photoid */
+            photoId: string | null;
+            /** Retryuntil */
+            retryUntil: string | null;
+            state: components["schemas"]["OccurrenceState"];
+            /** Takenbychildid */
+            takenByChildId: string | null;
+        };
+        /** ChoreRequest */
+        ChoreRequest: {
+            /** Childids */
+            childIds: string[];
+            /**
+             * Cyclestartdate
+             * @description For fortnightly: the first day of a due week. Defaults to today
+             * @default null
+             */
+            cycleStartDate?: string | null;
+            /**
+             * Dayofmonth
+             * @description For monthly
+             * @default 1
+             */
+            dayOfMonth?: number;
+            /** @default star */
+            icon?: components["schemas"]["ChoreIcon"];
+            /**
+             * Isphotorequired
+             * @default false
+             */
+            isPhotoRequired?: boolean;
+            /** @default daily */
+            recurrence?: components["schemas"]["Recurrence"];
+            /** @default everyone */
+            sharing?: components["schemas"]["Sharing"];
+            /** @default any_time */
+            timeOfDay?: components["schemas"]["TimeOfDay"];
+            /** Title */
+            title: string;
+            /** Tokens */
+            tokens: number;
+            /**
+             * Weekdays
+             * @description For weekly and fortnightly. 0 is Monday
+             * @default []
+             */
+            weekdays?: number[];
+        };
+        /** ChoreResponse */
+        ChoreResponse: {
+            /** Childids */
+            childIds: string[];
+            /**
+             * Cyclestartdate
+             * Format: date
+             */
+            cycleStartDate: string;
+            /** Dayofmonth */
+            dayOfMonth: number;
+            icon: components["schemas"]["ChoreIcon"];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Isphotorequired */
+            isPhotoRequired: boolean;
+            /** Nextchildids */
+            nextChildIds: string[];
+            /**
+             * Nextduedate
+             * Format: date
+             */
+            nextDueDate: string;
+            recurrence: components["schemas"]["Recurrence"];
+            sharing: components["schemas"]["Sharing"];
+            timeOfDay: components["schemas"]["TimeOfDay"];
+            /** Title */
+            title: string;
+            /** Tokens */
+            tokens: number;
+            /** Weekdays */
+            weekdays: number[];
+        };
+        /** ChoreSummary */
+        ChoreSummary: {
+            icon: components["schemas"]["ChoreIcon"];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Isphotorequired */
+            isPhotoRequired: boolean;
+            recurrence: components["schemas"]["Recurrence"];
+            sharing: components["schemas"]["Sharing"];
+            timeOfDay: components["schemas"]["TimeOfDay"];
+            /** Title */
+            title: string;
+            /** Tokens */
+            tokens: number;
+        };
         /** CompassAccessRequest */
         CompassAccessRequest: {
             /** Isenabled */
@@ -1253,6 +1669,79 @@ export interface components {
             /** Text */
             text: string | null;
         };
+        /** CompletionRequest */
+        CompletionRequest: {
+            /**
+             * Choreid
+             * Format: uuid
+             */
+            choreId: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Photoid
+             * @default null
+             */
+            photoId?: string | null;
+        };
+        /** CompletionResponse */
+        CompletionResponse: {
+            /** Canundo */
+            canUndo: boolean;
+            /**
+             * Childid
+             * Format: uuid
+             */
+            childId: string;
+            /**
+             * Choreid
+             * Format: uuid
+             */
+            choreId: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Decidedat */
+            decidedAt: string | null;
+            /** Decidedby */
+            decidedBy: string | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Ispaid */
+            isPaid: boolean;
+            /** Note */
+            note: string | null;
+            /** Photoid */
+            photoId: string | null;
+            state: components["schemas"]["CompletionState"];
+            /** Title */
+            title: string;
+            /** Tokens */
+            tokens: number;
+        };
+        /**
+         * CompletionState
+         * @enum {string}
+         */
+        CompletionState: "pending" | "approved" | "rejected";
         /** ConsentRequest */
         ConsentRequest: {
             /**
@@ -1266,6 +1755,21 @@ export interface components {
          * @enum {string}
          */
         DayStatus: "open" | "active" | "pending" | "exempt" | "shielded" | "missed";
+        /** DecisionPage */
+        DecisionPage: {
+            /** Decisions */
+            decisions: components["schemas"]["CompletionResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** DecisionRequest */
+        DecisionRequest: {
+            /**
+             * Note
+             * @default
+             */
+            note?: string;
+        };
         /** DeviceListResponse */
         DeviceListResponse: {
             /** Devices */
@@ -1303,7 +1807,7 @@ export interface components {
              * Code
              * @enum {string}
              */
-            code: "already_in_family" | "child_limit_reached" | "compass_agreement_required" | "compass_disabled" | "compass_rate_limited" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "device_removed" | "email_code_limit_reached" | "forbidden" | "goal_limit_reached" | "image_too_large" | "inactive_purchase" | "insufficient_balance" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "not_found" | "pause_overlaps" | "photo_unavailable" | "plaintext_refused" | "profile_locked" | "purchase_in_use" | "rate_limited" | "request_too_large" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
+            code: "already_decided" | "already_in_family" | "child_limit_reached" | "chore_archived" | "chore_limit_reached" | "chore_not_scheduled" | "chore_taken" | "compass_agreement_required" | "compass_disabled" | "compass_rate_limited" | "completion_decided" | "completion_paid" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "date_in_future" | "date_too_old" | "device_removed" | "email_code_limit_reached" | "forbidden" | "goal_limit_reached" | "image_too_large" | "inactive_purchase" | "insufficient_balance" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "not_found" | "pause_overlaps" | "photo_required" | "photo_unavailable" | "plaintext_refused" | "profile_locked" | "purchase_in_use" | "rate_limited" | "rejection_final" | "request_too_large" | "retry_expired" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
             /** Details */
             details: {
                 [key: string]: string | number;
@@ -1481,6 +1985,24 @@ export interface components {
         };
         JpegImage: Record<string, never>;
         JpegThumbnail: Record<string, never>;
+        /** MarkDoneRequest */
+        MarkDoneRequest: {
+            /**
+             * Choreid
+             * Format: uuid
+             */
+            choreId: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+        };
         /**
          * MessageSender
          * @enum {string}
@@ -1504,6 +2026,51 @@ export interface components {
              */
             pin: string;
         };
+        /** NewChoreRequest */
+        NewChoreRequest: {
+            /** Childids */
+            childIds: string[];
+            /**
+             * Cyclestartdate
+             * @description For fortnightly: the first day of a due week. Defaults to today
+             * @default null
+             */
+            cycleStartDate?: string | null;
+            /**
+             * Dayofmonth
+             * @description For monthly
+             * @default 1
+             */
+            dayOfMonth?: number;
+            /** @default star */
+            icon?: components["schemas"]["ChoreIcon"];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Isphotorequired
+             * @default false
+             */
+            isPhotoRequired?: boolean;
+            /** @default daily */
+            recurrence?: components["schemas"]["Recurrence"];
+            /** @default everyone */
+            sharing?: components["schemas"]["Sharing"];
+            /** @default any_time */
+            timeOfDay?: components["schemas"]["TimeOfDay"];
+            /** Title */
+            title: string;
+            /** Tokens */
+            tokens: number;
+            /**
+             * Weekdays
+             * @description For weekly and fortnightly. 0 is Monday
+             * @default []
+             */
+            weekdays?: number[];
+        };
         /** NewGoalRequest */
         NewGoalRequest: {
             icon: components["schemas"]["GoalIcon"];
@@ -1519,6 +2086,16 @@ export interface components {
             /** Target */
             target: number;
         };
+        /** OccurrenceListResponse */
+        OccurrenceListResponse: {
+            /** Occurrences */
+            occurrences: components["schemas"]["ChoreOccurrence"][];
+        };
+        /**
+         * OccurrenceState
+         * @enum {string}
+         */
+        OccurrenceState: "open" | "pending" | "approved" | "rejected" | "taken";
         /** PairingClaimRequest */
         PairingClaimRequest: {
             /**
@@ -1700,6 +2277,11 @@ export interface components {
             /** Token */
             token: string;
         };
+        /**
+         * Recurrence
+         * @enum {string}
+         */
+        Recurrence: "once" | "daily" | "weekly" | "fortnightly" | "monthly";
         /** RefreshRequest */
         RefreshRequest: {
             /**
@@ -1765,6 +2347,11 @@ export interface components {
             /** Parents */
             parents: components["schemas"]["ParentSummary"][];
         };
+        /**
+         * Sharing
+         * @enum {string}
+         */
+        Sharing: "everyone" | "rotation" | "first_come";
         /** SignInRequest */
         SignInRequest: {
             /** Devicename */
@@ -2008,6 +2595,11 @@ export interface components {
              */
             recipientId: string;
         };
+        /**
+         * TimeOfDay
+         * @enum {string}
+         */
+        TimeOfDay: "morning" | "afternoon" | "evening" | "any_time";
         /** TokenResponse */
         TokenResponse: {
             /** Accesstoken */
@@ -2067,6 +2659,12 @@ export interface components {
         UnseenCelebrationsResponse: {
             /** Groups */
             groups: components["schemas"]["CelebrationGroup"][];
+        };
+        /** UpcomingChore */
+        UpcomingChore: {
+            chore: components["schemas"]["ChoreSummary"];
+            /** Dates */
+            dates: string[];
         };
         /** WellbeingResponse */
         WellbeingResponse: {
@@ -2179,6 +2777,35 @@ export interface operations {
             };
         };
     };
+    get_chore_agenda: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChoreAgenda"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     list_alerts: {
         parameters: {
             query?: {
@@ -2259,6 +2886,35 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["AlertResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_approval_queue: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApprovalQueueResponse"];
                 };
             };
             /** @description Refusal or failure */
@@ -2751,6 +3407,41 @@ export interface operations {
             };
         };
     };
+    award_bonus: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["BonusRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BonusResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     set_compass_access: {
         parameters: {
             query?: never;
@@ -2772,6 +3463,41 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    mark_chore_done: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["MarkDoneRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CompletionResponse"];
+                };
             };
             /** @description Refusal or failure */
             default: {
@@ -2840,6 +3566,37 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_markable_occurrences: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OccurrenceListResponse"];
+                };
             };
             /** @description Refusal or failure */
             default: {
@@ -3084,6 +3841,132 @@ export interface operations {
             };
         };
     };
+    list_chores: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChoreListResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_chore: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["NewChoreRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChoreResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_chore: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                chore_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["ChoreRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChoreResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    archive_chore: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                chore_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     agree_to_compass_notice: {
         parameters: {
             query?: never;
@@ -3189,6 +4072,200 @@ export interface operations {
                 "application/json": components["schemas"]["SealedReplyRequest"];
             };
         };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    submit_completion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["CompletionRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CompletionResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    approve_completions: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["BulkApprovalRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BulkApprovalResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    withdraw_completion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                completion_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    approve_completion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                completion_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["DecisionRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CompletionResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    reject_completion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                completion_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["DecisionRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CompletionResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    undo_completion_decision: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                completion_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
         responses: {
             /** @description Successful response */
             204: {
@@ -3314,6 +4391,37 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_recent_decisions: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DecisionPage"];
+                };
             };
             /** @description Refusal or failure */
             default: {

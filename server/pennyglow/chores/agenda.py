@@ -1,7 +1,7 @@
 """What each child has to do. Every read here is one statement, bounded by recent decisions."""
 
 import uuid
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 from functools import cache
 
 from sqlalchemy import Select, bindparam, select, union
@@ -103,7 +103,7 @@ def _list_occurrences(
 
 
 def _load_chores(family_id: uuid.UUID, max_decision_age: timedelta) -> CompletionsByChore:
-    decided_after: datetime = get_current_time() - max_decision_age
+    decided_after = get_current_time() - max_decision_age
     parameters = {"family_id": family_id, "decided_after": decided_after}
     chores: CompletionsByChore = {}
     for chore, completion in db.session.execute(_build_chore_query(), parameters):
@@ -113,7 +113,7 @@ def _load_chores(family_id: uuid.UUID, max_decision_age: timedelta) -> Completio
 
 @cache
 def _build_chore_query() -> Select[Chore, Completion]:
-    """Active chores, and completions that are pending, recently decided or end a once-only chore."""
+    """Active chores, with completions that are pending, recent or end a once-only chore."""
     is_active = (Chore.family_id == bindparam("family_id")) & Chore.is_active
     family_completions = select(Completion).where(Completion.family_id == bindparam("family_id"))
     completions = union(

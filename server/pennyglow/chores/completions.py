@@ -6,7 +6,7 @@ from datetime import date, timedelta
 from sqlalchemy import select
 
 from pennyglow.accounts.models import Parent
-from pennyglow.api.errors import NotFoundError, SubscriptionLapsedError
+from pennyglow.api.errors import NotFoundError
 from pennyglow.api.idempotency import find_replayed_record
 from pennyglow.chores.agenda import MARK_DONE_DAY_COUNT
 from pennyglow.chores.decisions import apply_approval, lock_completion
@@ -31,21 +31,17 @@ from pennyglow.chores.service import get_chore
 from pennyglow.chores.streak_facts import report_completion_change
 from pennyglow.clock import get_current_time
 from pennyglow.database import db
+from pennyglow.families.activity_dates import DateTooOldError, validate_activity_date
 from pennyglow.families.models import Child
 from pennyglow.families.service import lock_child, lock_family
 from pennyglow.media.models import PhotoContext
 from pennyglow.media.service import attach_photo, delete_photo
-
-MAX_SUBMISSION_AGE_DAYS = 14
 
 
 def submit_completion(child: Child, request: CompletionRequest) -> Completion:
     """Store a pending completion. If the child already has one for that date, return it."""
     if completion := find_replayed_record(Completion, request.id, lambda c: c.child_id == child.id):
         return completion
-    family = child.family
-    if family.lapsed_at and request.date >= family.lapsed_at.astimezone(family.zone).date():
-        raise SubscriptionLapsedError(f"date {request.date} is not before the lapse")
     chore, attempts = _lock_occurrence(child, request)
     if completion := _find_own_completion(child, attempts):
         return completion
@@ -54,13 +50,14 @@ def submit_completion(child: Child, request: CompletionRequest) -> Completion:
     if rejection:
         _validate_retry(chore, rejection)
     else:
-        _validate_date(chore, child, request.date, MAX_SUBMISSION_AGE_DAYS)
+        _validate_date(chore, child, request.date)
     if chore.is_photo_required and request.photo_id is None:
         raise PhotoRequiredError(f"chore {chore.id} requires photoId")
 
-    photo = request.photo_id and attach_photo(child, request.photo_id, PhotoContext.CHORE)
     completion = _create_completion(chore, child, request, attempts)
-    completion.photo, completion.had_photo = photo, photo is not None
+    if request.photo_id:
+        completion.photo = attach_photo(child, request.photo_id, PhotoContext.CHORE)
+        completion.had_photo = True
     report_completion_change(child, completion.date)
     return completion
 
@@ -72,7 +69,9 @@ def mark_chore_done(parent: Parent, child: Child, request: MarkDoneRequest) -> C
     chore, attempts = _lock_occurrence(child, request)
     completion = _find_own_completion(child, attempts)
     if completion is None:
-        _validate_date(chore, child, request.date, MARK_DONE_DAY_COUNT)
+        if request.date < child.family.today - timedelta(MARK_DONE_DAY_COUNT):
+            raise DateTooOldError(f"date {request.date} is over {MARK_DONE_DAY_COUNT} days old")
+        _validate_date(chore, child, request.date)
         completion = _create_completion(chore, child, request, attempts)
         completion.is_marked_by_parent = True
     if completion.state is CompletionState.PENDING:
@@ -127,10 +126,8 @@ def _validate_retry(chore: Chore, rejection: Completion) -> None:
         raise RetryExpiredError(f"the retry window ended at {deadline.isoformat()}")
 
 
-def _validate_date(chore: Chore, child: Child, day: date, max_age_days: int) -> None:
-    today = child.family.today
-    if not today - timedelta(max_age_days) <= day <= today:
-        raise DateOutOfRangeError(f"date {day} is not within {max_age_days} days up to {today}")
+def _validate_date(chore: Chore, child: Child, day: date) -> None:
+    validate_activity_date(child.family, day)
     if chore.archived_on and day >= chore.archived_on:
         raise ChoreArchivedError(f"chore {chore.id} is archived since {chore.archived_on}")
     if child.id not in list_due_child_ids(chore, day):

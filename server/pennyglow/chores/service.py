@@ -22,7 +22,7 @@ from pennyglow.database import db
 from pennyglow.families.models import Family
 from pennyglow.families.service import lock_family
 from pennyglow.realtime.events import publish_change
-from pennyglow.streaks.service import close_days
+from pennyglow.streaks.days import close_family_days
 
 MAX_CHORE_COUNT = 200
 
@@ -98,14 +98,9 @@ def refresh_active_flag(chore: Chore) -> None:
     chore.is_active = chore.archived_on is None and not is_finished
 
 
-def close_family_days(family: Family) -> None:
-    """Store each child's past streak days, so that a change of schedule cannot alter them."""
-    lock_family(family)
-    for child in list(family.children):
-        close_days(child)
-
-
 def _begin_schedule_change(family: Family) -> None:
+    """Lock the family and store its past streak days, which the change must not alter."""
+    lock_family(family)
     close_family_days(family)
     publish_change(family.id, "chores", "streaks")
 

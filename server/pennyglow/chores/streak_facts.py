@@ -1,15 +1,24 @@
 """What chores tell the streaks feature."""
 
 from collections import Counter
+from collections.abc import Sequence
 from datetime import date
 
 from sqlalchemy import select
 
 from pennyglow.chores.models import Completion, CompletionState
+from pennyglow.chores.schedule import is_rest_day
+from pennyglow.chores.service import list_active_chores
 from pennyglow.database import db
 from pennyglow.families.models import Child
 from pennyglow.realtime.events import publish_change
-from pennyglow.streaks.service import record_chore_facts
+from pennyglow.streaks.service import record_chore_facts, register_schedule_source
+
+
+@register_schedule_source
+def select_rest_days(child: Child, days: Sequence[date]) -> set[date]:
+    chores = list_active_chores(child.family_id)
+    return {day for day in days if is_rest_day(chores, child.id, day)}
 
 
 def report_completion_change(child: Child, day: date) -> None:

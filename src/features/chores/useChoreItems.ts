@@ -5,7 +5,7 @@ import { buildChoreItems, type ChoreItem } from './choreItems';
 
 import type { Schemas } from '@/api/types';
 import { useCurrentTime, useToday } from '@/auth/session';
-import { playCelebration } from '@/features/celebrations/playCelebration';
+import { playCelebration } from '@/features/celebrations/localCelebrations';
 import { useOfflineQueue } from '@/offline/OfflineQueueProvider';
 
 export function useChoreItems(agenda: Schemas['ChoreAgenda']): ChoreItem[] {
