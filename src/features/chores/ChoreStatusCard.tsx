@@ -30,7 +30,8 @@ const STATE_STYLES = {
 export function ChoreStatusCard({ item }: { item: ChoreItem }) {
   const family = useFamily();
   const { state, note, queuedCompletion } = item;
-  if (state === 'refused') return queuedCompletion && <RefusalNotice completion={queuedCompletion} />;
+  if (state === 'refused')
+    return queuedCompletion && <RefusalNotice completion={queuedCompletion} />;
   const { icon, tint } = STATE_STYLES[state];
   return (
     <Card tint={tint}>

@@ -81,7 +81,9 @@ function mergeQueuedCompletion(
     state: completion.refusal ? 'refused' : 'queued',
     queuedCompletion: completion,
   };
-  return item ? items.map((other) => (other === item ? queuedItem : other)) : [...items, queuedItem];
+  return item
+    ? items.map((other) => (other === item ? queuedItem : other))
+    : [...items, queuedItem];
 }
 
 /** A chore that has left the agenda is known only by the title that the queue kept. */

@@ -21,7 +21,10 @@ export function AssigneeField({ control }: { control: Control<ChoreFormValues> }
   });
   if (children.length === 1 && childIds.length === 1) return null;
   return (
-    <FieldFrame label={translateMessage('chores.editor.children')} error={fieldState.error?.message}>
+    <FieldFrame
+      label={translateMessage('chores.editor.children')}
+      error={fieldState.error?.message}
+    >
       <View className="flex-row flex-wrap gap-2">
         {children.map(({ id, name, avatar }) => (
           <Chip

@@ -27,7 +27,8 @@ function ExistingChoreEditor({ choreId }: { choreId: string }) {
   const [chore, setChore] = useState(listedChore);
   if (listedChore && !chore) setChore(listedChore);
 
-  if (chore) return <ChoreForm choreId={choreId} defaultValues={convertToFormValues(chore, today)} />;
+  if (chore)
+    return <ChoreForm choreId={choreId} defaultValues={convertToFormValues(chore, today)} />;
   return (
     <Screen title={translateMessage('chores.editor.editTitle')}>
       <QueryBoundary query={choresQuery}>

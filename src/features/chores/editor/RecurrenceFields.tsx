@@ -59,7 +59,10 @@ function WeekdayField({ control }: FieldProps) {
     },
   });
   return (
-    <FieldFrame label={translateMessage('chores.editor.weekdays')} error={fieldState.error?.message}>
+    <FieldFrame
+      label={translateMessage('chores.editor.weekdays')}
+      error={fieldState.error?.message}
+    >
       <View className="flex-row flex-wrap gap-2">
         {WEEKDAYS.map((weekday) => (
           <Chip
@@ -95,10 +98,13 @@ function CycleStartField({ control }: FieldProps) {
 
 function DayOfMonthField({ control }: FieldProps) {
   const { value, onChange } = useController({ control, name: 'dayOfMonth' }).field;
-  const options = Array.from({ length: fieldLimits.ChoreRequest.dayOfMonth.maximum }, (_, index) => ({
-    value: String(index + 1),
-    label: String(index + 1),
-  }));
+  const options = Array.from(
+    { length: fieldLimits.ChoreRequest.dayOfMonth.maximum },
+    (_, index) => ({
+      value: String(index + 1),
+      label: String(index + 1),
+    }),
+  );
   return (
     <SelectField
       label={translateMessage('chores.editor.dayOfMonth')}

@@ -6,8 +6,10 @@ import { translateMessage } from '@/i18n/translate';
 
 type Chore = Schemas['ChoreResponse'];
 
-export interface ChoreFormValues
-  extends Omit<Chore, 'id' | 'tokens' | 'icon' | 'nextDueDate' | 'nextChildIds'> {
+export interface ChoreFormValues extends Omit<
+  Chore,
+  'id' | 'tokens' | 'icon' | 'nextDueDate' | 'nextChildIds'
+> {
   tokens: string;
   /** Null until the parent picks one; the title then suggests it. */
   icon: ChoreIconName | null;
@@ -69,7 +71,9 @@ type SharingValues = Pick<ChoreFormValues, 'childIds' | 'recurrence' | 'sharing'
 
 export function listSharingOptions({ childIds, recurrence }: SharingValues): Schemas['Sharing'][] {
   if (childIds.length < 2) return ['everyone'];
-  return recurrence === 'once' ? ['everyone', 'first_come'] : ['everyone', 'rotation', 'first_come'];
+  return recurrence === 'once'
+    ? ['everyone', 'first_come']
+    : ['everyone', 'rotation', 'first_come'];
 }
 
 export function getEffectiveSharing(values: SharingValues): Schemas['Sharing'] {
