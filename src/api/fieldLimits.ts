@@ -12,8 +12,20 @@ export const fieldLimits = {
     note: {"maxLength":200,"minLength":1},
     tokens: {"maximum":500,"minimum":1},
   },
+  BookingRequest: {
+    customerLabel: {"maxLength":40,"minLength":1},
+    price: {"maximum":99999999,"minimum":1},
+    service: {"maxLength":60,"minLength":1},
+  },
   BulkApprovalRequest: {
     completionIds: {"maxItems":100,"minItems":1},
+  },
+  BusinessCardRequest: {
+    name: {"maxLength":40,"minLength":1},
+    tagline: {"maxLength":60,"minLength":0},
+  },
+  BusinessDecisionRequest: {
+    note: {"maxLength":200,"minLength":0},
   },
   ChildProfileRequest: {
     birthYear: {"maximum":2200,"minimum":2000},
@@ -54,6 +66,14 @@ export const fieldLimits = {
     name: {"maxLength":40,"minLength":1},
     target: {"maximum":99999999,"minimum":1},
   },
+  InvoiceItemRequest: {
+    description: {"maxLength":60,"minLength":1},
+    quantity: {"maximum":999,"minimum":1},
+    unitPrice: {"maximum":99999999,"minimum":1},
+  },
+  InvoiceItemsRequest: {
+    items: {"maxItems":20,"minItems":1},
+  },
   NewChildRequest: {
     birthYear: {"maximum":2200,"minimum":2000},
     name: {"maxLength":30,"minLength":1},
@@ -68,6 +88,9 @@ export const fieldLimits = {
   NewGoalRequest: {
     name: {"maxLength":40,"minLength":1},
     target: {"maximum":99999999,"minimum":1},
+  },
+  NewInvoiceRequest: {
+    items: {"maxItems":20,"minItems":1},
   },
   PairingClaimRequest: {
     deviceName: {"maxLength":100,"minLength":1},

@@ -290,6 +290,91 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/bookings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Request Booking */
+        post: operations["request_booking"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/bookings/{booking_id}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancel Booking */
+        post: operations["cancel_booking"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/bookings/{booking_id}/decision": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Decide Booking */
+        post: operations["decide_booking"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/business-cards": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Submit Business Card */
+        post: operations["submit_business_card"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/business-cards/{business_card_id}/decision": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Decide Business Card */
+        post: operations["decide_business_card"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/celebrations": {
         parameters: {
             query?: never;
@@ -409,6 +494,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/children/{child_id}/business": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Business */
+        get: operations["get_business"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/children/{child_id}/compass-access": {
         parameters: {
             query?: never;
@@ -471,6 +573,23 @@ export interface paths {
         put?: never;
         /** Create Goal */
         post: operations["create_goal"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/children/{child_id}/invoices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Invoices */
+        get: operations["list_invoices"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -1043,6 +1162,126 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/invoices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Invoice */
+        post: operations["create_invoice"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/invoices/{invoice_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Invoice */
+        get: operations["get_invoice"];
+        /** Update Invoice */
+        put: operations["update_invoice"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/invoices/{invoice_id}/payment": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark Invoice Paid */
+        post: operations["mark_invoice_paid"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/invoices/{invoice_id}/payment-decision": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Decide Invoice Payment */
+        post: operations["decide_invoice_payment"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/invoices/{invoice_id}/payment-report": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Report Invoice Payment */
+        post: operations["report_invoice_payment"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/invoices/{invoice_id}/send": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Send Invoice */
+        post: operations["send_invoice"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/invoices/{invoice_id}/void": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Void Invoice */
+        post: operations["void_invoice"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/media": {
         parameters: {
             query?: never;
@@ -1410,6 +1649,76 @@ export interface components {
             /** Tokens */
             tokens: number;
         };
+        /** BookingRequest */
+        BookingRequest: {
+            /** Customerlabel */
+            customerLabel: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Price */
+            price: number;
+            /** Service */
+            service: string;
+        };
+        /** BookingResponse */
+        BookingResponse: {
+            /** Customerlabel */
+            customerLabel: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** @description The invoice that is not void */
+            invoice: components["schemas"]["InvoiceSummary"] | null;
+            /** Note */
+            note: string | null;
+            /** Price */
+            price: number;
+            /** Service */
+            service: string;
+            state: components["schemas"]["BookingState"];
+        };
+        /**
+         * BookingState
+         * @enum {string}
+         */
+        BookingState: "requested" | "approved" | "declined" | "cancelled" | "done";
+        /** BookingSummary */
+        BookingSummary: {
+            /** Customerlabel */
+            customerLabel: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Note */
+            note: string | null;
+            /** Price */
+            price: number;
+            /** Service */
+            service: string;
+            state: components["schemas"]["BookingState"];
+        };
         /** BulkApprovalRequest */
         BulkApprovalRequest: {
             /** Completionids */
@@ -1420,6 +1729,85 @@ export interface components {
             /** Approvedcount */
             approvedCount: number;
         };
+        /** BusinessCardRequest */
+        BusinessCardRequest: {
+            color: components["schemas"]["CardColor"];
+            icon: components["schemas"]["CardIcon"];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /**
+             * Photoid
+             * Format: uuid
+             */
+            photoId: string;
+            /** Tagline */
+            tagline: string;
+        };
+        /** BusinessCardResponse */
+        BusinessCardResponse: {
+            color: components["schemas"]["CardColor"];
+            icon: components["schemas"]["CardIcon"];
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Note */
+            note: string | null;
+            /**
+             * Photoid
+             * Format: uuid
+             */
+            photoId: string;
+            state: components["schemas"]["ReviewState"];
+            /** Tagline */
+            tagline: string;
+        };
+        /** BusinessDecisionRequest */
+        BusinessDecisionRequest: {
+            /** Isapproved */
+            isApproved: boolean;
+            /**
+             * Note
+             * @default
+             */
+            note?: string;
+        };
+        /** BusinessPage */
+        BusinessPage: {
+            /** Bookings */
+            bookings: components["schemas"]["BookingResponse"][];
+            business: components["schemas"]["BusinessSummary"] | null;
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** BusinessSummary */
+        BusinessSummary: {
+            card: components["schemas"]["BusinessCardResponse"];
+            /** Earnedamount */
+            earnedAmount: number;
+            /** Goals */
+            goals: components["schemas"]["GoalResponse"][];
+            /** Unpaidamount */
+            unpaidAmount: number;
+        };
+        /**
+         * CardColor
+         * @enum {string}
+         */
+        CardColor: "ocean" | "forest" | "plum" | "brick" | "midnight" | "sunshine" | "rose" | "mint";
+        /**
+         * CardIcon
+         * @enum {string}
+         */
+        CardIcon: "star" | "car" | "pet" | "plant" | "cake" | "drink" | "art" | "craft" | "book" | "computer" | "bike" | "music";
         /**
          * CelebrationGroup
          * @description Celebrations that play as one. A group of several is a merged celebration.
@@ -1807,7 +2195,7 @@ export interface components {
              * Code
              * @enum {string}
              */
-            code: "already_decided" | "already_in_family" | "child_limit_reached" | "chore_archived" | "chore_limit_reached" | "chore_not_scheduled" | "chore_taken" | "compass_agreement_required" | "compass_disabled" | "compass_rate_limited" | "completion_decided" | "completion_paid" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "date_in_future" | "date_too_old" | "device_removed" | "email_code_limit_reached" | "forbidden" | "goal_limit_reached" | "image_too_large" | "inactive_purchase" | "insufficient_balance" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "not_found" | "pause_overlaps" | "photo_required" | "photo_unavailable" | "plaintext_refused" | "profile_locked" | "purchase_in_use" | "rate_limited" | "rejection_final" | "request_too_large" | "retry_expired" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
+            code: "already_decided" | "already_in_family" | "booking_closed" | "booking_invoiced" | "booking_limit_reached" | "booking_not_approved" | "business_missing" | "child_limit_reached" | "chore_archived" | "chore_limit_reached" | "chore_not_scheduled" | "chore_taken" | "compass_agreement_required" | "compass_disabled" | "compass_rate_limited" | "completion_decided" | "completion_paid" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "date_in_future" | "date_too_old" | "device_removed" | "email_code_limit_reached" | "forbidden" | "goal_limit_reached" | "image_too_large" | "inactive_purchase" | "insufficient_balance" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "invoice_state_changed" | "not_found" | "pause_overlaps" | "photo_required" | "photo_unavailable" | "plaintext_refused" | "profile_locked" | "purchase_in_use" | "rate_limited" | "rejection_final" | "request_too_large" | "retry_expired" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
             /** Details */
             details: {
                 [key: string]: string | number;
@@ -1983,6 +2371,93 @@ export interface components {
              */
             id: string;
         };
+        /** InvoiceItem */
+        InvoiceItem: {
+            /** Description */
+            description: string;
+            /** Quantity */
+            quantity: number;
+            /** Unitprice */
+            unitPrice: number;
+        };
+        /** InvoiceItemRequest */
+        InvoiceItemRequest: {
+            /** Description */
+            description: string;
+            /** Quantity */
+            quantity: number;
+            /** Unitprice */
+            unitPrice: number;
+        };
+        /** InvoiceItemsRequest */
+        InvoiceItemsRequest: {
+            /** Items */
+            items: components["schemas"]["InvoiceItemRequest"][];
+        };
+        /** InvoicePage */
+        InvoicePage: {
+            /** Invoices */
+            invoices: components["schemas"]["InvoiceResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** InvoiceResponse */
+        InvoiceResponse: {
+            booking: components["schemas"]["BookingSummary"];
+            /** Businessname */
+            businessName: string;
+            /**
+             * Childid
+             * Format: uuid
+             */
+            childId: string;
+            color: components["schemas"]["CardColor"];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Items */
+            items: components["schemas"]["InvoiceItem"][];
+            /** Note */
+            note: string | null;
+            /** Number */
+            number: number;
+            /** Paidat */
+            paidAt: string | null;
+            paymentState: components["schemas"]["ReviewState"] | null;
+            /** Sentat */
+            sentAt: string | null;
+            state: components["schemas"]["InvoiceState"];
+            /** Tagline */
+            tagline: string;
+            /** Total */
+            total: number;
+        };
+        /**
+         * InvoiceState
+         * @enum {string}
+         */
+        InvoiceState: "draft" | "sent" | "paid" | "void";
+        /** InvoiceSummary */
+        InvoiceSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Number */
+            number: number;
+            paymentState: components["schemas"]["ReviewState"] | null;
+            state: components["schemas"]["InvoiceState"];
+            /** Total */
+            total: number;
+        };
         JpegImage: Record<string, never>;
         JpegThumbnail: Record<string, never>;
         /** MarkDoneRequest */
@@ -2085,6 +2560,21 @@ export interface components {
             name: string;
             /** Target */
             target: number;
+        };
+        /** NewInvoiceRequest */
+        NewInvoiceRequest: {
+            /**
+             * Bookingid
+             * Format: uuid
+             */
+            bookingId: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Items */
+            items: components["schemas"]["InvoiceItemRequest"][];
         };
         /** OccurrenceListResponse */
         OccurrenceListResponse: {
@@ -2301,6 +2791,11 @@ export interface components {
          * @enum {string}
          */
         ReportReason: "upsetting" | "wrong" | "confusing";
+        /**
+         * ReviewState
+         * @enum {string}
+         */
+        ReviewState: "pending" | "approved" | "rejected";
         /**
          * RiskCategory
          * @enum {string}
@@ -3213,6 +3708,167 @@ export interface operations {
             };
         };
     };
+    request_booking: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["BookingRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BookingSummary"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    cancel_booking: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                booking_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    decide_booking: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                booking_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["BusinessDecisionRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    submit_business_card: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["BusinessCardRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BusinessCardResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    decide_business_card: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                business_card_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["BusinessDecisionRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     list_unseen_celebrations: {
         parameters: {
             query?: never;
@@ -3442,6 +4098,39 @@ export interface operations {
             };
         };
     };
+    get_business: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+            };
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BusinessPage"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     set_compass_access: {
         parameters: {
             query?: never;
@@ -3566,6 +4255,39 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_invoices: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+            };
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InvoicePage"];
+                };
             };
             /** @description Refusal or failure */
             default: {
@@ -4750,6 +5472,252 @@ export interface operations {
             header?: never;
             path: {
                 invitation_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_invoice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["NewInvoiceRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InvoiceResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_invoice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                invoice_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InvoiceResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_invoice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                invoice_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["InvoiceItemsRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    mark_invoice_paid: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                invoice_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    decide_invoice_payment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                invoice_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["BusinessDecisionRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    report_invoice_payment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                invoice_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    send_invoice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                invoice_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    void_invoice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                invoice_id: string;
             };
             cookie?: never;
         };

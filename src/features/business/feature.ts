@@ -1,9 +1,31 @@
+import { BookingRequestScreen } from './BookingRequestScreen';
+import { CardDesignerScreen } from './CardDesignerScreen';
+import { ChildBusinessScreen } from './ChildBusinessScreen';
+import { InvoiceBuilderScreen } from './InvoiceBuilderScreen';
+import { InvoiceScreen } from './InvoiceScreen';
+import type { CardDesign } from './cardDesign';
+
+import type { Schemas } from '@/api/types';
 import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
     ChildBusiness: { childId: string };
+    CardDesigner: { design: CardDesign; isApproved?: boolean };
+    BookingRequest: undefined;
+    InvoiceBuilder: { booking: Schemas['BookingSummary']; draft?: Schemas['InvoiceResponse'] };
+    Invoice: { invoiceId: string };
   }
 }
 
-export const businessFeature: FeatureDefinition = {};
+export const businessFeature: FeatureDefinition = {
+  child: {
+    screens: {
+      CardDesigner: CardDesignerScreen,
+      BookingRequest: BookingRequestScreen,
+      InvoiceBuilder: InvoiceBuilderScreen,
+      Invoice: InvoiceScreen,
+    },
+  },
+  parent: { screens: { ChildBusiness: ChildBusinessScreen, Invoice: InvoiceScreen } },
+};

@@ -1,0 +1,40 @@
+import IdCard from 'lucide-react-native/icons/id-card';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Store from 'lucide-react-native/icons/store';
+import { View } from 'react-native';
+
+import { BusinessOverview, BusinessSkeleton } from './BusinessOverview';
+import { useBusiness } from './queries';
+import { useChild } from './useChild';
+
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { translateMessage } from '@/i18n/translate';
+import { EmptyState, IconTiles } from '@/ui/EmptyState';
+import { Screen } from '@/ui/Screen';
+
+export function ChildBusinessScreen({ route }: ScreenProps<'ChildBusiness'>) {
+  const child = useChild(route.params.childId);
+  const businessQuery = useBusiness(route.params.childId);
+  const business = businessQuery.data?.pages[0]?.business;
+  return (
+    <Screen title={child && translateMessage('business.parentTitle', child)} isScrollable={false}>
+      <QueryBoundary query={businessQuery} fallback={<BusinessSkeleton />} hasGutter>
+        {() =>
+          child &&
+          (business ? (
+            <BusinessOverview child={child} business={business} businessQuery={businessQuery} />
+          ) : (
+            <View className="px-5">
+              <EmptyState
+                illustration={<IconTiles icons={[IdCard, Store, ReceiptText]} />}
+                title={translateMessage('business.none.title')}
+                message={translateMessage('business.none.message', child)}
+              />
+            </View>
+          ))
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}

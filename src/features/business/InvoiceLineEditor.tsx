@@ -1,0 +1,77 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { type Control, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import {
+  calculateTotal,
+  type InvoiceFormValues,
+  type InvoiceLine,
+  validateQuantity,
+} from './invoiceForm';
+
+import { fieldLimits } from '@/api/fieldLimits';
+import { useFamily } from '@/auth/session';
+import { AmountField, FormField } from '@/features/shared/FormField';
+import { createTextRule } from '@/features/shared/formRules';
+import { formatAmount } from '@/i18n/numbers';
+import { translateMessage } from '@/i18n/translate';
+import { IconButton } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Text } from '@/ui/Text';
+
+const validateDescription = createTextRule(fieldLimits.InvoiceItemRequest.description);
+
+interface InvoiceLineEditorProps {
+  control: Control<InvoiceFormValues>;
+  index: number;
+  onRemove: () => void;
+}
+
+export function InvoiceLineEditor({ control, index, onRemove }: InvoiceLineEditorProps) {
+  const family = useFamily();
+  const line: InvoiceLine | undefined = useWatch({ control, name: `lines.${index}` });
+  const position = index + 1;
+
+  function createFieldProps(fieldName: keyof InvoiceLine) {
+    const label = translateMessage(`business.invoice.${fieldName}`);
+    return {
+      control,
+      name: `lines.${index}.${fieldName}` as const,
+      label,
+      'aria-label': translateMessage('business.invoice.lineField', { label, position }),
+    };
+  }
+
+  return (
+    <Card>
+      <View className="-my-2 -mr-2 flex-row items-center gap-2">
+        <Text variant="secondary" className="flex-1">
+          {translateMessage('business.invoice.line', { position })}
+        </Text>
+        <Text variant="amountSmall" className="shrink">
+          {formatAmount(calculateTotal(line ? [line] : [], family), family)}
+        </Text>
+        <IconButton
+          variant="plain"
+          icon={Trash2}
+          label={translateMessage('business.invoice.removeLine', { position })}
+          onPress={onRemove}
+        />
+      </View>
+      <FormField {...createFieldProps('description')} rule={validateDescription} />
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <FormField
+            {...createFieldProps('quantity')}
+            inputMode="numeric"
+            selectTextOnFocus
+            rule={validateQuantity}
+          />
+        </View>
+        <View className="flex-1">
+          <AmountField {...createFieldProps('unitPrice')} currency={family} />
+        </View>
+      </View>
+    </Card>
+  );
+}
