@@ -2699,6 +2699,19 @@ export interface components {
             /** Password */
             password: string;
         };
+        /** PauseStartDates */
+        PauseStartDates: {
+            /**
+             * Earliest
+             * Format: date
+             */
+            earliest: string;
+            /**
+             * Latest
+             * Format: date
+             */
+            latest: string;
+        };
         /**
          * PhotoContext
          * @enum {string}
@@ -2958,8 +2971,6 @@ export interface components {
         };
         /** StreakDetails */
         StreakDetails: {
-            /** Daysuntilshield */
-            daysUntilShield: number | null;
             /**
              * Firstdate
              * Format: date
@@ -2974,6 +2985,7 @@ export interface components {
              * @description The month's days to today
              */
             monthDays: components["schemas"]["StreakDaySummary"][];
+            pauseStartDates: components["schemas"]["PauseStartDates"];
             /**
              * Pauses
              * @description Current and planned pauses
@@ -3039,6 +3051,11 @@ export interface components {
         StreakSummary: {
             /** Bestlength */
             bestLength: number;
+            /**
+             * Daysuntilshield
+             * @description Null at the shield limit
+             */
+            daysUntilShield: number | null;
             /** Familylength */
             familyLength: number;
             /** Ispaused */
@@ -3048,6 +3065,8 @@ export interface components {
             /** Nextmilestone */
             nextMilestone: number | null;
             notice: components["schemas"]["StreakNotice"] | null;
+            /** Reachedmilestonecount */
+            reachedMilestoneCount: number;
             /** Shieldcount */
             shieldCount: number;
             /**

@@ -13,7 +13,7 @@ from pennyglow.realtime.events import publish_change
 from pennyglow.streaks.days import close_family_days
 from pennyglow.streaks.models import StreakDay, StreakPause
 from pennyglow.streaks.recalculation import ONE_DAY, recalculate_streaks
-from pennyglow.streaks.schemas import StreakPauseRequest
+from pennyglow.streaks.schemas import PauseStartDates, StreakPauseRequest
 
 MAX_BACKDATING = timedelta(days=14)
 MAX_ADVANCE_NOTICE = timedelta(days=90)
@@ -21,6 +21,10 @@ MAX_ADVANCE_NOTICE = timedelta(days=90)
 
 class PauseOverlapError(ApiError):
     code = "pause_overlaps"
+
+
+def get_pause_start_dates(today: date) -> PauseStartDates:
+    return PauseStartDates(earliest=today - MAX_BACKDATING, latest=today + MAX_ADVANCE_NOTICE)
 
 
 def list_unfinished_pauses(child: Child) -> list[StreakPause]:
@@ -35,10 +39,9 @@ def list_unfinished_pauses(child: Child) -> list[StreakPause]:
 def create_pause(child: Child, request: StreakPauseRequest) -> StreakPause:
     if pause := find_replayed_record(StreakPause, request.id, lambda row: row.child_id == child.id):
         return pause
-    today = child.family.today
-    earliest_date, latest_date = today - MAX_BACKDATING, today + MAX_ADVANCE_NOTICE
-    if not earliest_date <= request.start_date <= latest_date:
-        raise InvalidFieldError("startDate", f"must be from {earliest_date} to {latest_date}")
+    limits = get_pause_start_dates(child.family.today)
+    if not limits.earliest <= request.start_date <= limits.latest:
+        raise InvalidFieldError("startDate", f"must be from {limits.earliest} to {limits.latest}")
     close_family_days(child.family)
     pause = StreakPause(
         id=request.id,

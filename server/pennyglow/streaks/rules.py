@@ -84,3 +84,10 @@ def list_milestones_between(lower_length: int, upper_length: int) -> list[int]:
 
 def get_next_milestone(length: int) -> int | None:
     return next((milestone for milestone in MILESTONES if milestone > length), None)
+
+
+def count_days_until_shield(state: StreakState) -> int | None:
+    """Return how many more active days earn a shield, or None at MAX_SHIELD_COUNT."""
+    if state.shield_count == MAX_SHIELD_COUNT:
+        return None
+    return DAYS_PER_SHIELD - state.length % DAYS_PER_SHIELD

@@ -26,6 +26,8 @@ class StreakSummary(Schema):
     length: int
     best_length: int
     shield_count: int
+    days_until_shield: Annotated[int | None, Field(description="Null at the shield limit")]
+    reached_milestone_count: int
     next_milestone: int | None
     is_paused: bool
     week: Annotated[list[StreakDaySummary], Field(description="Monday to Sunday")]
@@ -39,14 +41,19 @@ class StreakPauseResponse(Schema):
     end_date: date
 
 
+class PauseStartDates(Schema):
+    earliest: date
+    latest: date
+
+
 class StreakDetails(Schema):
     summary: StreakSummary
     milestones: list[int]
     max_shield_count: int
-    days_until_shield: int | None
     first_date: date
     month_days: Annotated[list[StreakDaySummary], Field(description="The month's days to today")]
     pauses: Annotated[list[StreakPauseResponse], Field(description="Current and planned pauses")]
+    pause_start_dates: PauseStartDates
 
 
 class StreakQuery(RequestSchema):

@@ -15,14 +15,15 @@ from pennyglow.database import db
 from pennyglow.families.models import Child, Family
 from pennyglow.streaks.days import close_family_days, list_dates
 from pennyglow.streaks.models import FamilyStreakDay, StreakDay
-from pennyglow.streaks.pauses import list_unfinished_pauses
+from pennyglow.streaks.pauses import get_pause_start_dates, list_unfinished_pauses
 from pennyglow.streaks.rules import (
-    DAYS_PER_SHIELD,
     MAX_SHIELD_COUNT,
     MILESTONES,
     DayStatus,
     StreakState,
+    count_days_until_shield,
     get_next_milestone,
+    list_milestones_between,
 )
 from pennyglow.streaks.schemas import (
     StreakDaySummary,
@@ -67,16 +68,14 @@ def get_streak_details(child: Child, month: date | None) -> StreakDetails:
         .where(is_own_day, StreakDay.day >= first_date, StreakDay.day < next_month)
         .order_by(StreakDay.day)
     )
-    can_earn_shield = summary.shield_count < MAX_SHIELD_COUNT
-    days_until_shield = DAYS_PER_SHIELD - summary.length % DAYS_PER_SHIELD
     return StreakDetails(
         summary=summary,
         milestones=list(MILESTONES),
         max_shield_count=MAX_SHIELD_COUNT,
-        days_until_shield=days_until_shield if can_earn_shield else None,
         first_date=db.session.scalars(select(func.min(StreakDay.day)).where(is_own_day)).one(),
         month_days=[StreakDaySummary(date=day, status=state.status) for day, state in month_days],
         pauses=[StreakPauseResponse.model_validate(row) for row in list_unfinished_pauses(child)],
+        pause_start_dates=get_pause_start_dates(summary.today),
     )
 
 
@@ -120,6 +119,8 @@ def _summarize_days(rows: Sequence[RecentDay], today: date) -> StreakSummary:
         length=state.length,
         best_length=state.best_length,
         shield_count=state.shield_count,
+        days_until_shield=count_days_until_shield(state),
+        reached_milestone_count=len(list_milestones_between(0, state.length)),
         next_milestone=get_next_milestone(state.length),
         is_paused=any(row.is_paused for row in rows if row.day == today),
         week=[

@@ -1,3 +1,5 @@
+import { CelebrationOverlay } from './CelebrationOverlay';
+
 import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
-export const celebrationsFeature: FeatureDefinition = {};
+export const celebrationsFeature: FeatureDefinition = { child: { Overlay: CelebrationOverlay } };

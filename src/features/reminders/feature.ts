@@ -1,4 +1,7 @@
-import type { FeatureDefinition } from '@/features/shared/featureDefinition';
+import { ReminderSynchronizer } from './ReminderSynchronizer';
+import { RemindersScreen } from './RemindersScreen';
+
+import type { FeatureDefinition, RoleDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
@@ -6,4 +9,9 @@ declare module '@/features/shared/featureDefinition' {
   }
 }
 
-export const remindersFeature: FeatureDefinition = {};
+const definition: RoleDefinition = {
+  screens: { Reminders: RemindersScreen },
+  Overlay: ReminderSynchronizer,
+};
+
+export const remindersFeature: FeatureDefinition = { parent: definition, child: definition };

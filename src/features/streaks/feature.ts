@@ -1,3 +1,5 @@
+import { StreakScreen } from './StreakScreen';
+
 import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
@@ -6,4 +8,6 @@ declare module '@/features/shared/featureDefinition' {
   }
 }
 
-export const streaksFeature: FeatureDefinition = {};
+const screens = { Streak: StreakScreen };
+
+export const streaksFeature: FeatureDefinition = { parent: { screens }, child: { screens } };

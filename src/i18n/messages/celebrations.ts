@@ -1,1 +1,40 @@
-export const celebrationsMessages = {} as const;
+export const celebrationsMessages = {
+  'celebrations.action': 'Brilliant!',
+  'celebrations.skip': 'Skip',
+  'celebrations.note': '“{note}”',
+  'celebrations.tokenGain': { one: '+{count} token', other: '+{count} tokens' },
+  'celebrations.days': { one: '{count} day', other: '{count} days' },
+
+  'celebrations.choreDone.title': 'Nice one!',
+  'celebrations.choreDone.caption': 'You did it: {title}',
+  'celebrations.approval.title': 'Well done, {name}!',
+  'celebrations.approval.label': 'Chore approved',
+  'celebrations.bonus.title': 'A bonus for you, {name}!',
+  'celebrations.bonus.label': 'Bonus',
+  'celebrations.gift.title': 'A gift for you, {name}!',
+  'celebrations.gift.label': 'Gift',
+  'celebrations.gift.caption': 'From {title}',
+  'celebrations.paid_job.title': 'You got paid, {name}!',
+  'celebrations.paid_job.label': 'Job paid',
+  'celebrations.goal.title': 'Goal reached, {name}!',
+  'celebrations.goal.label': 'Goal reached',
+  'celebrations.goal.caption': 'You saved enough for {title}',
+  'celebrations.milestone.title': 'What a streak, {name}!',
+  'celebrations.milestone.label': 'Streak milestone',
+  'celebrations.milestone.caption': 'Your flame just grew',
+
+  'celebrations.merged.title': 'So much good news!',
+  'celebrations.merged.approvals': {
+    one: '{count} chore approved',
+    other: '{count} chores approved',
+  },
+
+  'celebrations.payday.title': 'Payday, {name}!',
+  'celebrations.payday.label': 'Payday',
+  'celebrations.payday.parentTitle': 'Payday is done!',
+  'celebrations.payday.tokens': { one: 'from {count} token', other: 'from {count} tokens' },
+  'celebrations.payday.saved': 'Saved first',
+  'celebrations.payday.savedPart': '{amount} saved first',
+  'celebrations.payday.spendable': 'Yours to spend',
+  'celebrations.payday.action': 'See my bank',
+} as const;

@@ -1,1 +1,26 @@
-export const remindersMessages = {} as const;
+export const remindersMessages = {
+  'reminders.title': 'Reminders',
+  'reminders.child.heading': 'A friendly nudge',
+  'reminders.child.explanation': 'One reminder a day on this device, at a time you pick.',
+  'reminders.child.switch': 'Daily reminder',
+  'reminders.child.schedule': 'Every day at {time}',
+  'reminders.child.notificationTitle': 'Hi, {name}!',
+  'reminders.child.notificationBody': 'Have a look at today’s chores.',
+  'reminders.parent.heading': 'Never miss Payday',
+  'reminders.parent.explanation':
+    'One reminder a week on this device. Children set a daily one on their own device.',
+  'reminders.parent.switch': 'Payday reminder',
+  'reminders.parent.schedule': 'Every {weekday} at {time}',
+  'reminders.parent.notificationTitle': 'It’s Payday',
+  'reminders.parent.notificationBody': 'Check this week’s chores and run Payday.',
+  'reminders.off': 'Off',
+  'reminders.preset': 'When',
+  'reminders.preset.morning': 'Morning',
+  'reminders.preset.afternoon': 'Afternoon',
+  'reminders.preset.evening': 'Evening',
+  'reminders.time': 'Time',
+  'reminders.blocked':
+    'Notifications are off for Pennyglow on this device, so reminders can’t appear.',
+  'reminders.openSettings': 'Open device settings',
+  'reminders.failed': 'The reminder couldn’t be changed. Please try again.',
+} as const;

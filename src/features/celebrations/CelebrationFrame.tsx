@@ -1,0 +1,121 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Modal,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+
+import { FADE_UP } from './animations';
+import { SCENES } from './scenes';
+import { useCelebrationFeedback } from './useCelebrationFeedback';
+
+import type { Schemas } from '@/api/types';
+import { translateMessage } from '@/i18n/translate';
+import { ThemeScope, useThemeName } from '@/theme/ThemeScope';
+import { Button, IconButton } from '@/ui/Button';
+import { KeyframeView } from '@/ui/KeyframeView';
+import { Text } from '@/ui/Text';
+import { Sunburst } from '@/ui/illustrations/Sunburst';
+
+const SHORT_WINDOW_HEIGHT = 700;
+const BACKGROUND_CLASS_NAMES: Record<Schemas['CelebrationKind'], string> = {
+  approval: 'bg-tint-yellow',
+  bonus: 'bg-tint-blue',
+  gift: 'bg-tint-purple',
+  paid_job: 'bg-tint-green',
+  goal: 'bg-tint-green',
+  milestone: 'bg-tint-orange',
+  payday: 'bg-background',
+};
+
+interface CelebrationFrameProps {
+  kind: Schemas['CelebrationKind'];
+  title: string;
+  actionLabel: string;
+  /** Defaults to `onClose`. */
+  onAction?: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A full-screen celebration with the scene, sound and haptics of `kind`. It plays on mount. */
+export function CelebrationFrame({
+  kind,
+  title,
+  actionLabel,
+  onClose,
+  onAction = onClose,
+  children,
+}: CelebrationFrameProps) {
+  const insets = useSafeAreaInsets();
+  const themeName = useThemeName();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const Scene = SCENES[kind];
+  useCelebrationFeedback(kind);
+  useEffect(() => {
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <TopLayer title={title} onClose={onClose}>
+      <ThemeScope name={kind === 'payday' ? 'gold' : themeName}>
+        <View
+          testID="celebration"
+          className={`flex-1 overflow-hidden ${BACKGROUND_CLASS_NAMES[kind]}`}
+          style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+        >
+          <Sunburst />
+          <ScrollView contentContainerClassName="w-full max-w-content grow justify-center self-center px-5 py-3">
+            <View
+              aria-hidden
+              className="items-center justify-center"
+              style={isShort ? { height: 190, transform: [{ scale: 0.72 }] } : { height: 290 }}
+            >
+              <Scene />
+            </View>
+            <KeyframeView animation={FADE_UP} delayMilliseconds={200} style={{ gap: 6 }}>
+              <Text variant="title" role="heading" className="text-center">
+                {title}
+              </Text>
+              {children}
+            </KeyframeView>
+          </ScrollView>
+          <View className="w-full max-w-content self-center px-5 pb-5 pt-2">
+            <Button label={actionLabel} onPress={onAction} />
+          </View>
+          <View className="absolute right-3" style={{ top: insets.top + 8 }}>
+            <IconButton icon={X} label={translateMessage('celebrations.skip')} onPress={onClose} />
+          </View>
+        </View>
+      </ThemeScope>
+    </TopLayer>
+  );
+}
+
+/** A celebration can arrive while a sheet is open, and iOS presents only one Modal at a time. */
+function TopLayer({
+  title,
+  onClose,
+  children,
+}: Pick<CelebrationFrameProps, 'title' | 'onClose' | 'children'>) {
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}

@@ -1,0 +1,59 @@
+import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
+import { use, useEffect, useState } from 'react';
+
+import { ChoreDoneCelebration } from './ChoreDoneCelebration';
+import { MergedCelebration } from './MergedCelebration';
+import { SingleCelebration } from './SingleCelebration';
+import { stopCelebration, useLocalCelebration } from './localCelebrations';
+import { useNextCelebrations } from './queries';
+
+/** A child on these screens may be upset, so stored celebrations wait until the child leaves. */
+const UNINTERRUPTED_ROUTE_NAMES = ['Compass', 'Help'];
+
+export function CelebrationOverlay() {
+  const { celebration, playCount } = useLocalCelebration();
+  // The next profile on this device must not see this child's celebration.
+  useEffect(() => stopCelebration, []);
+  return (
+    <>
+      {celebration && (
+        <ChoreDoneCelebration key={playCount} title={celebration.title} onClose={stopCelebration} />
+      )}
+      <StoredCelebrations />
+    </>
+  );
+}
+
+function StoredCelebrations() {
+  const navigation = useNavigation();
+  const routeName = useCurrentRouteName();
+  const { celebrations, dismissCelebrations } = useNextCelebrations();
+  const [first] = celebrations;
+
+  if (!first || UNINTERRUPTED_ROUTE_NAMES.includes(routeName)) return null;
+  if (celebrations.length > 1)
+    return <MergedCelebration celebrations={celebrations} onClose={dismissCelebrations} />;
+  return (
+    <SingleCelebration
+      key={first.id}
+      celebration={first}
+      onClose={dismissCelebrations}
+      onOpenBank={() => {
+        dismissCelebrations();
+        navigation.navigate('ChildTabs', { screen: 'Bank' }, { pop: true });
+      }}
+    />
+  );
+}
+
+/** `useNavigationState` needs a navigator above the caller, and an overlay has none. */
+function useCurrentRouteName(): string {
+  const container = use(NavigationContainerRefContext);
+  const [routeName, setRouteName] = useState('');
+  useEffect(
+    () =>
+      container?.addListener('state', () => setRouteName(container.getCurrentRoute()?.name ?? '')),
+    [container],
+  );
+  return routeName;
+}

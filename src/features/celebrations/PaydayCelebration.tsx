@@ -1,0 +1,122 @@
+import Sprout from 'lucide-react-native/icons/sprout';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { View } from 'react-native';
+
+import { CelebrationFigure } from './CelebrationFigure';
+import { CelebrationFrame } from './CelebrationFrame';
+
+import { useFamily } from '@/auth/session';
+import { formatAmount, formatSignedAmount } from '@/i18n/numbers';
+import { translateMessage } from '@/i18n/translate';
+import { Avatar, type AvatarName } from '@/ui/Avatar';
+import { IconCircle } from '@/ui/Icon';
+import { Row, RowGroup } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+
+interface Payout {
+  tokenCount: number;
+  /** The gross amount, of which `savedAmount` went to Savings. */
+  amount: number;
+  savedAmount: number;
+}
+
+interface PaydayCelebrationProps {
+  payouts: (Payout & { name: string; avatar: AvatarName })[];
+  onClose: () => void;
+}
+
+/** The parent's celebration after a run, with a line for each child. */
+export function PaydayCelebration({ payouts, onClose }: PaydayCelebrationProps) {
+  const family = useFamily();
+  return (
+    <CelebrationFrame
+      kind="payday"
+      title={translateMessage('celebrations.payday.parentTitle')}
+      actionLabel={translateMessage('common.done')}
+      onClose={onClose}
+    >
+      <PayoutTotal
+        amount={payouts.reduce((sum, { amount }) => sum + amount, 0)}
+        tokenCount={payouts.reduce((sum, { tokenCount }) => sum + tokenCount, 0)}
+      />
+      <RowGroup>
+        {payouts.map(({ name, avatar, amount, savedAmount }, index) => (
+          <Row
+            key={index}
+            leading={<Avatar name={avatar} />}
+            title={name}
+            subtitle={translateMessage('celebrations.payday.savedPart', {
+              amount: formatAmount(savedAmount, family),
+            })}
+            trailing={<ReceivedAmount amount={amount} />}
+          />
+        ))}
+      </RowGroup>
+    </CelebrationFrame>
+  );
+}
+
+interface ChildPaydayCelebrationProps extends Payout {
+  name: string;
+  onOpenBank: () => void;
+  onClose: () => void;
+}
+
+export function ChildPaydayCelebration({
+  name,
+  amount,
+  savedAmount,
+  tokenCount,
+  onOpenBank,
+  onClose,
+}: ChildPaydayCelebrationProps) {
+  return (
+    <CelebrationFrame
+      kind="payday"
+      title={translateMessage('celebrations.payday.title', { name })}
+      actionLabel={translateMessage('celebrations.payday.action')}
+      onAction={onOpenBank}
+      onClose={onClose}
+    >
+      <PayoutTotal amount={amount} tokenCount={tokenCount} />
+      <RowGroup>
+        {savedAmount > 0 && (
+          <Row
+            leading={<IconCircle icon={Sprout} tint="green" />}
+            title={translateMessage('celebrations.payday.saved')}
+            trailing={<ReceivedAmount amount={savedAmount} />}
+          />
+        )}
+        {amount > savedAmount && (
+          <Row
+            leading={<IconCircle icon={Wallet} tint="orange" />}
+            title={translateMessage('celebrations.payday.spendable')}
+            trailing={<ReceivedAmount amount={amount - savedAmount} />}
+          />
+        )}
+      </RowGroup>
+    </CelebrationFrame>
+  );
+}
+
+function PayoutTotal({ amount, tokenCount }: Omit<Payout, 'savedAmount'>) {
+  const family = useFamily();
+  return (
+    <View className="pb-3">
+      <CelebrationFigure value={amount} formatValue={(value) => formatAmount(value, family)} />
+      {tokenCount > 0 && (
+        <Text className="text-center">
+          {translateMessage('celebrations.payday.tokens', { count: tokenCount })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function ReceivedAmount({ amount }: { amount: number }) {
+  return (
+    <Text variant="amountSmall" tone="success">
+      {formatSignedAmount(amount, useFamily())}
+    </Text>
+  );
+}

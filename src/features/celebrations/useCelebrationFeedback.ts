@@ -1,0 +1,62 @@
+import { setAudioModeAsync, useAudioPlayer } from 'expo-audio';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useEffect } from 'react';
+
+import approvalSound from '../../../assets/sounds/approval.wav';
+import bonusSound from '../../../assets/sounds/bonus.wav';
+import choreDoneSound from '../../../assets/sounds/choreDone.wav';
+import giftSound from '../../../assets/sounds/gift.wav';
+import goalSound from '../../../assets/sounds/goal.wav';
+import milestoneSound from '../../../assets/sounds/milestone.wav';
+import paidJobSound from '../../../assets/sounds/paidJob.wav';
+import paydaySound from '../../../assets/sounds/payday.wav';
+
+import type { Schemas } from '@/api/types';
+import { usePreferences } from '@/services/preferences';
+
+type FeedbackKind = Schemas['CelebrationKind'] | 'choreDone';
+
+const { Light, Medium, Heavy, Rigid, Soft } = ImpactFeedbackStyle;
+
+/** `impacts` maps a delay in milliseconds to a haptic, in the rhythm of the sound. */
+const FEEDBACK: Record<
+  FeedbackKind,
+  { sound: number; impacts: Record<number, ImpactFeedbackStyle> }
+> = {
+  choreDone: { sound: choreDoneSound, impacts: { 0: Light, 90: Medium } },
+  approval: { sound: approvalSound, impacts: { 0: Light, 100: Light, 200: Heavy } },
+  bonus: { sound: bonusSound, impacts: { 0: Soft, 120: Soft, 240: Soft, 360: Medium } },
+  gift: { sound: giftSound, impacts: { 0: Soft, 240: Soft, 600: Heavy } },
+  paid_job: { sound: paidJobSound, impacts: { 0: Light, 500: Rigid } },
+  goal: { sound: goalSound, impacts: { 0: Medium, 130: Medium, 260: Medium, 420: Heavy } },
+  milestone: { sound: milestoneSound, impacts: { 0: Soft, 200: Light, 400: Medium, 550: Heavy } },
+  payday: {
+    sound: paydaySound,
+    impacts: { 0: Rigid, 140: Rigid, 280: Rigid, 420: Rigid, 750: Heavy },
+  },
+};
+
+/** Plays the sound and haptics of `kind` on mount. Unmounting stops both. */
+export function useCelebrationFeedback(kind: FeedbackKind): void {
+  const { sound, impacts } = FEEDBACK[kind];
+  const { isSoundEnabled } = usePreferences();
+  const player = useAudioPlayer(isSoundEnabled ? sound : null);
+
+  useEffect(() => {
+    if (!isSoundEnabled) return;
+    let isMounted = true;
+    void setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' }).then(
+      () => isMounted && player.play(),
+    );
+    return () => {
+      isMounted = false;
+    };
+  }, [isSoundEnabled, player]);
+
+  useEffect(() => {
+    const timers = Object.entries(impacts).map(([delay, style]) =>
+      setTimeout(() => void impactAsync(style), Number(delay)),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [impacts]);
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions, View } from 'react-native';
+
+import { DayMarker, getDayLabel } from './DayMarker';
+import { StreakNotice } from './StreakNotice';
+import { getStreakHint, getStreakTitle, type StreakSummary } from './streakText';
+
+import { useProfile } from '@/auth/profileHooks';
+import { formatDate } from '@/i18n/dates';
+import { translateMessage } from '@/i18n/translate';
+import { Card } from '@/ui/Card';
+import { Flame } from '@/ui/Flame';
+import { Text } from '@/ui/Text';
+import { ShieldIllustration } from '@/ui/illustrations/ShieldIllustration';
+
+const NARROW_WINDOW_WIDTH = 360;
+
+interface StreakCardProps {
+  childId: string;
+  streak: StreakSummary;
+  /** One line without the week strip, for a screen whose main card is another. */
+  isCompact?: boolean;
+}
+
+/** A child's streak. It opens the Streak screen. */
+export function StreakCard({ childId, streak, isCompact }: StreakCardProps) {
+  const navigation = useNavigation();
+  const { role } = useProfile();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isSmall = isCompact || isNarrow;
+  return (
+    <Card
+      testID="streak-card"
+      tint={isCompact ? 'surface' : 'orange'}
+      onPress={() => navigation.navigate('Streak', { childId })}
+    >
+      <View className="flex-row items-center gap-3">
+        <Flame size={isSmall ? 44 : 68} level={streak.reachedMilestoneCount} />
+        <View className="flex-1 gap-0.5">
+          <Text variant={isSmall ? 'amountSmall' : 'amount'}>{getStreakTitle(streak, role)}</Text>
+          {!isCompact && <Text variant="secondary">{getStreakHint(streak)}</Text>}
+        </View>
+        <View
+          accessible
+          role="img"
+          aria-label={translateMessage('streaks.shields', { count: streak.shieldCount })}
+          className="flex-row items-center gap-1"
+        >
+          <ShieldIllustration size={24} />
+          <Text variant="label">{streak.shieldCount}</Text>
+        </View>
+      </View>
+      {!isCompact && (
+        <View className="flex-row justify-between">
+          {streak.week.map(({ date, status }) => (
+            <View key={date} accessible role="img" aria-label={getDayLabel(date, status)}>
+              <DayMarker
+                status={status}
+                size={isNarrow ? 32 : 37}
+                text={formatDate(date, 'weekdayNarrow')}
+                isToday={date === streak.today}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+      <StreakNotice notice={streak.notice} />
+    </Card>
+  );
+}

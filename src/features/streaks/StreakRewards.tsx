@@ -1,0 +1,102 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Shield from 'lucide-react-native/icons/shield';
+import { View } from 'react-native';
+
+import type { StreakSummary } from './streakText';
+
+import { translateMessage } from '@/i18n/translate';
+import { Card } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Text } from '@/ui/Text';
+import { FlameIllustration } from '@/ui/illustrations/FlameIllustration';
+import { ShieldIllustration } from '@/ui/illustrations/ShieldIllustration';
+
+export function ShieldsCard({ count, maximum }: { count: number; maximum: number }) {
+  return (
+    <Card tint="blue">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="rowTitle">
+          {translateMessage('streaks.shields.count', { count, maximum })}
+        </Text>
+        <View className="flex-row gap-1">
+          {Array.from({ length: maximum }, (_, index) =>
+            index < count ? (
+              <ShieldIllustration key={index} size={36} />
+            ) : (
+              <Icon key={index} icon={Shield} size={36} color="inputBorder" />
+            ),
+          )}
+        </View>
+      </View>
+      <Text variant="secondary">{translateMessage('streaks.shields.explanation')}</Text>
+    </Card>
+  );
+}
+
+export function MilestonesCard({
+  milestones,
+  streak,
+}: {
+  milestones: number[];
+  streak: StreakSummary;
+}) {
+  const { length, bestLength, nextMilestone } = streak;
+  const progressText = nextMilestone
+    ? translateMessage('streaks.milestones.next', { count: nextMilestone - length })
+    : translateMessage('streaks.milestones.complete');
+  return (
+    <Card>
+      <Text variant="label">{progressText}</Text>
+      <ProgressBar fraction={nextMilestone ? length / nextMilestone : 1} label={progressText} />
+      <View className="flex-row flex-wrap gap-y-3 pt-1">
+        {milestones.map((count, index) => (
+          <MilestoneBadge
+            key={count}
+            count={count}
+            flameSize={30 + index * 3}
+            isReached={bestLength >= count}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+function MilestoneBadge({
+  count,
+  flameSize,
+  isReached,
+}: {
+  count: number;
+  flameSize: number;
+  isReached: boolean;
+}) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={translateMessage(`streaks.milestones.${isReached ? 'reached' : 'unreached'}`, {
+        count,
+      })}
+      className="w-1/3 items-center gap-1"
+    >
+      <View
+        className={`h-14 w-14 items-center justify-center rounded-full ${isReached ? 'bg-tint-orange' : 'border border-dashed border-input-border'}`}
+      >
+        {isReached ? (
+          <FlameIllustration size={flameSize} />
+        ) : (
+          <Icon icon={Lock} size={20} color="textSecondary" />
+        )}
+      </View>
+      <Text
+        variant="secondaryStrong"
+        tone={isReached ? 'default' : 'secondary'}
+        className="text-center"
+      >
+        {translateMessage('streaks.days', { count })}
+      </Text>
+    </View>
+  );
+}

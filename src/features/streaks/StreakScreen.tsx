@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+
+import { FamilyStreakCard } from './FamilyStreakCard';
+import { PauseSection } from './PauseSection';
+import { StreakCalendar } from './StreakCalendar';
+import { StreakNotice } from './StreakNotice';
+import { MilestonesCard, ShieldsCard } from './StreakRewards';
+import { useStreakDetails } from './queries';
+import { getStreakHint, getStreakTitle, type StreakSummary } from './streakText';
+
+import { useProfile } from '@/auth/profileHooks';
+import { useFamily } from '@/auth/session';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { translateMessage } from '@/i18n/translate';
+import { Badge } from '@/ui/Badge';
+import { Card } from '@/ui/Card';
+import { Flame } from '@/ui/Flame';
+import { Screen } from '@/ui/Screen';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { Skeleton } from '@/ui/Skeleton';
+import { Text } from '@/ui/Text';
+
+export function StreakScreen({ route }: ScreenProps<'Streak'>) {
+  const { childId } = route.params;
+  const { role } = useProfile();
+  const name = useFamily().children.find(({ id }) => id === childId)?.name;
+  const streakQuery = useStreakDetails(childId);
+  const title =
+    role === 'parent' && name
+      ? translateMessage('streaks.title.parent', { name })
+      : translateMessage('streaks.title.child');
+  return (
+    <Screen title={title}>
+      <QueryBoundary query={streakQuery} fallback={<Skeleton heights={[240, 110, 360]} />}>
+        {({ summary, maxShieldCount, milestones, firstDate, pauses, pauseStartDates }) => (
+          <>
+            <StreakHeader streak={summary} />
+            <StreakNotice notice={summary.notice} />
+            <PauseSection childId={childId} pauses={pauses} startDates={pauseStartDates} />
+            <ShieldsCard count={summary.shieldCount} maximum={maxShieldCount} />
+            <StreakCalendar childId={childId} firstDate={firstDate} today={summary.today} />
+            <FamilyStreakCard length={summary.familyLength} />
+            <SectionHeader title={translateMessage('streaks.milestones.title')} />
+            <MilestonesCard milestones={milestones} streak={summary} />
+          </>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+function StreakHeader({ streak }: { streak: StreakSummary }) {
+  const { role } = useProfile();
+  return (
+    <Card tint="orange" className="items-center">
+      <Flame size={112} level={streak.reachedMilestoneCount} />
+      <View className="gap-0.5">
+        <Text variant="amountLarge" className="text-center">
+          {getStreakTitle(streak, role)}
+        </Text>
+        <Text tone="secondary" className="text-center">
+          {getStreakHint(streak)}
+        </Text>
+      </View>
+      {streak.bestLength > streak.length && (
+        <Badge
+          tint="surface"
+          label={translateMessage('streaks.best', { count: streak.bestLength })}
+        />
+      )}
+    </Card>
+  );
+}
