@@ -92,6 +92,10 @@ export const fieldLimits = {
   NewInvoiceRequest: {
     items: {"maxItems":20,"minItems":1},
   },
+  NewMemoryRequest: {
+    sealedText: {"maxLength":6000},
+    text: {"maxLength":500,"minLength":1},
+  },
   PairingClaimRequest: {
     deviceName: {"maxLength":100,"minLength":1},
   },

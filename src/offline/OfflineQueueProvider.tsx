@@ -18,7 +18,10 @@ export interface OfflineQueue {
   enqueueItem(item: NewItem): Promise<void>;
   discardItem(itemId: string): Promise<void>;
   /** Sends a refused item again, optionally with another date or without its photo. */
-  retryItem(itemId: string, changes?: { date?: QueueFields['date']; photoId?: null }): Promise<void>;
+  retryItem(
+    itemId: string,
+    changes?: { date?: QueueFields['date']; photoId?: null },
+  ): Promise<void>;
 }
 
 const OfflineQueueContext = createContext<OfflineQueue | null>(null);

@@ -70,7 +70,8 @@ export function useQueueSync(store: QueueStore): unknown {
       syncItem(item).catch((error: unknown) => {
         if (isCancelled) return;
         setFailure({ item, error });
-        if (hasErrorCode(error, 'plaintext_refused')) void invalidateTopics(queryClient, ['family']);
+        if (hasErrorCode(error, 'plaintext_refused'))
+          void invalidateTopics(queryClient, ['family']);
         const nextDelay = Math.min(retryDelayMilliseconds * 2, MAX_RETRY_DELAY_MILLISECONDS);
         retryTimer = setTimeout(() => startAttempt(item, nextDelay), retryDelayMilliseconds);
       });

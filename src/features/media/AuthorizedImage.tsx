@@ -70,7 +70,11 @@ function useAuthorizedSource(uri: string) {
 
   const source = useMemo(
     () =>
-      attempt && { uri, cacheKey: uri, headers: { Authorization: `Bearer ${attempt.accessToken}` } },
+      attempt && {
+        uri,
+        cacheKey: uri,
+        headers: { Authorization: `Bearer ${attempt.accessToken}` },
+      },
     [uri, attempt],
   );
 

@@ -50,7 +50,12 @@ export function RemotePhoto({
       className="overflow-hidden rounded-field bg-border"
       style={aspectRatio ? { aspectRatio } : { height }}
     >
-      <AuthorizedImage key={photo.id} {...imageProps} isThumbnail={!isFullSize} contentFit="cover" />
+      <AuthorizedImage
+        key={photo.id}
+        {...imageProps}
+        isThumbnail={!isFullSize}
+        contentFit="cover"
+      />
     </View>
   );
   if (!canExpand) return frame;

@@ -1,3 +1,6 @@
+import { MemoryCacheGuard } from './MemoryCacheGuard';
+import { NewMemoryScreen } from './NewMemoryScreen';
+
 import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
@@ -6,4 +9,6 @@ declare module '@/features/shared/featureDefinition' {
   }
 }
 
-export const memoriesFeature: FeatureDefinition = {};
+export const memoriesFeature: FeatureDefinition = {
+  child: { screens: { NewMemory: NewMemoryScreen }, Overlay: MemoryCacheGuard },
+};

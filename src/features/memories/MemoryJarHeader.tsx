@@ -1,0 +1,46 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useWindowDimensions, View } from 'react-native';
+
+import { translateMessage } from '@/i18n/translate';
+import { Button } from '@/ui/Button';
+import { Text } from '@/ui/Text';
+import { MemoryJarIllustration } from '@/ui/illustrations/MemoryJarIllustration';
+
+const NARROW_WIDTH = 360;
+
+interface MemoryJarHeaderProps {
+  totalCount: number;
+  isPicking: boolean;
+  onPick: () => void;
+}
+
+export function MemoryJarHeader({ totalCount, isPicking, onPick }: MemoryJarHeaderProps) {
+  const { width } = useWindowDimensions();
+  const hasEntries = totalCount > 0;
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1 items-start">
+        <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+          {translateMessage('memories.title')}
+        </Text>
+        <Text variant="secondary">
+          {hasEntries
+            ? translateMessage('memories.count', { count: totalCount })
+            : translateMessage('memories.tagline')}
+        </Text>
+        {hasEntries && (
+          <Button
+            variant="outline"
+            size="medium"
+            icon={Sparkles}
+            label={translateMessage('memories.pick')}
+            isLoading={isPicking}
+            className="mt-3 max-w-full"
+            onPress={onPick}
+          />
+        )}
+      </View>
+      {hasEntries && <MemoryJarIllustration size={width < NARROW_WIDTH ? 96 : 132} />}
+    </View>
+  );
+}

@@ -1,0 +1,168 @@
+import { onlineManager } from '@tanstack/react-query';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { sealEnvelope } from '@/auth/envelope';
+import { OfflineQueueProvider } from '@/offline/OfflineQueueProvider';
+import { QueueStore } from '@/offline/queueStore';
+import { createFakePhotoFiles } from '@/testing/fakePhotoFiles';
+import { createErrorResponse } from '@/testing/fakeServer';
+import {
+  dumpDeviceStorage,
+  FAMILY_KEY,
+  KeyedQueueProvider,
+  PRIVATE_FAMILY,
+} from '@/testing/privateMode';
+import { renderScreen, TODAY } from '@/testing/renderScreen';
+
+import { MemoryCacheGuard } from './MemoryCacheGuard';
+import { MemoryJarScreen } from './MemoryJarScreen';
+
+const RECORD = {
+  id: 'm1',
+  kind: 'gratitude',
+  date: TODAY,
+  text: 'Pancakes with Gran',
+  sealedText: null,
+  photo: null,
+  photoNote: null,
+};
+const PRIVATE_OPTIONS = { family: PRIVATE_FAMILY, Provider: KeyedQueueProvider };
+const PERSIST_TIMEOUT = { timeout: 10_000 };
+
+function renderJar(
+  items,
+  { routes = {}, page = {}, Component = MemoryJarScreen, ...options } = {},
+) {
+  return renderScreen(Component, {
+    role: 'child',
+    Provider: OfflineQueueProvider,
+    routes: {
+      'GET /memories': { items, nextCursor: null, totalCount: items.length, ...page },
+      ...routes,
+    },
+    ...options,
+  });
+}
+
+function queueMemory(overrides = {}) {
+  const item = { kind: 'memory', memoryKind: 'moment', text: 'Snow day', sealedText: null };
+  const store = new QueueStore('maya-id', createFakePhotoFiles());
+  return store.addItem({ ...item, id: 'queued', date: TODAY, ...overrides });
+}
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+beforeEach(() => onlineManager.setOnline(true));
+
+test('an empty jar invites the first entry', async () => {
+  await renderJar([]);
+
+  expect(await screen.findByText('Start your jar')).toBeOnTheScreen();
+});
+
+test('the count includes pages that have not loaded', async () => {
+  await renderJar([RECORD], { page: { totalCount: 2000 } });
+
+  expect(await screen.findByText('2,000 good things, yours to keep')).toBeOnTheScreen();
+});
+
+test('a pending photo is a placeholder without an image', async () => {
+  await renderJar([{ ...RECORD, photo: { id: 'p1', state: 'pending' } }]);
+
+  expect(await screen.findByText('Photo waiting for approval')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Your photo')).toBeNull();
+});
+
+test('a random pick can be an entry that has not loaded', async () => {
+  await renderJar([RECORD], {
+    page: { nextCursor: 'next', totalCount: 40 },
+    routes: { 'GET /memories/random': { ...RECORD, id: 'old', text: 'First swim' } },
+  });
+
+  await pressButton('Pick one for me');
+
+  expect(await screen.findByText('First swim')).toBeOnTheScreen();
+});
+
+test('queued entries are listed offline before any page has loaded', async () => {
+  onlineManager.setOnline(false);
+  await queueMemory();
+
+  await renderJar([]);
+
+  expect(await screen.findByText('Snow day')).toBeOnTheScreen();
+});
+
+test('an entry that is both queued and stored is counted once', async () => {
+  await queueMemory({ id: RECORD.id });
+
+  await renderJar([RECORD]);
+
+  await screen.findByText(RECORD.text);
+  expect(screen.getByText('1 good thing, yours to keep')).toBeOnTheScreen();
+});
+
+test('an entry refused for its date can be sent with the date of today', async () => {
+  await queueMemory({ date: '2026-12-01' });
+  const createMemory = jest.fn(() => createErrorResponse('date_too_old', 422));
+  await renderJar([], { routes: { 'POST /memories': createMemory } });
+
+  fireEvent.press(await screen.findByText('Not sent'));
+  await pressButton('Keep it with today’s date');
+
+  await waitFor(() =>
+    expect(createMemory).toHaveBeenLastCalledWith(expect.objectContaining({ date: TODAY })),
+  );
+});
+
+test('a failed deletion shows its error', async () => {
+  await renderJar([RECORD]);
+
+  fireEvent.press(await screen.findByText(RECORD.text));
+  await pressButton('Delete this memory');
+  await pressButton('Delete');
+
+  expect(await screen.findByText(/We can’t reach Pennyglow/)).toBeOnTheScreen();
+});
+
+test('an envelope of another record is locked, and the rest are readable', async () => {
+  const sealedText = sealEnvelope(FAMILY_KEY, 'm1', 'Secret den');
+  const records = ['m1', 'm2'].map((id) => ({ ...RECORD, id, text: null, sealedText }));
+
+  await renderJar(records, PRIVATE_OPTIONS);
+
+  expect(await screen.findByText('Secret den')).toBeOnTheScreen();
+  expect(screen.getByText('Locked')).toBeOnTheScreen();
+});
+
+test('a device without the key offers the key instead of adding', async () => {
+  await renderJar([RECORD], { family: PRIVATE_FAMILY });
+
+  await screen.findByText('Locked');
+  expect(screen.getByRole('button', { name: 'Add the family key' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add a memory' })).toBeNull();
+});
+
+test('in Private Mode a plaintext row is shown but persisted sealed', async () => {
+  await renderJar([RECORD], PRIVATE_OPTIONS);
+
+  expect(await screen.findByText(RECORD.text)).toBeOnTheScreen();
+  await waitFor(async () => expect(await dumpDeviceStorage()).toContain('pg1.'), PERSIST_TIMEOUT);
+  expect(await dumpDeviceStorage()).not.toContain(RECORD.text);
+});
+
+test('pages cached before Private Mode began are removed', async () => {
+  await renderJar([RECORD]);
+  await waitFor(
+    async () => expect(await dumpDeviceStorage()).toContain(RECORD.text),
+    PERSIST_TIMEOUT,
+  );
+  screen.unmount();
+
+  await renderJar([], { ...PRIVATE_OPTIONS, Component: MemoryCacheGuard });
+
+  await waitFor(
+    async () => expect(await dumpDeviceStorage()).not.toContain(RECORD.text),
+    PERSIST_TIMEOUT,
+  );
+});

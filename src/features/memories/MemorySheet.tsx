@@ -1,0 +1,102 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+
+import { MemoryCard } from './MemoryCard';
+import { QueuedMemoryStatus } from './QueuedMemoryStatus';
+import type { Memory } from './memory';
+import { useDeleteMemory } from './queries';
+
+import { hasErrorCode } from '@/api/errors';
+import { useFamilyCipher } from '@/auth/familyCipher';
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { WriteButton } from '@/features/shared/WriteButton';
+import { formatDate } from '@/i18n/dates';
+import { translateMessage } from '@/i18n/translate';
+import { useOfflineQueue } from '@/offline/OfflineQueueProvider';
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+import { ConfirmSheet, Sheet } from '@/ui/Sheet';
+
+interface MemorySheetProps {
+  memory: Memory;
+  /** Present for an entry that was picked at random, if there is another to pick. */
+  onPickAnother?: () => void;
+  isPicking: boolean;
+  onClose: () => void;
+}
+
+export function MemorySheet({ memory, onPickAnother, isPicking, onClose }: MemorySheetProps) {
+  const isUnreadable = useFamilyCipher().decodeText(memory.id, memory) === null;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const title = onPickAnother
+    ? translateMessage('memories.picked')
+    : formatDate(memory.date, 'withYear');
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <MemoryCard memory={memory} />
+      {memory.photoNote !== null && (
+        <Notice message={translateMessage('memories.photoNote', { note: memory.photoNote })} />
+      )}
+      {isUnreadable && <Notice message={translateMessage('memories.locked.detail')} />}
+      {memory.queuedItem && <QueuedMemoryStatus item={memory.queuedItem} />}
+      {onPickAnother && (
+        <Button
+          icon={Sparkles}
+          label={translateMessage('memories.pickAnother')}
+          isLoading={isPicking}
+          onPress={onPickAnother}
+        />
+      )}
+      <WriteButton
+        worksWhenLapsed
+        worksOffline={memory.queuedItem !== undefined}
+        variant="dangerLink"
+        size="medium"
+        icon={Trash}
+        label={translateMessage('memories.delete.action')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <DeleteSheet memory={memory} onDeleted={onClose} onClose={() => setIsConfirming(false)} />
+      )}
+    </Sheet>
+  );
+}
+
+function DeleteSheet({
+  memory,
+  onDeleted,
+  onClose,
+}: {
+  memory: Memory;
+  onDeleted: () => void;
+  onClose: () => void;
+}) {
+  const { discardItem } = useOfflineQueue();
+  const deleteMutation = useDeleteMemory();
+
+  async function deleteMemory(): Promise<void> {
+    // After a lost response an entry is both stored and queued, and would be sent again.
+    await discardItem(memory.id);
+    if (memory.queuedItem) return onDeleted();
+    deleteMutation.mutate(memory.id, {
+      onSettled: (_data, error) => (!error || hasErrorCode(error, 'not_found')) && onDeleted(),
+    });
+  }
+
+  return (
+    <ConfirmSheet
+      title={translateMessage('memories.delete.title')}
+      message={translateMessage(`memories.delete.${memory.photo ? 'withPhoto' : 'message'}`)}
+      confirmLabel={translateMessage('common.delete')}
+      cancelLabel={translateMessage('memories.delete.cancel')}
+      isLoading={deleteMutation.isPending}
+      onConfirm={() => void deleteMemory()}
+      onClose={onClose}
+    >
+      <ErrorNotice error={deleteMutation.error} />
+    </ConfirmSheet>
+  );
+}
