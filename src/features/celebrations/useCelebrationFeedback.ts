@@ -1,4 +1,4 @@
-import { setAudioModeAsync, useAudioPlayer } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect } from 'react';
 
@@ -15,6 +15,8 @@ import type { Schemas } from '@/api/types';
 import { usePreferences } from '@/services/preferences';
 
 type FeedbackKind = Schemas['CelebrationKind'] | 'choreDone';
+
+const PLAYER_LIFETIME_MILLISECONDS = 4000;
 
 const { Light, Medium, Heavy, Rigid, Soft } = ImpactFeedbackStyle;
 
@@ -36,27 +38,22 @@ const FEEDBACK: Record<
   },
 };
 
-/** Plays the sound and haptics of `kind` on mount. Unmounting stops both. */
+async function playSound(sound: number): Promise<void> {
+  await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
+  const player = createAudioPlayer(sound);
+  player.play();
+  // A player that the silent switch suppresses never reports that it has finished.
+  setTimeout(() => player.release(), PLAYER_LIFETIME_MILLISECONDS);
+}
+
+/** Plays the sound and haptics of `kind` on mount. */
 export function useCelebrationFeedback(kind: FeedbackKind): void {
-  const { sound, impacts } = FEEDBACK[kind];
-  const { isSoundEnabled } = usePreferences();
-  const player = useAudioPlayer(isSoundEnabled ? sound : null);
-
   useEffect(() => {
-    if (!isSoundEnabled) return;
-    let isMounted = true;
-    void setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' }).then(
-      () => isMounted && player.play(),
-    );
-    return () => {
-      isMounted = false;
-    };
-  }, [isSoundEnabled, player]);
-
-  useEffect(() => {
+    const { sound, impacts } = FEEDBACK[kind];
+    if (usePreferences.getState().isSoundEnabled) void playSound(sound);
     const timers = Object.entries(impacts).map(([delay, style]) =>
       setTimeout(() => void impactAsync(style), Number(delay)),
     );
     return () => timers.forEach(clearTimeout);
-  }, [impacts]);
+  }, [kind]);
 }

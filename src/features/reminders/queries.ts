@@ -53,11 +53,11 @@ export function useSaveReminderSettings() {
   return useMutation({
     scope: { id: 'reminders' },
     mutationFn: async (settings: ReminderSettings) => {
-      if (settings.isEnabled)
-        queryClient.setQueryData(PERMISSION_KEY, await reminders.requestPermission());
-      await applyReminderSettings(reminders, recipient, settings);
+      const isBlocked = settings.isEnabled && !(await reminders.requestPermission());
+      // ReminderSynchronizer schedules a blocked reminder once permission is granted.
+      if (!isBlocked) await applyReminderSettings(reminders, recipient, settings);
       await saveReminderSettings(recipient.id, settings);
     },
-    onSuccess: (_result, settings) => queryClient.setQueryData(SETTINGS_KEY, settings),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['reminders'] }),
   });
 }
