@@ -1,9 +1,23 @@
+import { PaydayExtrasScreen } from './PaydayExtrasScreen';
+import { PaydayHistoryScreen } from './PaydayHistoryScreen';
+import { RunPaydayScreen } from './RunPaydayScreen';
+
 import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
     RunPayday: undefined;
+    PaydayHistory: undefined;
+    PaydayExtras: { childId: string };
   }
 }
 
-export const paydayFeature: FeatureDefinition = {};
+export const paydayFeature: FeatureDefinition = {
+  parent: {
+    screens: {
+      RunPayday: RunPaydayScreen,
+      PaydayHistory: PaydayHistoryScreen,
+      PaydayExtras: PaydayExtrasScreen,
+    },
+  },
+};
