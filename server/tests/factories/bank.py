@@ -1,6 +1,10 @@
+from sqlalchemy import select
+
 from pennyglow.bank.models import Account, Goal, GoalIcon, GoalKind, TransactionType
 from pennyglow.bank.service import list_active_goals, record_transaction
-from tests.support import save_record
+from pennyglow.celebrations.models import Celebration
+from pennyglow.database import db
+from tests.support import create_id, save_record
 
 
 def create_transaction(
@@ -18,3 +22,15 @@ def create_goal(child, **overrides):
         "position": len(list_active_goals(child)),
     }
     return save_record(Goal(child_id=child.id, **defaults | overrides))
+
+
+def post_entry(client, child, resource, **fields):
+    return client.post(f"/children/{child.id}/{resource}", json={"id": create_id()} | fields)
+
+
+def get_bank(client, child, **query):
+    return client.get(f"/children/{child.id}/bank", query_string=query).json
+
+
+def list_celebration_kinds(child):
+    return list(db.session.scalars(select(Celebration.kind).filter_by(child_id=child.id)))
