@@ -110,6 +110,10 @@ export const fieldLimits = {
     deviceName: {"maxLength":100,"minLength":1},
     password: {"maxLength":200,"minLength":10},
   },
+  PaydayExtrasRequest: {
+    allowance: {"maximum":99999999,"minimum":0},
+    interestBasisPoints: {"maximum":1000,"minimum":0},
+  },
   PurchaseRequest: {
     reference: {"maxLength":1000,"minLength":1},
   },
@@ -119,6 +123,9 @@ export const fieldLimits = {
   RefreshRequest: {
     deviceSecret: {"maxLength":200,"minLength":1},
     refreshToken: {"maxLength":200,"minLength":1},
+  },
+  RunPaydayRequest: {
+    lines: {"maxItems":12},
   },
   SealedReplyRequest: {
     sealedText: {"maxLength":6000},

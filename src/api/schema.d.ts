@@ -613,6 +613,24 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/children/{child_id}/payday-extras": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Payday Extras */
+        get: operations["get_payday_extras"];
+        /** Update Payday Extras */
+        put: operations["update_payday_extras"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/children/{child_id}/pin": {
         parameters: {
             query?: never;
@@ -1487,6 +1505,41 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/payday/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Payday Preview */
+        get: operations["get_payday_preview"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/payday/runs": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Payday Runs */
+        get: operations["list_payday_runs"];
+        put?: never;
+        /** Run Payday */
+        post: operations["run_payday"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/push-token": {
         parameters: {
             query?: never;
@@ -2216,6 +2269,22 @@ export interface components {
          * @enum {string}
          */
         CompletionState: "pending" | "approved" | "rejected";
+        /** ConfirmedLine */
+        ConfirmedLine: {
+            /**
+             * Childid
+             * Format: uuid
+             */
+            childId: string;
+            /** Gross */
+            gross: number;
+            /** Interest */
+            interest: number;
+            /** Saved */
+            saved: number;
+            /** Tokencount */
+            tokenCount: number;
+        };
         /** ConsentRequest */
         ConsentRequest: {
             /**
@@ -2281,7 +2350,7 @@ export interface components {
              * Code
              * @enum {string}
              */
-            code: "already_decided" | "already_in_family" | "booking_closed" | "booking_invoiced" | "booking_limit_reached" | "booking_not_approved" | "business_missing" | "child_limit_reached" | "chore_archived" | "chore_limit_reached" | "chore_not_scheduled" | "chore_taken" | "compass_agreement_required" | "compass_disabled" | "compass_rate_limited" | "completion_decided" | "completion_paid" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "date_in_future" | "date_too_old" | "device_removed" | "email_code_limit_reached" | "forbidden" | "goal_limit_reached" | "image_too_large" | "inactive_purchase" | "insufficient_balance" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "invoice_state_changed" | "not_found" | "pause_overlaps" | "photo_required" | "photo_unavailable" | "plaintext_refused" | "profile_locked" | "purchase_in_use" | "rate_limited" | "rejection_final" | "request_too_large" | "retry_expired" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
+            code: "already_decided" | "already_in_family" | "booking_closed" | "booking_invoiced" | "booking_limit_reached" | "booking_not_approved" | "business_missing" | "child_limit_reached" | "chore_archived" | "chore_limit_reached" | "chore_not_scheduled" | "chore_taken" | "compass_agreement_required" | "compass_disabled" | "compass_rate_limited" | "completion_decided" | "completion_paid" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "date_in_future" | "date_too_old" | "device_removed" | "email_code_limit_reached" | "forbidden" | "goal_limit_reached" | "image_too_large" | "inactive_purchase" | "insufficient_balance" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "invoice_state_changed" | "not_found" | "nothing_to_pay" | "pause_overlaps" | "payday_already_ran" | "payday_preview_changed" | "photo_required" | "photo_unavailable" | "plaintext_refused" | "profile_locked" | "purchase_in_use" | "rate_limited" | "rejection_final" | "request_too_large" | "retry_expired" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
             /** Details */
             details: {
                 [key: string]: string | number;
@@ -2862,6 +2931,94 @@ export interface components {
              */
             latest: string;
         };
+        /** PaydayExtrasRequest */
+        PaydayExtrasRequest: {
+            /** Allowance */
+            allowance: number;
+            /**
+             * Interestbasispoints
+             * @description 100 is 1% a week
+             */
+            interestBasisPoints: number;
+        };
+        /** PaydayExtrasResponse */
+        PaydayExtrasResponse: {
+            /** Allowance */
+            allowance: number;
+            /** Interestbasispoints */
+            interestBasisPoints: number;
+            /** Savings */
+            savings: number;
+        };
+        /** PaydayLineResponse */
+        PaydayLineResponse: {
+            /** Allowance */
+            allowance: number;
+            /**
+             * Childid
+             * Format: uuid
+             */
+            childId: string;
+            /** Gross */
+            gross: number;
+            /** Interest */
+            interest: number;
+            /** Net */
+            net: number;
+            /** Saved */
+            saved: number;
+            /** Tokencount */
+            tokenCount: number;
+            /** Total */
+            total: number;
+        };
+        /** PaydayPreview */
+        PaydayPreview: {
+            /** Hasrun */
+            hasRun: boolean;
+            lastMethod: components["schemas"]["HandOverMethod"] | null;
+            /** Lines */
+            lines: components["schemas"]["PaydayLineResponse"][];
+            /**
+             * Nextpaydayat
+             * Format: date-time
+             */
+            nextPaydayAt: string;
+            /** Pendingchorecount */
+            pendingChoreCount: number;
+            /** Total */
+            total: number;
+        };
+        /** PaydayRunPage */
+        PaydayRunPage: {
+            /** Items */
+            items: components["schemas"]["PaydayRunResponse"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** PaydayRunResponse */
+        PaydayRunResponse: {
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Lines */
+            lines: components["schemas"]["PaydayLineResponse"][];
+            method: components["schemas"]["HandOverMethod"];
+            /** Total */
+            total: number;
+            /**
+             * Weekof
+             * Format: date
+             */
+            weekOf: string;
+        };
         /**
          * PhotoContext
          * @enum {string}
@@ -2969,6 +3126,20 @@ export interface components {
          * @enum {string}
          */
         RiskLevel: "none" | "watch" | "urgent";
+        /** RunPaydayRequest */
+        RunPaydayRequest: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Lines
+             * @description The lines that the preview showed
+             */
+            lines: components["schemas"]["ConfirmedLine"][];
+            method: components["schemas"]["HandOverMethod"];
+        };
         /** SavingsPoint */
         SavingsPoint: {
             /** Balance */
@@ -4488,6 +4659,70 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["OccurrenceListResponse"];
                 };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_payday_extras: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaydayExtrasResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_payday_extras: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["PaydayExtrasRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Refusal or failure */
             default: {
@@ -6310,6 +6545,99 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ParentListResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_payday_preview: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaydayPreview"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_payday_runs: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaydayRunPage"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    run_payday: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["RunPaydayRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaydayRunResponse"];
                 };
             };
             /** @description Refusal or failure */

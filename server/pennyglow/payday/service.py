@@ -7,7 +7,7 @@ from pennyglow.bank.models import Account, TransactionType
 from pennyglow.bank.service import record_transaction
 from pennyglow.celebrations.models import CelebrationKind
 from pennyglow.celebrations.service import create_celebration
-from pennyglow.chores.decisions import mark_completions_paid
+from pennyglow.chores.tokens import mark_tokens_paid
 from pennyglow.database import db
 from pennyglow.families.models import Child, Family
 from pennyglow.families.service import add_tokens, lock_child, lock_family
@@ -121,4 +121,4 @@ def _pay_child(child: Child, payout: Payout, run: PaydayRun) -> None:
         if amount:
             record_transaction(child, transaction_type, account, amount, method=run.method)
     add_tokens(child.id, -payout.token_count)
-    mark_completions_paid(child)
+    mark_tokens_paid(child.id)

@@ -1,14 +1,11 @@
 """Read-only views of Payday."""
 
-from datetime import datetime, time, timedelta
-
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.orm import selectinload
 
 from pennyglow.api.pagination import fetch_page
 from pennyglow.chores.decisions import count_pending_completions
-from pennyglow.chores.models import Bonus, Completion, CompletionState
-from pennyglow.database import db
+from pennyglow.chores.tokens import has_unpaid_tokens
 from pennyglow.families.models import Child, Family
 from pennyglow.payday.models import PaydayRun
 from pennyglow.payday.schemas import (
@@ -78,21 +75,4 @@ def _is_overdue(family: Family, state: PaydayState) -> bool:
         for item in state.payable_children
         if item.payout.allowance or item.payout.interest
     )
-    return are_extras_owed or _has_overdue_tokens(family, state)
-
-
-def _has_overdue_tokens(family: Family, state: PaydayState) -> bool:
-    child_ids = [item.child.id for item in state.payable_children]
-    has_completion = exists().where(
-        Completion.child_id.in_(child_ids),
-        Completion.state == CompletionState.APPROVED,
-        ~Completion.is_paid,
-        Completion.date <= state.week.start,
-    )
-    has_bonus = exists().where(
-        Bonus.child_id.in_(child_ids),
-        Bonus.created_at >= (state.latest_run or family).created_at,
-        Bonus.created_at
-        < datetime.combine(state.week.start + timedelta(days=1), time(), family.zone),
-    )
-    return bool(db.session.scalar(select(has_completion | has_bonus)))
+    return are_extras_owed or has_unpaid_tokens(family.id, state.week.start)

@@ -6,7 +6,7 @@ from sqlalchemy import delete
 from pennyglow.database import db
 from pennyglow.families.models import Child
 from tests.factories.bank import get_bank, list_celebration_kinds
-from tests.factories.chores import create_completion
+from tests.factories.chores import approve_completion, create_completion, undo_decision
 from tests.factories.families import create_child
 from tests.factories.payday import build_run_request, run_payday, set_tokens
 from tests.support import (
@@ -177,11 +177,11 @@ def test_pending_completion_stays_pending_after_a_run(parent_client, child):
 
 
 def test_paid_approval_cannot_be_undone(parent_client, child):
-    path = f"/completions/{create_completion(child, tokens=20).id}"
-    parent_client.post(f"{path}/approve", json={})
+    completion = create_completion(child, tokens=20)
+    approve_completion(parent_client, completion.id)
     run_payday(parent_client)
 
-    response = parent_client.post(f"{path}/undo")
+    response = undo_decision(parent_client, completion.id)
 
     assert response.status_code == 409
     assert (child.tokens, child.savings, child.everyday) == (0, 20, 180)

@@ -56,7 +56,7 @@ def test_late_run_is_due_for_chores_done_by_payday(day, is_due, family, child, s
 @pytest.mark.parametrize(("day", "is_due"), [(15, True), (16, False)])
 def test_late_run_is_due_for_a_bonus_given_by_payday(day, is_due, family, child, set_time):
     set_time(f"2027-01-{day} 23:00")
-    save_record(Bonus(child_id=child.id, tokens=20, note="So kind"))
+    save_record(Bonus(child_id=child.id, date=family.today, tokens=20, note="So kind"))
     set_tokens(child, 20)
 
     set_time("2027-01-18 09:00")
