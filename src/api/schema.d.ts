@@ -2613,8 +2613,6 @@ export interface components {
             /** Total */
             total: number;
         };
-        JpegImage: Record<string, never>;
-        JpegThumbnail: Record<string, never>;
         /** MarkDoneRequest */
         MarkDoneRequest: {
             /**
@@ -6195,7 +6193,7 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "image/jpeg": components["schemas"]["JpegImage"];
+                    "image/jpeg": string;
                 };
             };
             /** @description Refusal or failure */
@@ -6226,7 +6224,7 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "image/jpeg": components["schemas"]["JpegThumbnail"];
+                    "image/jpeg": string;
                 };
             };
             /** @description Refusal or failure */

@@ -1,13 +1,13 @@
 import { createContext, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { QueueStore } from './queueStore';
-import type { NewItem, QueuedItem, QueueFields } from './queuedItems';
-import { useQueueSealing, useQueueSync } from './useQueueSync';
-
 import { useProfile } from '@/auth/profileHooks';
 import { useServices } from '@/services/appServices';
 import { useRequiredContext } from '@/services/useRequiredContext';
+
+import type { NewItem, QueuedItem, QueueFields } from './queuedItems';
+import { QueueStore } from './queueStore';
+import { useQueueSealing, useQueueSync } from './useQueueSync';
 
 export interface OfflineQueue {
   /** Oldest first. An item can briefly be here and in the server's data, under the same id. */

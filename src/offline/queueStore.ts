@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 
-import type { NewItem, QueuedItem } from './queuedItems';
-
 import { getProfileStorageKey } from '@/auth/profiles';
 import type { PhotoFiles } from '@/services/photoFiles';
+
+import type { NewItem, QueuedItem } from './queuedItems';
 
 /** One profile's queued items, oldest first. Each has a storage key of its own. */
 export class QueueStore {

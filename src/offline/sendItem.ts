@@ -1,9 +1,9 @@
-import type { QueueStore } from './queueStore';
-import type { QueuedItem } from './queuedItems';
-import { uploadPhoto } from './uploads';
-
 import { type ApiClient, unwrapResponse } from '@/api/client';
 import { ApiError, hasErrorCode, isTransientError } from '@/api/errors';
+
+import type { QueuedItem } from './queuedItems';
+import type { QueueStore } from './queueStore';
+import { uploadPhoto } from './uploads';
 
 /** Uploads the item's photo, then creates its record. Both steps are safe to repeat. */
 export async function sendItem(api: ApiClient, store: QueueStore, item: QueuedItem): Promise<void> {

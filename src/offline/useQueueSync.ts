@@ -2,17 +2,17 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { QueueStore } from './queueStore';
-import { hasPlaintext, type QueuedItem } from './queuedItems';
-import { isRefusal, sendItem } from './sendItem';
-import { useUploadClient } from './uploads';
-
 import { useIsSocketConnected } from '@/api/connection';
 import { hasErrorCode } from '@/api/errors';
 import { useIsInForeground, useIsOnline } from '@/api/network';
 import { invalidateTopics } from '@/api/queryClient';
 import type { Topic } from '@/api/types';
 import { useFamilyCipher } from '@/auth/familyCipher';
+
+import { hasPlaintext, type QueuedItem } from './queuedItems';
+import type { QueueStore } from './queueStore';
+import { isRefusal, sendItem } from './sendItem';
+import { useUploadClient } from './uploads';
 
 const MAX_RETRY_DELAY_MILLISECONDS = 60_000;
 const CHANGED_TOPICS: Record<QueuedItem['kind'], Topic[]> = {

@@ -1,5 +1,6 @@
 import uuid
 
+from apiflask import FileSchema
 from flask import Response, request
 
 from pennyglow.api.blueprint import FeatureBlueprint
@@ -16,7 +17,6 @@ from pennyglow.media.schemas import PhotoSummary, PhotoUploadRequest
 from pennyglow.media.storage import ImageVariant
 
 MULTIPART_OVERHEAD_BYTES = 4096
-IMAGE_SCHEMA = {"type": "string", "format": "binary"}
 
 blueprint = FeatureBlueprint("media", __name__)
 
@@ -37,14 +37,14 @@ def upload_photo(body: PhotoUploadRequest) -> PhotoSummary:
 
 @blueprint.get("/media/<uuid:photo_id>")
 @blueprint.allow(*FAMILY_ROLES)
-@blueprint.output(IMAGE_SCHEMA, content_type="image/jpeg", schema_name="JpegImage")
+@blueprint.output(FileSchema(), content_type="image/jpeg")
 def get_photo(photo_id: uuid.UUID) -> Response:
     return _send_image(photo_id, ImageVariant.FULL)
 
 
 @blueprint.get("/media/<uuid:photo_id>/thumbnail")
 @blueprint.allow(*FAMILY_ROLES)
-@blueprint.output(IMAGE_SCHEMA, content_type="image/jpeg", schema_name="JpegThumbnail")
+@blueprint.output(FileSchema(), content_type="image/jpeg")
 def get_photo_thumbnail(photo_id: uuid.UUID) -> Response:
     return _send_image(photo_id, ImageVariant.THUMBNAIL)
 

@@ -3,14 +3,14 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { FullScreenModal } from './FullScreenModal';
-import { resizePhoto } from './resizePhoto';
-
 import { translateMessage } from '@/i18n/translate';
 import { useServices } from '@/services/appServices';
 import { IconButton } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Touchable } from '@/ui/Touchable';
+
+import { FullScreenModal } from './FullScreenModal';
+import { resizePhoto } from './resizePhoto';
 
 interface CameraModalProps {
   onCapture: (photoUri: string) => void;

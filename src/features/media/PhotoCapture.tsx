@@ -6,8 +6,6 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useState } from 'react';
 import { Keyboard, Linking, View } from 'react-native';
 
-import { CameraModal } from './CameraModal';
-
 import { useIsInForeground } from '@/api/network';
 import { translateMessage } from '@/i18n/translate';
 import { useServices } from '@/services/appServices';
@@ -17,6 +15,8 @@ import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+
+import { CameraModal } from './CameraModal';
 
 interface PhotoCaptureProps {
   /** A resized JPEG in a temporary file, or null before the capture. */

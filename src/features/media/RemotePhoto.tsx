@@ -3,16 +3,16 @@ import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { AuthorizedImage } from './AuthorizedImage';
-import { FullScreenModal } from './FullScreenModal';
-import { PhotoPlaceholder } from './PhotoPlaceholder';
-import { ZoomableView } from './ZoomableView';
-
 import type { Schemas } from '@/api/types';
 import { useProfile } from '@/auth/profileHooks';
 import { translateMessage } from '@/i18n/translate';
 import { IconCircle } from '@/ui/Icon';
 import { Touchable } from '@/ui/Touchable';
+
+import { AuthorizedImage } from './AuthorizedImage';
+import { FullScreenModal } from './FullScreenModal';
+import { PhotoPlaceholder } from './PhotoPlaceholder';
+import { ZoomableView } from './ZoomableView';
 
 interface RemotePhotoProps {
   photo: Schemas['PhotoSummary'];

@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getMemoriesKey } from './queries';
-
 import { useFamilyCipher } from '@/auth/familyCipher';
+
+import { getMemoriesKey } from './queries';
 
 /** Removes the other mode's cached entries, whether or not the Memory Jar has been opened. */
 export function MemoryCacheGuard() {

@@ -4,8 +4,6 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
-import { KIND_ICONS, type Memory } from './memory';
-
 import { useFamilyCipher } from '@/auth/familyCipher';
 import { useToday } from '@/auth/session';
 import { RemotePhoto } from '@/features/media/RemotePhoto';
@@ -14,6 +12,8 @@ import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
+
+import { KIND_ICONS, type Memory } from './memory';
 
 const MAX_HEADING_LENGTH = { tile: 48, detail: 160 };
 const MAX_TILE_LINE_COUNT = 6;

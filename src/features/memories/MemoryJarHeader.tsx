@@ -3,8 +3,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
-import { Text } from '@/ui/Text';
 import { MemoryJarIllustration } from '@/ui/illustrations/MemoryJarIllustration';
+import { Text } from '@/ui/Text';
 
 const NARROW_WIDTH = 360;
 

@@ -3,14 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { MemoryCard } from './MemoryCard';
-import { MemoryJarHeader } from './MemoryJarHeader';
-import { MemorySheet } from './MemorySheet';
-import { MissingKeyCard } from './MissingKeyCard';
-import { mergeMemories } from './memory';
-import { useMemoryPages } from './queries';
-import { useMemorySelection } from './useMemorySelection';
-
 import { useFamilyCipher } from '@/auth/familyCipher';
 import { PagedList } from '@/features/shared/PagedList';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
@@ -19,9 +11,17 @@ import { translateMessage } from '@/i18n/translate';
 import { useOfflineQueue } from '@/offline/OfflineQueueProvider';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { MemoryJarIllustration } from '@/ui/illustrations/MemoryJarIllustration';
 import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
-import { MemoryJarIllustration } from '@/ui/illustrations/MemoryJarIllustration';
+
+import { mergeMemories } from './memory';
+import { MemoryCard } from './MemoryCard';
+import { MemoryJarHeader } from './MemoryJarHeader';
+import { MemorySheet } from './MemorySheet';
+import { MissingKeyCard } from './MissingKeyCard';
+import { useMemoryPages } from './queries';
+import { useMemorySelection } from './useMemorySelection';
 
 const MIN_COLUMN_WIDTH = 150;
 const MAX_COLUMN_COUNT = 3;

@@ -2,11 +2,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { MemoryCard } from './MemoryCard';
-import { QueuedMemoryStatus } from './QueuedMemoryStatus';
-import type { Memory } from './memory';
-import { useDeleteMemory } from './queries';
-
 import { hasErrorCode } from '@/api/errors';
 import { useFamilyCipher } from '@/auth/familyCipher';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
@@ -17,6 +12,11 @@ import { useOfflineQueue } from '@/offline/OfflineQueueProvider';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { ConfirmSheet, Sheet } from '@/ui/Sheet';
+
+import type { Memory } from './memory';
+import { MemoryCard } from './MemoryCard';
+import { useDeleteMemory } from './queries';
+import { QueuedMemoryStatus } from './QueuedMemoryStatus';
 
 interface MemorySheetProps {
   memory: Memory;

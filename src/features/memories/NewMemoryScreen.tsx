@@ -1,9 +1,5 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import { MissingKeyCard } from './MissingKeyCard';
-import { WritingPrompt } from './WritingPrompt';
-import { KIND_ICONS } from './memory';
-
 import { fieldLimits } from '@/api/fieldLimits';
 import { useRecordId } from '@/api/hooks';
 import type { Schemas } from '@/api/types';
@@ -11,17 +7,21 @@ import { useFamilyCipher } from '@/auth/familyCipher';
 import { useToday } from '@/auth/session';
 import { PhotoCapture } from '@/features/media/PhotoCapture';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
-import { FormField } from '@/features/shared/FormField';
-import { WriteButton } from '@/features/shared/WriteButton';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { FormField } from '@/features/shared/FormField';
 import { createTextRule } from '@/features/shared/formRules';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { useOfflineQueue } from '@/offline/OfflineQueueProvider';
 import { ChipGroup } from '@/ui/Chip';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/Toast';
+
+import { KIND_ICONS } from './memory';
+import { MissingKeyCard } from './MissingKeyCard';
+import { WritingPrompt } from './WritingPrompt';
 
 interface MemoryValues {
   kind: Schemas['MemoryKind'];

@@ -1,11 +1,11 @@
-import { useDecidePhoto } from './queries';
-
 import type { Schemas } from '@/api/types';
 import { useToday } from '@/auth/session';
 import { RemotePhoto } from '@/features/media/RemotePhoto';
 import { ApprovalCard } from '@/features/shared/ApprovalCard';
 import { formatRelativeDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
+
+import { useDecidePhoto } from './queries';
 
 export function PhotoApprovalCard({ approval }: { approval: Schemas['PhotoApproval'] }) {
   const today = useToday();

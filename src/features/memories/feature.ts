@@ -1,7 +1,7 @@
+import type { FeatureDefinition } from '@/features/shared/featureDefinition';
+
 import { MemoryCacheGuard } from './MemoryCacheGuard';
 import { NewMemoryScreen } from './NewMemoryScreen';
-
-import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {

@@ -1,10 +1,10 @@
 import Heart from 'lucide-react-native/icons/heart';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
-import type { MemoryRecord } from './queries';
-
 import type { QueuedItem, QueuedMemory } from '@/offline/queuedItems';
 import type { Tint } from '@/ui/tints';
+
+import type { MemoryRecord } from './queries';
 
 /** An entry from the server or from the queue. Its text may be sealed. */
 export interface Memory extends MemoryRecord {

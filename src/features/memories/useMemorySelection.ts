@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { useIsOnline } from '@/api/network';
+
 import type { Memory } from './memory';
 import { usePickRandomMemory } from './queries';
-
-import { useIsOnline } from '@/api/network';
 
 /** The entry that is open, chosen by a tap or at random. `memories` are the loaded entries. */
 export function useMemorySelection(memories: Memory[], hasUnloadedPages: boolean) {
