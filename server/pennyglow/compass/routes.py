@@ -4,7 +4,7 @@ from typing import Any
 from pennyglow.api.blueprint import FeatureBlueprint
 from pennyglow.api.pagination import PageQuery
 from pennyglow.api.principal import Role, get_current_child
-from pennyglow.compass import service
+from pennyglow.compass import service, weekly_snapshots  # noqa: F401 (registers the Sunday job)
 from pennyglow.compass.answering import answer_message
 from pennyglow.compass.schemas import (
     CompassHistoryPage,

@@ -28,7 +28,7 @@ class CompassSendEvent(RequestSchema):
     id: uuid.UUID
     text: MessageText
     sealed_text: SealedText | None = None
-    recent_turns: Annotated[list[RecentTurn], Field(max_length=MAX_RECENT_TURN_COUNT)] = []
+    recent_turns: list[RecentTurn] = Field(default=[], max_length=MAX_RECENT_TURN_COUNT)
 
 
 class CompassMessageResponse(Schema):

@@ -1,6 +1,120 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Wind from 'lucide-react-native/icons/wind';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useIsSocketConnected } from '@/api/connection';
+import { useIsOnline } from '@/api/network';
+import { useProfile } from '@/auth/profileHooks';
+import { useFamily } from '@/auth/session';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
+import { HelpCard } from '@/features/wellbeing/HelpCard';
+import { useFamilyChild } from '@/features/wellbeing/queries';
 import { translateMessage } from '@/i18n/translate';
+import { IconButton } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Icon } from '@/ui/Icon';
+import { CompassIllustration } from '@/ui/illustrations/CompassIllustration';
 import { Screen } from '@/ui/Screen';
+import { Sheet } from '@/ui/Sheet';
+import { Skeleton } from '@/ui/Skeleton';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+import { ActivitySheet } from './activities/ActivityMenu';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { AgreeButton, FirstUseNotice, NoticePoints } from './PrivacyNotice';
+import { useCompassHistory } from './queries';
+import { useConversation } from './useConversation';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+
+/** Returns why a message cannot be sent right now, in the child's words, or null. */
+function useSendRestriction(): string | null {
+  const { isLapsed } = useFamily();
+  const isOnline = useIsOnline();
+  const isConnected = useIsSocketConnected();
+  if (isLapsed) return translateMessage('compass.lapsed');
+  if (!isOnline) return translateMessage('compass.offline');
+  return isConnected ? null : translateMessage('compass.connecting');
+}
 
 export function CompassScreen() {
-  return <Screen title={translateMessage('tabs.compass')}>{null}</Screen>;
+  const isEnabled = useFamilyChild(useProfile().id)?.isCompassEnabled;
+  const historyQuery = useCompassHistory();
+  const conversation = useConversation(historyQuery.data?.pages);
+  const restriction = useSendRestriction();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [openSheet, setOpenSheet] = useState<'notice' | 'activities' | null>(null);
+  const hasAgreed = historyQuery.data?.pages[0]?.hasAgreed;
+  const noticeLabel = translateMessage('compass.noticeLink');
+  const openNotice = () => setOpenSheet('notice');
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <Screen
+      isScrollable={false}
+      title={translateMessage('tabs.compass')}
+      subtitle={translateMessage('compass.subtitle')}
+      headerLeading={<CompassIllustration size={48} />}
+      headerAction={
+        isKeyboardVisible && <IconButton icon={Eye} label={noticeLabel} onPress={openNotice} />
+      }
+      footer={
+        isEnabled &&
+        (hasAgreed === false ? (
+          <AgreeButton />
+        ) : (
+          <Composer
+            restriction={restriction}
+            isReady={hasAgreed === true}
+            leading={
+              <IconButton
+                icon={Wind}
+                label={translateMessage('activities.title')}
+                onPress={() => setOpenSheet('activities')}
+              />
+            }
+            onSend={conversation.sendMessage}
+          />
+        ))
+      }
+    >
+      <View className="px-5">
+        <HelpCard isCompact={isKeyboardVisible} />
+        {!isKeyboardVisible && hasAgreed !== false && (
+          <Touchable className="flex-row items-center justify-center gap-1.5" onPress={openNotice}>
+            <Icon icon={Eye} size={16} color="textSecondary" />
+            <Text variant="secondary" maxFontSizeMultiplier={1.4}>
+              {noticeLabel}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      {isEnabled && hasAgreed ? (
+        <MessageList query={historyQuery} canSend={restriction === null} {...conversation} />
+      ) : (
+        <ScrollView contentContainerClassName="gap-3 px-5 pb-3">
+          {isEnabled ? (
+            <QueryBoundary query={historyQuery} fallback={<Skeleton heights={[64, 88, 64]} />}>
+              {() => <FirstUseNotice />}
+            </QueryBoundary>
+          ) : (
+            <EmptyState
+              tint="surface"
+              illustration={<CompassIllustration size={88} />}
+              title={translateMessage('compass.disabledTitle')}
+              message={translateMessage('compass.disabledMessage')}
+            />
+          )}
+        </ScrollView>
+      )}
+      {openSheet === 'activities' && <ActivitySheet onClose={closeSheet} />}
+      {openSheet === 'notice' && (
+        <Sheet title={noticeLabel} onClose={closeSheet}>
+          <NoticePoints />
+        </Sheet>
+      )}
+    </Screen>
+  );
 }

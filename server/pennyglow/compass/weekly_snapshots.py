@@ -1,0 +1,167 @@
+"""The Sunday job. It gathers each child's labels and activity for the wellbeing snapshots."""
+
+import uuid
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, and_, exists, func, or_, select
+
+from pennyglow.compass.classification.interface import MessageMood
+from pennyglow.compass.models import CompassMessage, Conversation
+from pennyglow.compass.replies.interface import MessageSender
+from pennyglow.database import db
+from pennyglow.families.models import Child, Family
+from pennyglow.jobs.worker import register_periodic_job
+from pennyglow.realtime.events import publish_change
+from pennyglow.streaks.models import StreakDay
+from pennyglow.wellbeing import snapshots
+from pennyglow.wellbeing.models import Alert, AlertKind, Snapshot
+from pennyglow.wellbeing.snapshot_generator import MessageLabels, WeekFacts
+
+BATCH_SIZE = 500
+
+
+@dataclass(frozen=True)
+class Week:
+    """Messages count from 21:00 on one Sunday to the next, and activity from Monday to Sunday."""
+
+    week_of: date
+    zone: ZoneInfo
+
+    def contains_time(self, column: ColumnElement[datetime]) -> ColumnElement[bool]:
+        return and_(
+            column >= snapshots.get_week_end(self.week_of - snapshots.WEEK, self.zone),
+            column < snapshots.get_week_end(self.week_of, self.zone),
+        )
+
+    @property
+    def message_filter(self) -> ColumnElement[bool]:
+        return and_(
+            CompassMessage.sender == MessageSender.CHILD,
+            self.contains_time(CompassMessage.created_at.expression),
+        )
+
+    @property
+    def activity_filter(self) -> ColumnElement[bool]:
+        return and_(
+            StreakDay.day.between(self.week_of, self.week_of + timedelta(days=6)),
+            or_(StreakDay.approved_count + StreakDay.pending_count > 0, StreakDay.has_memory_entry),
+        )
+
+
+@register_periodic_job(timedelta(minutes=15))
+def create_due_snapshots() -> None:
+    """Create the latest finished week's missing snapshots, committing one batch at a time."""
+    for time_zone in db.session.scalars(select(Family.time_zone).distinct()).all():
+        zone = ZoneInfo(time_zone)
+        week = Week(snapshots.get_latest_finished_week(zone), zone)
+        child_ids = _list_due_child_ids(week)
+        for start_index in range(0, len(child_ids), BATCH_SIZE):
+            _create_batch(week, child_ids[start_index : start_index + BATCH_SIZE])
+            db.session.commit()
+
+
+def _list_due_child_ids(week: Week) -> Sequence[uuid.UUID]:
+    statement = (
+        select(Child.id)
+        .join(Family)
+        .where(
+            Family.time_zone == week.zone.key,
+            ~exists().where(Snapshot.child_id == Child.id, Snapshot.week_of == week.week_of),
+            or_(
+                exists().where(CompassMessage.child_id == Child.id, week.message_filter),
+                exists().where(StreakDay.child_id == Child.id, week.activity_filter),
+            ),
+        )
+    )
+    return db.session.scalars(statement).all()
+
+
+def _create_batch(week: Week, child_ids: Sequence[uuid.UUID]) -> None:
+    # The lock keeps a concurrent deletion from failing the batch's insert.
+    children = db.session.execute(
+        select(Child.id, Child.family_id)
+        .where(Child.id.in_(child_ids))
+        .with_for_update(read=True, key_share=True, skip_locked=True)
+    ).all()
+    if not children:
+        return
+    labels = _fetch_labels(week, child_ids)
+    alert_counts = _count_alerts(week, child_ids)
+    activity = _count_activity(week, child_ids)
+    snapshots.store_snapshots(
+        {
+            child_id: WeekFacts(
+                week.week_of,
+                labels[child_id],
+                alert_counts.get(child_id, 0),
+                *activity.get(child_id, (0, 0)),
+            )
+            for child_id, _ in children
+        }
+    )
+    for child_id, family_id in children:
+        publish_change(family_id, "wellbeing", child_id=child_id)
+
+
+def _fetch_labels(
+    week: Week, child_ids: Sequence[uuid.UUID]
+) -> dict[uuid.UUID, list[MessageLabels]]:
+    rows = db.session.execute(
+        select(
+            CompassMessage.child_id,
+            CompassMessage.created_at,
+            CompassMessage.risk_level,
+            CompassMessage.mood,
+            CompassMessage.topic,
+            Family.private_mode,
+        )
+        .join(Conversation)
+        .join(Child, Child.id == CompassMessage.child_id)
+        .join(Family)
+        .where(
+            CompassMessage.child_id.in_(child_ids),
+            week.message_filter,
+            ~Conversation.is_withheld,
+            ~CompassMessage.is_classification_pending,
+        )
+    )
+    labels: dict[uuid.UUID, list[MessageLabels]] = defaultdict(list)
+    for child_id, created_at, risk_level, mood, topic, is_private in rows:
+        day = created_at.astimezone(week.zone).date()
+        labels[child_id].append(
+            MessageLabels(
+                day, risk_level, mood or MessageMood.NEUTRAL, None if is_private else topic
+            )
+        )
+    return labels
+
+
+def _count_alerts(week: Week, child_ids: Sequence[uuid.UUID]) -> dict[uuid.UUID, int]:
+    rows = db.session.execute(
+        select(Alert.child_id, func.count())
+        .where(
+            Alert.child_id.in_(child_ids),
+            Alert.kind == AlertKind.URGENT_MESSAGE,
+            week.contains_time(Alert.created_at.expression),
+        )
+        .group_by(Alert.child_id)
+    )
+    return dict(rows.all())
+
+
+def _count_activity(week: Week, child_ids: Sequence[uuid.UUID]) -> dict[uuid.UUID, tuple[int, int]]:
+    """Return each child's count of chores and count of days with a Memory Jar entry."""
+    rows = db.session.execute(
+        select(
+            StreakDay.child_id,
+            func.sum(StreakDay.approved_count + StreakDay.pending_count),
+            func.count().filter(StreakDay.has_memory_entry),
+        )
+        .where(StreakDay.child_id.in_(child_ids), week.activity_filter)
+        .group_by(StreakDay.child_id)
+    )
+    return {child_id: (chore_count, day_count) for child_id, chore_count, day_count in rows}

@@ -1,0 +1,123 @@
+import { useRef, useState } from 'react';
+import { FlatList, ScrollView, View } from 'react-native';
+
+import { useProfile } from '@/auth/profileHooks';
+import { useFamily, useToday } from '@/auth/session';
+import { convertToLocalDate, formatRelativeDate } from '@/i18n/dates';
+import { translateMessage } from '@/i18n/translate';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { CompassIllustration } from '@/ui/illustrations/CompassIllustration';
+import { Text } from '@/ui/Text';
+
+import { ActivityButton } from './activities/ActivityMenu';
+import { MessageBubble, TypingIndicator } from './MessageBubble';
+import type { useCompassHistory } from './queries';
+import { ReportSheet } from './ReportSheet';
+import type { useConversation } from './useConversation';
+
+interface MessageListProps extends ReturnType<typeof useConversation> {
+  query: ReturnType<typeof useCompassHistory>;
+  canSend: boolean;
+}
+
+export function MessageList({ query, canSend, ...conversation }: MessageListProps) {
+  const { messages, quickReplies, isTyping, sendMessage, retryMessage } = conversation;
+  const { timeZone } = useFamily();
+  const { name } = useProfile();
+  const today = useToday();
+  const listRef = useRef<FlatList>(null);
+  const [reportedReplyId, setReportedReplyId] = useState<string | null>(null);
+  const newestFirst = [...messages].reverse();
+  const latestMessage = newestFirst[0];
+  const scrolledMessageId = useRef(latestMessage?.id);
+
+  function renderQuickReplies(texts: string[]) {
+    return texts.map((text) => (
+      <Button
+        key={text}
+        variant="outline"
+        size="medium"
+        className="max-w-full"
+        label={text}
+        disabled={!canSend}
+        onPress={() => sendMessage(text)}
+      />
+    ));
+  }
+
+  function scrollToNewMessage(): void {
+    if (scrolledMessageId.current !== latestMessage?.id)
+      listRef.current?.scrollToOffset({ offset: 0 });
+    scrolledMessageId.current = latestMessage?.id;
+  }
+
+  if (!latestMessage) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 pb-2">
+        <EmptyState
+          illustration={<CompassIllustration size={72} />}
+          title={translateMessage('compass.emptyTitle', { name })}
+          message={translateMessage('compass.emptyMessage')}
+        />
+        <View className="flex-row flex-wrap justify-center gap-2">
+          {renderQuickReplies(translateMessage('compass.starters').split('\n'))}
+        </View>
+      </ScrollView>
+    );
+  }
+  return (
+    <>
+      <FlatList
+        inverted
+        ref={listRef}
+        data={newestFirst}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow justify-end px-5"
+        onContentSizeChange={scrollToNewMessage}
+        onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
+        renderItem={({ item, index }) => {
+          const date = convertToLocalDate(item.createdAt, timeZone);
+          const previous = newestFirst[index + 1];
+          const previousDate = previous ? convertToLocalDate(previous.createdAt, timeZone) : today;
+          return (
+            <View className="gap-2 pb-3">
+              {date !== previousDate && (
+                <Text variant="caption" tone="secondary" className="text-center">
+                  {formatRelativeDate(date, today)}
+                </Text>
+              )}
+              <MessageBubble
+                message={item}
+                isDelayed={Boolean(item.isUnanswered) && !isTyping}
+                onRetry={() => retryMessage(item.id)}
+                onReport={() => setReportedReplyId(item.id)}
+              />
+            </View>
+          );
+        }}
+        ListHeaderComponent={
+          <View className="flex-row flex-wrap gap-2 pb-1">
+            {isTyping && <TypingIndicator />}
+            {latestMessage.activity && <ActivityButton activity={latestMessage.activity} />}
+            {renderQuickReplies(quickReplies)}
+          </View>
+        }
+        ListFooterComponent={
+          query.isFetchNextPageError ? (
+            <Button
+              variant="link"
+              size="medium"
+              label={translateMessage('compass.loadEarlier')}
+              onPress={() => void query.fetchNextPage()}
+            />
+          ) : null
+        }
+      />
+      {reportedReplyId && (
+        <ReportSheet replyId={reportedReplyId} onClose={() => setReportedReplyId(null)} />
+      )}
+    </>
+  );
+}

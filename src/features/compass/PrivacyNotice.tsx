@@ -1,0 +1,59 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Bot from 'lucide-react-native/icons/bot';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import FileText from 'lucide-react-native/icons/file-text';
+import { View } from 'react-native';
+
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { WriteButton } from '@/features/shared/WriteButton';
+import { translateMessage } from '@/i18n/translate';
+import { IconCircle } from '@/ui/Icon';
+import { Row, RowGroup } from '@/ui/Row';
+import { SectionHeader } from '@/ui/SectionHeader';
+
+import { useAgreeToNotice } from './queries';
+
+const POINTS = [
+  { name: 'computer', icon: Bot, tint: 'blue' },
+  { name: 'alerts', icon: Bell, tint: 'orange' },
+  { name: 'summary', icon: CalendarHeart, tint: 'green' },
+  { name: 'copy', icon: FileText, tint: 'purple' },
+] as const;
+
+export function NoticePoints() {
+  return (
+    <RowGroup>
+      {POINTS.map(({ name, icon, tint }) => (
+        <Row
+          key={name}
+          leading={<IconCircle icon={icon} tint={tint} />}
+          title={translateMessage(`compass.notice.${name}.title`)}
+          subtitle={translateMessage(`compass.notice.${name}.text`)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function FirstUseNotice() {
+  return (
+    <View className="gap-2 pt-2">
+      <SectionHeader title={translateMessage('compass.notice.welcome')} />
+      <NoticePoints />
+    </View>
+  );
+}
+
+export function AgreeButton() {
+  const mutation = useAgreeToNotice();
+  return (
+    <>
+      <ErrorNotice error={mutation.error} />
+      <WriteButton
+        label={translateMessage('compass.notice.agree')}
+        isLoading={mutation.isPending}
+        onPress={() => mutation.mutate()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import type { Schemas } from '@/api/types';
+import { useFamily, useToday } from '@/auth/session';
+import { convertToLocalDate, formatRelativeDate, formatTime } from '@/i18n/dates';
+import { translateMessage } from '@/i18n/translate';
+import { Avatar } from '@/ui/Avatar';
+import { Row } from '@/ui/Row';
+
+import { useFamilyChild } from './queries';
+
+/** Returns a function that formats a timestamp as "Today, 16:05" in the family's time zone. */
+export function useAlertTimeFormatter() {
+  const { timeZone } = useFamily();
+  const today = useToday();
+  return (time: string) =>
+    translateMessage('alerts.time', {
+      date: formatRelativeDate(convertToLocalDate(time, timeZone), today),
+      time: formatTime(time, timeZone),
+    });
+}
+
+interface AlertHeadingProps {
+  alert: Schemas['AlertSummary'];
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function AlertHeading({ alert, ...rowProps }: AlertHeadingProps) {
+  const child = useFamilyChild(alert.childId);
+  const formatAlertTime = useAlertTimeFormatter();
+  if (!child) return null;
+  return (
+    <Row
+      leading={<Avatar name={child.avatar} />}
+      title={translateMessage(`alerts.title.${alert.kind}`, { name: child.name })}
+      subtitle={formatAlertTime(alert.createdAt)}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useApiMutation, useApiPages, useApiQuery } from '@/api/hooks';
+import type { Schemas } from '@/api/types';
+import { useFamily } from '@/auth/session';
+
+export type Alert = Schemas['AlertResponse'];
+export type Snapshot = Schemas['SnapshotResponse'];
+
+// None of these is persisted: an excerpt must not outlive its erasure or encryption on the server.
+
+export function useWellbeing() {
+  return useApiQuery({ key: ['wellbeing'], topics: ['wellbeing'] }, (api) => api.GET('/wellbeing'));
+}
+
+export function useAlert(alertId: string) {
+  return useApiQuery({ key: ['alerts', alertId], topics: ['wellbeing'] }, (api) =>
+    api.GET('/alerts/{alert_id}', { params: { path: { alert_id: alertId } } }),
+  );
+}
+
+export function useAlertPages() {
+  return useApiPages({ key: ['alerts'], topics: ['wellbeing'] }, (api, cursor) =>
+    api.GET('/alerts', { params: { query: { cursor } } }),
+  );
+}
+
+export function useSnapshots(childId: string) {
+  return useApiQuery({ key: ['snapshots', childId], topics: ['wellbeing'] }, (api) =>
+    api.GET('/children/{child_id}/snapshots', { params: { path: { child_id: childId } } }),
+  );
+}
+
+export function useMarkAlertHandled(alertId: string) {
+  return useApiMutation((api) =>
+    api.POST('/alerts/{alert_id}/handle', { params: { path: { alert_id: alertId } } }),
+  );
+}
+
+/** Undefined for a child who was deleted after the record that names them was loaded. */
+export function useFamilyChild(childId: string) {
+  return useFamily().children.find(({ id }) => id === childId);
+}
