@@ -1734,8 +1734,12 @@ export interface components {
         };
         /** ApprovalQueueResponse */
         ApprovalQueueResponse: {
+            /** Businessitems */
+            businessItems: components["schemas"]["BusinessApproval"][];
             /** Completions */
             completions: components["schemas"]["CompletionResponse"][];
+            /** Photos */
+            photos: components["schemas"]["PhotoApproval"][];
         };
         /**
          * Avatar
@@ -1867,6 +1871,35 @@ export interface components {
         BulkApprovalResponse: {
             /** Approvedcount */
             approvedCount: number;
+        };
+        /**
+         * BusinessApproval
+         * @description A pending decision. Only the field that matches kind is not null.
+         */
+        BusinessApproval: {
+            booking: components["schemas"]["BookingSummary"] | null;
+            card: components["schemas"]["BusinessCardResponse"] | null;
+            /**
+             * Childid
+             * Format: uuid
+             */
+            childId: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "booking" | "card" | "payment";
+            payment: components["schemas"]["InvoiceResponse"] | null;
         };
         /** BusinessCardRequest */
         BusinessCardRequest: {
@@ -3016,6 +3049,33 @@ export interface components {
              * Format: date
              */
             weekOf: string;
+        };
+        /**
+         * PhotoApproval
+         * @description An entry's photo as a parent sees it, without the entry's text. id is the entry's.
+         */
+        PhotoApproval: {
+            /**
+             * Childid
+             * Format: uuid
+             */
+            childId: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            photo: components["schemas"]["PhotoSummary"];
         };
         /**
          * PhotoContext

@@ -1,3 +1,13 @@
+import { RecentDecisionsScreen } from './RecentDecisionsScreen';
+
 import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
-export const approvalsFeature: FeatureDefinition = {};
+declare module '@/features/shared/featureDefinition' {
+  interface RouteParams {
+    RecentDecisions: undefined;
+  }
+}
+
+export const approvalsFeature: FeatureDefinition = {
+  parent: { screens: { RecentDecisions: RecentDecisionsScreen } },
+};

@@ -5,6 +5,7 @@ import { buildChoreItems, type ChoreItem } from './choreItems';
 
 import type { Schemas } from '@/api/types';
 import { useCurrentTime, useToday } from '@/auth/session';
+import { playCelebration } from '@/features/celebrations/localCelebrations';
 import { useOfflineQueue } from '@/offline/OfflineQueueProvider';
 
 export function useChoreItems(agenda: Schemas['ChoreAgenda']): ChoreItem[] {
@@ -19,5 +20,6 @@ export function useSubmitCompletion({ chore: { id: choreId, title }, date }: Cho
     networkMode: 'always',
     mutationFn: (photoUri: string | null) =>
       enqueueItem({ kind: 'completion', id: randomUUID(), choreId, title, date, photoUri }),
+    onSuccess: () => playCelebration({ kind: 'choreDone', title }),
   });
 }

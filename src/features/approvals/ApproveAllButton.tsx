@@ -1,0 +1,48 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { View } from 'react-native';
+
+import { useApproveCompletions } from './queries';
+
+import type { Schemas } from '@/api/types';
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { translateMessage } from '@/i18n/translate';
+import { Button } from '@/ui/Button';
+import { Text } from '@/ui/Text';
+import { showToast } from '@/ui/Toast';
+
+/** Approves the listed completions that have no photo. It appears from two of them. */
+export function ApproveAllButton({
+  completions,
+}: {
+  completions: Schemas['CompletionResponse'][];
+}) {
+  const approval = useApproveCompletions();
+  const completionIds = completions.filter(({ photoId }) => !photoId).map(({ id }) => id);
+  if (completionIds.length < 2) return null;
+
+  function approveCompletions(): void {
+    approval.mutate(completionIds, {
+      onSuccess: ({ approvedCount: count }) =>
+        showToast(translateMessage('approvals.approvedAll', { count })),
+    });
+  }
+
+  return (
+    <View className="gap-1.5 pb-3">
+      <Button
+        variant="outline"
+        size="medium"
+        icon={CheckCheck}
+        label={translateMessage('approvals.approveAll', { count: completionIds.length })}
+        isLoading={approval.isPending}
+        onPress={approveCompletions}
+      />
+      {completionIds.length < completions.length && (
+        <Text variant="secondary" className="text-center">
+          {translateMessage('approvals.approveAllHint')}
+        </Text>
+      )}
+      <ErrorNotice error={approval.error} />
+    </View>
+  );
+}
