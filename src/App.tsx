@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 import { observeDeviceState } from './api/network';
 import { ProfileStoreContext } from './auth/profileHooks';
 import { ProfileStore } from './auth/profileStore';
+import { registerReminderCleanup } from './features/reminders/reminderSettings';
 import { RootNavigator } from './navigation/RootNavigator';
 import { registerPhotoCleanup } from './offline/photoCleanup';
 import { type AppServices, ServicesContext } from './services/appServices';
@@ -24,6 +25,7 @@ export function createApp(services: AppServices): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   void profileStore.loadProfiles();
   registerPhotoCleanup(profileStore, services.photoFiles);
+  registerReminderCleanup(profileStore, services.reminders);
   observeDeviceState();
 
   return function App() {

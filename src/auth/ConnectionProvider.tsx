@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { type ReactNode, useState } from 'react';
@@ -16,6 +17,17 @@ import { EventSocket } from '@/api/socket';
 import { useServices } from '@/services/appServices';
 
 const SIGNED_OUT_ID = 'signed-out';
+const MAX_PERSISTED_PAGE_COUNT = 3;
+
+/** The cache is one storage row, and Android cannot read a row larger than 2 MB. */
+function truncatePages(data: object): object {
+  if (!('pages' in data)) return data;
+  const { pages, pageParams } = data as InfiniteData<unknown>;
+  return {
+    pages: pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+    pageParams: pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+  };
+}
 
 function createProfileResources(store: ProfileStore, apiUrl: string, profileId: string) {
   const queryClient = createQueryClient();
@@ -60,6 +72,7 @@ export function ConnectionProvider({
         maxAge: Infinity,
         buster: Constants.expoConfig?.version,
         dehydrateOptions: {
+          serializeData: truncatePages,
           shouldDehydrateQuery: ({ meta, state }) =>
             Boolean(meta?.persist) && state.data !== undefined,
         },

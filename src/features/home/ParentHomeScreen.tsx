@@ -1,6 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import BedSingle from 'lucide-react-native/icons/bed-single';
+import Dog from 'lucide-react-native/icons/dog';
+import Plus from 'lucide-react-native/icons/plus';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { useFamily, useToday } from '@/auth/session';
+import { FamilyPaydayCard } from '@/features/payday/PaydayCards';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
+import { WriteButton } from '@/features/shared/WriteButton';
+import { FamilyStreakBadge } from '@/features/streaks/FamilyStreakBadge';
+import { AlertCard } from '@/features/wellbeing/AlertCard';
+import { formatDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
+import { Card } from '@/ui/Card';
+import { EmptyState, IconTiles } from '@/ui/EmptyState';
+import { IconCircle } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { Skeleton } from '@/ui/Skeleton';
+
+import { ApprovalsCard } from './ApprovalsCard';
+import { ChildCard } from './ChildCard';
+import { useParentHome } from './queries';
 
 export function ParentHomeScreen() {
-  return <Screen title={translateMessage('tabs.home')}>{null}</Screen>;
+  const homeQuery = useParentHome();
+  return (
+    <Screen overline={formatDate(useToday(), 'full')} title={useFamily().name}>
+      <QueryBoundary query={homeQuery} fallback={<Skeleton heights={[80, 86, 148, 148]} />}>
+        {(home) => <ParentHome home={home} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+function ParentHome({ home }: { home: Schemas['ParentHomeResponse'] }) {
+  const navigation = useNavigation();
+  const hasPayday = home.hasChores || home.payday.total > 0 || home.payday.hasRun;
+  return (
+    <>
+      {home.alerts.items.map((alert) => (
+        <AlertCard key={alert.id} alert={alert} />
+      ))}
+      <ApprovalsCard counts={home.approvals} />
+      {!home.hasChores && <FirstChorePrompt />}
+      {hasPayday && <FamilyPaydayCard status={home.payday} />}
+      <SectionHeader
+        title={translateMessage('home.children')}
+        trailing={home.hasChores && <FamilyStreakBadge length={home.familyStreakLength} />}
+      />
+      {home.children.map((overview) => (
+        <View key={overview.child.id} className="gap-3">
+          <ChildCard
+            overview={overview}
+            onPress={() => navigation.navigate('ChildDetail', { childId: overview.child.id })}
+          />
+          {!overview.hasDevice && <PairingPrompt child={overview.child} />}
+        </View>
+      ))}
+      {home.hasChores && (
+        <WriteButton
+          variant="dashed"
+          icon={Plus}
+          label={translateMessage('home.addChore')}
+          onPress={() => navigation.navigate('ChoreEditor')}
+        />
+      )}
+    </>
+  );
+}
+
+function FirstChorePrompt() {
+  const navigation = useNavigation();
+  const [firstChild] = useFamily().children;
+  return (
+    <EmptyState
+      illustration={<IconTiles icons={[BedSingle, Dog, Utensils]} />}
+      title={translateMessage('home.firstChore.title')}
+      message={
+        firstChild
+          ? translateMessage('home.firstChore.message', { name: firstChild.name })
+          : translateMessage('home.firstChore.noChildren')
+      }
+      action={
+        firstChild ? (
+          <WriteButton
+            label={translateMessage('home.firstChore.action')}
+            onPress={() => navigation.navigate('ChoreEditor')}
+          />
+        ) : (
+          <WriteButton
+            label={translateMessage('home.addChild')}
+            onPress={() => navigation.navigate('ParentTabs', { screen: 'Settings' })}
+          />
+        )
+      }
+    />
+  );
+}
+
+function PairingPrompt({ child }: { child: Schemas['ChildSummary'] }) {
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <Row
+        leading={<IconCircle icon={Smartphone} />}
+        title={translateMessage('home.pair', { name: child.name })}
+        subtitle={translateMessage('home.pairDetail')}
+        onPress={() => navigation.navigate('PairDevice', { childId: child.id })}
+      />
+    </Card>
+  );
 }

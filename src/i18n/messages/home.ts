@@ -1,1 +1,41 @@
-export const homeMessages = {} as const;
+export const homeMessages = {
+  'home.greeting': 'Hi, {name}!',
+  'home.profile': 'My profile',
+  'home.children': 'Children',
+  'home.tokens': 'Tokens',
+  'home.progress': {
+    one: '{doneCount} of {count} chore done today',
+    other: '{doneCount} of {count} chores done today',
+  },
+  'home.noChoresToday': 'No chores today',
+  'home.addChore': 'Add a chore',
+  'home.addChild': 'Add a child',
+  'home.pair': 'Pair {name}’s device',
+  'home.pairDetail': 'Or share this phone',
+
+  'home.firstChore.title': 'Add your first chore',
+  'home.firstChore.message': 'Pick from ideas for {name}’s age, or write your own.',
+  'home.firstChore.noChildren': 'Add a child in Settings first.',
+  'home.firstChore.action': 'Choose chores',
+
+  'home.approvals.title': 'waiting for you',
+  'home.approvals.list': '{first} and {last}',
+  'home.approvals.chore': { one: '{count} chore', other: '{count} chores' },
+  'home.approvals.photo': { one: '{count} photo', other: '{count} photos' },
+  'home.approvals.booking': { one: '{count} booking', other: '{count} bookings' },
+  'home.approvals.card': { one: '{count} business card', other: '{count} business cards' },
+  'home.approvals.payment': { one: '{count} payment', other: '{count} payments' },
+
+  'home.section.chores': 'Chores',
+  'home.section.money': 'Money',
+  'home.section.profile': 'Profile',
+  'home.link.MarkDone': 'Mark a chore done',
+  'home.link.Bonus': 'Give bonus tokens',
+  'home.link.ChoreEditor': 'Add a chore',
+  'home.link.ChildBank': 'Bank, gifts and goals',
+  'home.link.PaydayExtras': 'Allowance and interest',
+  'home.link.ChildBusiness': 'Business',
+  'home.link.Insights': 'Week by week',
+  'home.link.PairDevice': 'Pair a device',
+  'home.link.EditChild': 'Edit profile and PIN',
+} as const;

@@ -1,0 +1,59 @@
+"""Each home screen's data, gathered from the features so that the screen needs one request."""
+
+import uuid
+
+from sqlalchemy import select
+
+from pennyglow.accounts.models import Device, Parent
+from pennyglow.approvals.service import count_pending_approvals
+from pennyglow.chores.agenda import build_chore_agenda, count_chore_progress
+from pennyglow.chores.service import list_active_chores
+from pennyglow.database import db
+from pennyglow.families.models import Child, Family
+from pennyglow.families.schemas import ChildProfile
+from pennyglow.home.schemas import (
+    ChildBalances,
+    ChildHomeResponse,
+    ChildOverview,
+    ParentHomeResponse,
+)
+from pennyglow.payday.status import get_child_payday_status, get_family_payday_status
+from pennyglow.streaks.summaries import get_family_streaks, get_streak_summary
+from pennyglow.wellbeing.alerts import summarize_open_alerts
+
+
+def build_child_home(child: Child) -> ChildHomeResponse:
+    return ChildHomeResponse(
+        balances=ChildBalances.model_validate(child),
+        streak=get_streak_summary(child),
+        payday=get_child_payday_status(child),
+        agenda=build_chore_agenda(child),
+    )
+
+
+def build_parent_home(family: Family, parent: Parent) -> ParentHomeResponse:
+    streaks = get_family_streaks(family)
+    progress_by_child_id = count_chore_progress(family)
+    paired_child_ids = _list_paired_child_ids(family)
+    return ParentHomeResponse(
+        alerts=summarize_open_alerts(parent),
+        approvals=count_pending_approvals(family),
+        payday=get_family_payday_status(family),
+        family_streak_length=streaks.family_length,
+        has_chores=bool(list_active_chores(family.id)),
+        children=[
+            ChildOverview(
+                child=ChildProfile.model_validate(child),
+                balances=ChildBalances.model_validate(child),
+                streak=streaks.summaries_by_child_id[child.id],
+                progress=progress_by_child_id[child.id],
+                has_device=child.id in paired_child_ids,
+            )
+            for child in family.children
+        ],
+    )
+
+
+def _list_paired_child_ids(family: Family) -> set[uuid.UUID]:
+    statement = select(Child.id).join(Device).where(Child.family_id == family.id)
+    return set(db.session.scalars(statement))

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import Plus from 'lucide-react-native/icons/plus';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Star from 'lucide-react-native/icons/star';
+import Store from 'lucide-react-native/icons/store';
+import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
+
+import type { Schemas } from '@/api/types';
+import { useFamily } from '@/auth/session';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
+import { StreakCard } from '@/features/streaks/StreakCard';
+import { translateMessage } from '@/i18n/translate';
+import { Avatar } from '@/ui/Avatar';
+import { Card } from '@/ui/Card';
+import { IconCircle } from '@/ui/Icon';
+import { Notice } from '@/ui/Notice';
+import { Row, RowGroup } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { SectionHeader } from '@/ui/SectionHeader';
+
+import { Balances, describeProgress } from './ChildCard';
+import { useParentHome } from './queries';
+
+const SECTIONS = {
+  chores: [
+    { route: 'MarkDone', icon: CircleCheck, tint: 'green' },
+    { route: 'Bonus', icon: Star, tint: 'yellow' },
+    { route: 'ChoreEditor', icon: Plus, tint: 'blue' },
+  ],
+  money: [
+    { route: 'ChildBank', icon: PiggyBank, tint: 'orange' },
+    { route: 'PaydayExtras', icon: CalendarClock, tint: 'green' },
+    { route: 'ChildBusiness', icon: Store, tint: 'purple' },
+    { route: 'Insights', icon: ChartColumn, tint: 'blue' },
+  ],
+  profile: [
+    { route: 'PairDevice', icon: Smartphone, tint: 'blue' },
+    { route: 'EditChild', icon: UserRoundPen, tint: 'yellow' },
+  ],
+} as const;
+
+export function ChildDetailScreen({ route }: ScreenProps<'ChildDetail'>) {
+  const { childId } = route.params;
+  const child = useFamily().children.find(({ id }) => id === childId);
+  const homeQuery = useParentHome();
+  const overview = homeQuery.data?.children.find((item) => item.child.id === childId);
+
+  return (
+    <Screen
+      title={child?.name}
+      subtitle={overview && describeProgress(overview.progress)}
+      headerAction={child && <Avatar name={child.avatar} size={52} />}
+    >
+      <QueryBoundary query={homeQuery}>
+        {() =>
+          overview ? (
+            <ChildDetail overview={overview} />
+          ) : (
+            <Notice message={translateMessage('errors.not_found')} />
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+function ChildDetail({
+  overview: { child, balances, streak },
+}: {
+  overview: Schemas['ChildOverview'];
+}) {
+  return (
+    <>
+      <Card>
+        <Balances balances={balances} />
+      </Card>
+      <StreakCard childId={child.id} streak={streak} />
+      <LinkSection name="chores" childId={child.id} />
+      <LinkSection name="money" childId={child.id} />
+      <LinkSection name="profile" childId={child.id} />
+    </>
+  );
+}
+
+function LinkSection({ name, childId }: { name: keyof typeof SECTIONS; childId: string }) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionHeader title={translateMessage(`home.section.${name}`)} />
+      <RowGroup>
+        {SECTIONS[name].map(({ route, icon, tint }) => (
+          <Row
+            key={route}
+            leading={<IconCircle icon={icon} tint={tint} />}
+            title={translateMessage(`home.link.${route}`)}
+            onPress={() => navigation.navigate(route, { childId })}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
