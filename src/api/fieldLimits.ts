@@ -124,8 +124,17 @@ export const fieldLimits = {
     deviceSecret: {"maxLength":200,"minLength":1},
     refreshToken: {"maxLength":200,"minLength":1},
   },
+  ReplaceKeyRequest: {
+    password: {"maxLength":200,"minLength":1},
+  },
   RunPaydayRequest: {
     lines: {"maxItems":12},
+  },
+  SealedBatchRequest: {
+    records: {"maxItems":40},
+  },
+  SealedRecord: {
+    sealedText: {"maxLength":6000},
   },
   SealedReplyRequest: {
     sealedText: {"maxLength":6000},

@@ -579,6 +579,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/children/{child_id}/insights": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Insights */
+        get: operations["get_insights"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/children/{child_id}/invoices": {
         parameters: {
             query?: never;
@@ -1146,6 +1163,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/home/child": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Child Home */
+        get: operations["get_child_home"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/home/parent": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Parent Home */
+        get: operations["get_parent_home"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/invitations": {
         parameters: {
             query?: never;
@@ -1540,6 +1591,108 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/private-mode": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Private Mode Progress */
+        get: operations["get_private_mode_progress"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/private-mode/disable": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Disable Private Mode */
+        post: operations["disable_private_mode"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/private-mode/enable": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Enable Private Mode */
+        post: operations["enable_private_mode"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/private-mode/plaintext": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Plaintext Records */
+        get: operations["list_plaintext_records"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/private-mode/replace-key": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Replace Family Key */
+        post: operations["replace_family_key"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/private-mode/sealed": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Store Sealed Records */
+        post: operations["store_sealed_records"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/push-token": {
         parameters: {
             query?: never;
@@ -1731,6 +1884,41 @@ export interface components {
             messageId: string | null;
             /** Sealedexcerpt */
             sealedExcerpt: string | null;
+        };
+        /**
+         * AlertSummary
+         * @description Has no excerpt and no category, so that a device may persist it.
+         */
+        AlertSummary: {
+            /**
+             * Childid
+             * Format: uuid
+             */
+            childId: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            kind: components["schemas"]["AlertKind"];
+        };
+        /** ApprovalCounts */
+        ApprovalCounts: {
+            /** Bookingcount */
+            bookingCount: number;
+            /** Cardcount */
+            cardCount: number;
+            /** Chorecount */
+            choreCount: number;
+            /** Paymentcount */
+            paymentCount: number;
+            /** Photocount */
+            photoCount: number;
         };
         /** ApprovalQueueResponse */
         ApprovalQueueResponse: {
@@ -2014,6 +2202,49 @@ export interface components {
             /** Tokencount */
             tokenCount: number | null;
         };
+        /** ChildBalances */
+        ChildBalances: {
+            /** Everyday */
+            everyday: number;
+            /** Savings */
+            savings: number;
+            /** Tokens */
+            tokens: number;
+        };
+        /** ChildHomeResponse */
+        ChildHomeResponse: {
+            agenda: components["schemas"]["ChoreAgenda"];
+            balances: components["schemas"]["ChildBalances"];
+            payday: components["schemas"]["ChildPaydayStatus"];
+            streak: components["schemas"]["StreakSummary"];
+        };
+        /** ChildOverview */
+        ChildOverview: {
+            balances: components["schemas"]["ChildBalances"];
+            child: components["schemas"]["ChildProfile"];
+            /** Hasdevice */
+            hasDevice: boolean;
+            progress: components["schemas"]["ChoreProgress"];
+            streak: components["schemas"]["StreakSummary"];
+        };
+        /** ChildPaydayStatus */
+        ChildPaydayStatus: {
+            /** Ispayday */
+            isPayday: boolean;
+            /**
+             * Nextpaydayat
+             * Format: date-time
+             */
+            nextPaydayAt: string;
+            /** @description This week's line, once it has run */
+            paidLine: components["schemas"]["PaydayLineResponse"] | null;
+            /** Tokenamount */
+            tokenAmount: number;
+            /** Tokencount */
+            tokenCount: number;
+            /** Unpaidtotal */
+            unpaidTotal: number;
+        };
         /** ChildProfile */
         ChildProfile: {
             avatar: components["schemas"]["Avatar"];
@@ -2090,6 +2321,13 @@ export interface components {
             state: components["schemas"]["OccurrenceState"];
             /** Takenbychildid */
             takenByChildId: string | null;
+        };
+        /** ChoreProgress */
+        ChoreProgress: {
+            /** Donecount */
+            doneCount: number;
+            /** Totalcount */
+            totalCount: number;
         };
         /** ChoreRequest */
         ChoreRequest: {
@@ -2377,13 +2615,21 @@ export interface components {
              */
             email: string;
         };
+        /** EnableRequest */
+        EnableRequest: {
+            /**
+             * Keyid
+             * @example 0a0b0c0d
+             */
+            keyId: string;
+        };
         /** ErrorResponse */
         ErrorResponse: {
             /**
              * Code
              * @enum {string}
              */
-            code: "already_decided" | "already_in_family" | "booking_closed" | "booking_invoiced" | "booking_limit_reached" | "booking_not_approved" | "business_missing" | "child_limit_reached" | "chore_archived" | "chore_limit_reached" | "chore_not_scheduled" | "chore_taken" | "compass_agreement_required" | "compass_disabled" | "compass_rate_limited" | "completion_decided" | "completion_paid" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "date_in_future" | "date_too_old" | "device_removed" | "email_code_limit_reached" | "forbidden" | "goal_limit_reached" | "image_too_large" | "inactive_purchase" | "insufficient_balance" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "invoice_state_changed" | "not_found" | "nothing_to_pay" | "pause_overlaps" | "payday_already_ran" | "payday_preview_changed" | "photo_required" | "photo_unavailable" | "plaintext_refused" | "profile_locked" | "purchase_in_use" | "rate_limited" | "rejection_final" | "request_too_large" | "retry_expired" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
+            code: "already_decided" | "already_in_family" | "booking_closed" | "booking_invoiced" | "booking_limit_reached" | "booking_not_approved" | "business_missing" | "child_limit_reached" | "chore_archived" | "chore_limit_reached" | "chore_not_scheduled" | "chore_taken" | "compass_agreement_required" | "compass_disabled" | "compass_rate_limited" | "completion_decided" | "completion_paid" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "date_in_future" | "date_too_old" | "device_removed" | "email_code_limit_reached" | "forbidden" | "goal_limit_reached" | "image_too_large" | "inactive_purchase" | "insufficient_balance" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "invoice_state_changed" | "not_found" | "nothing_to_pay" | "pause_overlaps" | "payday_already_ran" | "payday_preview_changed" | "photo_required" | "photo_unavailable" | "plaintext_refused" | "private_mode_already_on" | "private_mode_off" | "profile_locked" | "purchase_in_use" | "rate_limited" | "rejection_final" | "request_too_large" | "retry_expired" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
             /** Details */
             details: {
                 [key: string]: string | number;
@@ -2394,6 +2640,22 @@ export interface components {
             };
             /** Message */
             message: string;
+        };
+        /** FamilyPaydayStatus */
+        FamilyPaydayStatus: {
+            /** Hasrun */
+            hasRun: boolean;
+            /** Isdue */
+            isDue: boolean;
+            /** Ispayday */
+            isPayday: boolean;
+            /**
+             * Nextpaydayat
+             * Format: date-time
+             */
+            nextPaydayAt: string;
+            /** Total */
+            total: number;
         };
         /** FamilyResponse */
         FamilyResponse: {
@@ -2544,6 +2806,27 @@ export interface components {
          * @enum {string}
          */
         HandOverMethod: "cash" | "transfer" | "jar";
+        /** InsightsResponse */
+        InsightsResponse: {
+            /** Weeks */
+            weeks: components["schemas"]["InsightsWeek"][];
+        };
+        /** InsightsWeek */
+        InsightsWeek: {
+            /** Chorecount */
+            choreCount: number;
+            /** Earned */
+            earned: number;
+            /** Saved */
+            saved: number;
+            /** Spent */
+            spent: number;
+            /**
+             * Weekstart
+             * Format: date
+             */
+            weekStart: string;
+        };
         /** InvitationSummary */
         InvitationSummary: {
             /** Email */
@@ -2836,6 +3119,13 @@ export interface components {
          * @enum {string}
          */
         OccurrenceState: "open" | "pending" | "approved" | "rejected" | "taken";
+        /** OpenAlerts */
+        OpenAlerts: {
+            /** Items */
+            items: components["schemas"]["AlertSummary"][];
+            /** Totalcount */
+            totalCount: number;
+        };
         /** PairingClaimRequest */
         PairingClaimRequest: {
             /**
@@ -2896,6 +3186,18 @@ export interface components {
              */
             id: string;
             role: components["schemas"]["ParentRole"];
+        };
+        /** ParentHomeResponse */
+        ParentHomeResponse: {
+            alerts: components["schemas"]["OpenAlerts"];
+            approvals: components["schemas"]["ApprovalCounts"];
+            /** Children */
+            children: components["schemas"]["ChildOverview"][];
+            /** Familystreaklength */
+            familyStreakLength: number;
+            /** Haschores */
+            hasChores: boolean;
+            payday: components["schemas"]["FamilyPaydayStatus"];
         };
         /** ParentListResponse */
         ParentListResponse: {
@@ -3118,6 +3420,31 @@ export interface components {
              */
             pin: string;
         };
+        /** PlaintextBatchResponse */
+        PlaintextBatchResponse: {
+            /** Records */
+            records: components["schemas"]["PlaintextRecord"][];
+        };
+        /** PlaintextRecord */
+        PlaintextRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "memory" | "message";
+            /** Text */
+            text: string;
+        };
+        /** PrivateModeProgress */
+        PrivateModeProgress: {
+            /** Plaintextcount */
+            plaintextCount: number;
+        };
         /** PurchaseRequest */
         PurchaseRequest: {
             /**
@@ -3159,6 +3486,16 @@ export interface components {
             deviceSecret?: string | null;
             /** Refreshtoken */
             refreshToken: string;
+        };
+        /** ReplaceKeyRequest */
+        ReplaceKeyRequest: {
+            /**
+             * Keyid
+             * @example 0a0b0c0d
+             */
+            keyId: string;
+            /** Password */
+            password: string;
         };
         /** ReplyReportRequest */
         ReplyReportRequest: {
@@ -3207,6 +3544,29 @@ export interface components {
              * Format: date
              */
             weekStart: string;
+        };
+        /** SealedBatchRequest */
+        SealedBatchRequest: {
+            /** Records */
+            records: components["schemas"]["SealedRecord"][];
+        };
+        /** SealedRecord */
+        SealedRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Kind
+             * @enum {string}
+             */
+            kind: "memory" | "message";
+            /**
+             * Sealedtext
+             * @example pg1.00000000.AAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAA
+             */
+            sealedText: string;
         };
         /** SealedReplyRequest */
         SealedReplyRequest: {
@@ -4665,6 +5025,37 @@ export interface operations {
             };
         };
     };
+    get_insights: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                child_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["InsightsResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     list_invoices: {
         parameters: {
             query?: {
@@ -5897,6 +6288,64 @@ export interface operations {
             };
         };
     };
+    get_child_home: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChildHomeResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_parent_home: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ParentHomeResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     invite_coparent: {
         parameters: {
             query?: never;
@@ -6697,6 +7146,188 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["PaydayRunResponse"];
                 };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    get_private_mode_progress: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PrivateModeProgress"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    disable_private_mode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["PasswordRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    enable_private_mode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["EnableRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    list_plaintext_records: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PlaintextBatchResponse"];
+                };
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    replace_family_key: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["ReplaceKeyRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Refusal or failure */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    store_sealed_records: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["SealedBatchRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Refusal or failure */
             default: {

@@ -1,10 +1,32 @@
 import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
+import { FamilyKeyScreen } from './FamilyKeyScreen';
+import { FamilyKeysProvider } from './FamilyKeysProvider';
+import { NewFamilyKeyScreen } from './NewFamilyKeyScreen';
+import { MissingKeyPrompt, ParentPrivateModeOverlay } from './PrivateModeOverlays';
+import { PrivateModeScreen } from './PrivateModeScreen';
+
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
     PrivateMode: undefined;
+    NewFamilyKey: undefined;
     FamilyKey: undefined;
   }
 }
 
-export const privateModeFeature: FeatureDefinition = {};
+export const privateModeFeature: FeatureDefinition = {
+  parent: {
+    Provider: FamilyKeysProvider,
+    Overlay: ParentPrivateModeOverlay,
+    screens: {
+      PrivateMode: PrivateModeScreen,
+      NewFamilyKey: NewFamilyKeyScreen,
+      FamilyKey: FamilyKeyScreen,
+    },
+  },
+  child: {
+    Provider: FamilyKeysProvider,
+    Overlay: MissingKeyPrompt,
+    screens: { FamilyKey: FamilyKeyScreen },
+  },
+};

@@ -1,0 +1,34 @@
+import type { Control } from 'react-hook-form';
+
+import { FormField } from '@/features/shared/FormField';
+import { translateMessage } from '@/i18n/translate';
+
+import { parseRecoveryCode } from './recoveryCode';
+
+interface RecoveryCodeFieldProps {
+  control: Control<{ code: string; password: string }>;
+  /** Returns the message for a correctly typed code that is not the expected one. */
+  validateCode?: (recoveryCode: string) => string | undefined;
+}
+
+export function RecoveryCodeField({ control, validateCode }: RecoveryCodeFieldProps) {
+  function validateText(text: string): string | undefined {
+    const recoveryCode = parseRecoveryCode(text);
+    return recoveryCode
+      ? validateCode?.(recoveryCode)
+      : translateMessage('privateMode.codeMistyped');
+  }
+  return (
+    <FormField
+      control={control}
+      name="code"
+      label={translateMessage('privateMode.code')}
+      hint={translateMessage('privateMode.codeHint')}
+      rule={validateText}
+      multiline
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+    />
+  );
+}
