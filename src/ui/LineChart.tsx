@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
-import { useThemeColors } from '@/theme/ThemeScope';
 import { accentColors } from '@/theme/colors';
+import { useThemeColors } from '@/theme/ThemeScope';
 
 const HEIGHT = 96;
 const PADDING = 7;

@@ -1,12 +1,12 @@
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
-import { ACCOUNT_APPEARANCES, ACCOUNTS } from './appearance';
-import type { Account } from './queries';
-
 import { useFamily } from '@/auth/session';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { TileGroup } from '@/ui/TileGroup';
+
+import { ACCOUNT_APPEARANCES, ACCOUNTS } from './appearance';
+import type { Account } from './queries';
 
 interface AccountFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -29,5 +29,7 @@ export function AccountField<Values extends FieldValues>({
     icon: ACCOUNT_APPEARANCES[account].icon,
     detail: formatAmount(balances[account], family),
   }));
-  return <TileGroup label={label} options={options} value={field.value} onChange={field.onChange} />;
+  return (
+    <TileGroup label={label} options={options} value={field.value} onChange={field.onChange} />
+  );
 }

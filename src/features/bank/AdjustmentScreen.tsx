@@ -2,17 +2,17 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { Controller, useForm } from 'react-hook-form';
 
-import { AccountField } from './AccountField';
-import { MoneyFormScreen } from './MoneyFormScreen';
-import { type Account, useRecordAdjustment } from './queries';
-
 import { fieldLimits } from '@/api/fieldLimits';
 import { useFamily } from '@/auth/session';
-import { AmountField, FormField } from '@/features/shared/FormField';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { AmountField, FormField } from '@/features/shared/FormField';
 import { createTextRule } from '@/features/shared/formRules';
 import { translateMessage } from '@/i18n/translate';
 import { ChipGroup } from '@/ui/Chip';
+
+import { AccountField } from './AccountField';
+import { MoneyFormScreen } from './MoneyFormScreen';
+import { type Account, useRecordAdjustment } from './queries';
 
 const SIGN_OPTIONS = [
   { value: 1, icon: Plus, label: translateMessage('bank.adjustment.add') },

@@ -1,8 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { ACCOUNT_APPEARANCES, ACCOUNTS } from './appearance';
-import type { Account } from './queries';
-
 import { useFamily } from '@/auth/session';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
@@ -11,6 +8,9 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useCountUp } from '@/ui/useCountUp';
 
+import { ACCOUNT_APPEARANCES, ACCOUNTS } from './appearance';
+import type { Account } from './queries';
+
 const DIGIT_WIDTH = 18;
 const HORIZONTAL_SPACING = 116;
 
@@ -18,7 +18,8 @@ const HORIZONTAL_SPACING = 116;
 export function BalanceCards({ balances }: { balances: Record<Account, number> }) {
   const { width, fontScale } = useWindowDimensions();
   const longestText = formatAmount(Math.max(balances.everyday, balances.savings), useFamily());
-  const isStacked = 2 * longestText.length * DIGIT_WIDTH * fontScale + HORIZONTAL_SPACING > width + DIGIT_WIDTH;
+  const isStacked =
+    2 * longestText.length * DIGIT_WIDTH * fontScale + HORIZONTAL_SPACING > width + DIGIT_WIDTH;
   return (
     <View className={`gap-3 ${isStacked ? 'flex-col' : 'flex-row'}`}>
       {ACCOUNTS.map((account) => (

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { TRANSACTION_APPEARANCES } from './appearance';
-
 import { useProfile } from '@/auth/profileHooks';
 import { useWriteRestriction } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
+
+import { TRANSACTION_APPEARANCES } from './appearance';
 
 const ACTIONS = {
   child: [

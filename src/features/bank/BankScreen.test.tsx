@@ -31,7 +31,13 @@ const GIFT = {
 };
 
 function renderBank(Component, { goals = [BIKE], items = [GIFT], routes = {}, ...options } = {}) {
-  const summary = { everyday: 300, savings: 3850, lifetimeEarned: 16470, goals, savingsHistory: [] };
+  const summary = {
+    everyday: 300,
+    savings: 3850,
+    lifetimeEarned: 16470,
+    goals,
+    savingsHistory: [],
+  };
   return renderScreen(Component, {
     role: 'child',
     params: { childId: MAYA.id },

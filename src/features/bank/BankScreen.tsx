@@ -1,13 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
 
-import { BalanceCards } from './BalanceCards';
-import { BankActions } from './BankActions';
-import { GoalsSection } from './GoalsSection';
-import { SavingsChart } from './SavingsChart';
-import { TransactionRow } from './TransactionRow';
-import { useBank } from './queries';
-
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
 import { PagedList } from '@/features/shared/PagedList';
@@ -16,10 +9,17 @@ import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Badge } from '@/ui/Badge';
 import { EmptyState } from '@/ui/EmptyState';
+import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Skeleton } from '@/ui/Skeleton';
-import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
+
+import { BalanceCards } from './BalanceCards';
+import { BankActions } from './BankActions';
+import { GoalsSection } from './GoalsSection';
+import { useBank } from './queries';
+import { SavingsChart } from './SavingsChart';
+import { TransactionRow } from './TransactionRow';
 
 /** One child's bank, as that child or a parent sees it. */
 export function BankScreen({ childId, title }: { childId: string; title: string }) {
@@ -33,7 +33,11 @@ export function BankScreen({ childId, title }: { childId: string; title: string 
       isScrollable={false}
       headerAction={role === 'child' && <View className="max-w-[55%]">{lifetimeBadge}</View>}
     >
-      <QueryBoundary hasGutter query={bankQuery} fallback={<Skeleton heights={[124, 54, 130, 210]} />}>
+      <QueryBoundary
+        hasGutter
+        query={bankQuery}
+        fallback={<Skeleton heights={[124, 54, 130, 210]} />}
+      >
         {(bank) => (
           <PagedList
             query={bankQuery}

@@ -1,15 +1,15 @@
 import { useForm } from 'react-hook-form';
 
+import { fieldLimits } from '@/api/fieldLimits';
+import { useFamily } from '@/auth/session';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { AmountField, FormField } from '@/features/shared/FormField';
+import { createTextRule } from '@/features/shared/formRules';
+import { translateMessage } from '@/i18n/translate';
+
 import { AccountField } from './AccountField';
 import { MoneyFormScreen } from './MoneyFormScreen';
 import { type Account, useRecordGift } from './queries';
-
-import { fieldLimits } from '@/api/fieldLimits';
-import { useFamily } from '@/auth/session';
-import { AmountField, FormField } from '@/features/shared/FormField';
-import type { ScreenProps } from '@/features/shared/featureDefinition';
-import { createTextRule } from '@/features/shared/formRules';
-import { translateMessage } from '@/i18n/translate';
 
 export function GiftScreen({ route }: ScreenProps<'Gift'>) {
   const { childId } = route.params;

@@ -1,8 +1,5 @@
 import { View } from 'react-native';
 
-import { GOAL_APPEARANCES, TRANSACTION_APPEARANCES } from './appearance';
-import type { Goal } from './queries';
-
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
 import { WriteButton } from '@/features/shared/WriteButton';
@@ -13,6 +10,9 @@ import { IconCircle } from '@/ui/Icon';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+
+import { GOAL_APPEARANCES, TRANSACTION_APPEARANCES } from './appearance';
+import type { Goal } from './queries';
 
 const MAX_SHOWN_PAYDAY_COUNT = 52;
 

@@ -1,24 +1,24 @@
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { GoalIconPicker } from './GoalIconPicker';
-import { useDeleteGoal, useSaveGoal } from './queries';
-
 import { fieldLimits } from '@/api/fieldLimits';
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import { AmountField, FormField } from '@/features/shared/FormField';
-import { useWriteRestriction, WriteButton } from '@/features/shared/WriteButton';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { AmountField, FormField } from '@/features/shared/FormField';
 import { createTextRule, readAmount } from '@/features/shared/formRules';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { useWriteRestriction, WriteButton } from '@/features/shared/WriteButton';
 import { formatAmountInput } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { ConfirmSheet } from '@/ui/Sheet';
+
+import { GoalIconPicker } from './GoalIconPicker';
+import { useDeleteGoal, useSaveGoal } from './queries';
 
 export function GoalEditorScreen({ navigation, route }: ScreenProps<'GoalEditor'>) {
   const { childId, goal, kind } = route.params;

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { GOAL_APPEARANCES } from './appearance';
-import type { Goal } from './queries';
-
 import { translateMessage } from '@/i18n/translate';
 import { FieldFrame } from '@/ui/FieldFrame';
 import { IconCircle } from '@/ui/Icon';
 import { Touchable } from '@/ui/Touchable';
+
+import { GOAL_APPEARANCES } from './appearance';
+import type { Goal } from './queries';
 
 const GOAL_ICONS = Object.keys(GOAL_APPEARANCES) as Goal['icon'][];
 

@@ -2,19 +2,19 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { View } from 'react-native';
 
-import { type Goal, useBank, useMoveGoal } from './queries';
-
 import { useFamily } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { useWriteRestriction } from '@/features/shared/WriteButton';
-import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Button, IconButton } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
+
+import { type Goal, useBank, useMoveGoal } from './queries';
 
 export function GoalOrderScreen({ navigation, route }: ScreenProps<'GoalOrder'>) {
   const family = useFamily();

@@ -1,17 +1,17 @@
 import { useForm } from 'react-hook-form';
 
-import { MoneyFormScreen } from './MoneyFormScreen';
-import { GOAL_APPEARANCES } from './appearance';
-import { usePurchaseGoal } from './queries';
-
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
-import { AmountField } from '@/features/shared/FormField';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { AmountField } from '@/features/shared/FormField';
 import { formatAmount, formatAmountInput } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconCircle } from '@/ui/Icon';
+
+import { GOAL_APPEARANCES } from './appearance';
+import { MoneyFormScreen } from './MoneyFormScreen';
+import { usePurchaseGoal } from './queries';
 
 export function GoalPurchaseScreen({ route }: ScreenProps<'GoalPurchase'>) {
   const { childId, goal } = route.params;

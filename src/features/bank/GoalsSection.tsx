@@ -2,10 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { View } from 'react-native';
 
-import { GoalCard } from './GoalCard';
-import { GOAL_APPEARANCES } from './appearance';
-import type { Goal } from './queries';
-
 import { useWriteRestriction } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Button, IconButton } from '@/ui/Button';
@@ -13,6 +9,10 @@ import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { SectionHeader } from '@/ui/SectionHeader';
+
+import { GOAL_APPEARANCES } from './appearance';
+import { GoalCard } from './GoalCard';
+import type { Goal } from './queries';
 
 interface GoalsSectionProps {
   childId: string;

@@ -2,23 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { FieldPath, UseFormReturn } from 'react-hook-form';
 
-import { type Account, type BankSummary, type Transaction, useBank } from './queries';
-import { useChildName } from './useChildName';
-
 import { hasErrorCode } from '@/api/errors';
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import { QueryBoundary } from '@/features/shared/QueryBoundary';
-import { WriteButton } from '@/features/shared/WriteButton';
 import { readAmount } from '@/features/shared/formRules';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { WriteButton } from '@/features/shared/WriteButton';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
 import { showToast } from '@/ui/Toast';
+
+import { type Account, type BankSummary, type Transaction, useBank } from './queries';
+import { useChildName } from './useChildName';
 
 const BALANCE_MESSAGE_KEYS = {
   child: 'bank.insufficientBalance',

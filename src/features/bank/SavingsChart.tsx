@@ -1,7 +1,5 @@
 import { View } from 'react-native';
 
-import type { BankSummary } from './queries';
-
 import { useFamily } from '@/auth/session';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
@@ -9,6 +7,8 @@ import { Card } from '@/ui/Card';
 import { LineChart } from '@/ui/LineChart';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
+
+import type { BankSummary } from './queries';
 
 /** Renders nothing while every balance in `points` is zero. */
 export function SavingsChart({ points }: { points: BankSummary['savingsHistory'] }) {

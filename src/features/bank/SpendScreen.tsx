@@ -1,17 +1,17 @@
 import { useForm } from 'react-hook-form';
 
-import { AccountField } from './AccountField';
-import { MoneyFormScreen } from './MoneyFormScreen';
-import { type Account, useRecordSpend } from './queries';
-
 import { fieldLimits } from '@/api/fieldLimits';
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
-import { AmountField, FormField } from '@/features/shared/FormField';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { AmountField, FormField } from '@/features/shared/FormField';
 import { createTextRule } from '@/features/shared/formRules';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
+
+import { AccountField } from './AccountField';
+import { MoneyFormScreen } from './MoneyFormScreen';
+import { type Account, useRecordSpend } from './queries';
 
 export function SpendScreen({ route }: ScreenProps<'Spend'>) {
   const { childId } = route.params;

@@ -1,6 +1,3 @@
-import { TRANSACTION_APPEARANCES } from './appearance';
-import type { Transaction } from './queries';
-
 import { useFamily, useToday } from '@/auth/session';
 import { convertToLocalDate, formatRelativeDate } from '@/i18n/dates';
 import { formatAmount, formatSignedAmount } from '@/i18n/numbers';
@@ -8,6 +5,9 @@ import { translateMessage } from '@/i18n/translate';
 import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+
+import { TRANSACTION_APPEARANCES } from './appearance';
+import type { Transaction } from './queries';
 
 export function TransactionRow({ transaction }: { transaction: Transaction }) {
   const family = useFamily();
@@ -22,7 +22,10 @@ export function TransactionRow({ transaction }: { transaction: Transaction }) {
   return (
     <Row
       leading={<IconCircle {...TRANSACTION_APPEARANCES[type]} />}
-      title={translateMessage(`bank.transaction.${type}`, { note: note ?? '', account: accountName })}
+      title={translateMessage(`bank.transaction.${type}`, {
+        note: note ?? '',
+        account: accountName,
+      })}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={
         <Text variant="amountSmall" tone={amount > 0 && !isTransfer ? 'success' : 'default'}>

@@ -1,15 +1,15 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import { AccountField } from './AccountField';
-import { MoneyFormScreen } from './MoneyFormScreen';
-import { type Account, useRecordTransfer } from './queries';
-
 import { useFamily } from '@/auth/session';
-import { AmountField } from '@/features/shared/FormField';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { AmountField } from '@/features/shared/FormField';
 import { formatAmount, formatAmountInput, MAX_AMOUNT } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
+
+import { AccountField } from './AccountField';
+import { MoneyFormScreen } from './MoneyFormScreen';
+import { type Account, useRecordTransfer } from './queries';
 
 export function TransferScreen({ route }: ScreenProps<'Transfer'>) {
   const { childId } = route.params;

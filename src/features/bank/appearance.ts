@@ -21,9 +21,9 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
 
-import type { Account, Goal, Transaction } from './queries';
-
 import type { Tint } from '@/ui/tints';
+
+import type { Account, Goal, Transaction } from './queries';
 
 type Appearances<Key extends string> = Record<Key, { icon: LucideIcon; tint: Tint }>;
 

@@ -1,14 +1,14 @@
+import type { FeatureDefinition } from '@/features/shared/featureDefinition';
+
 import { AdjustmentScreen } from './AdjustmentScreen';
 import { ChildBankScreen } from './ChildBankScreen';
 import { GiftScreen } from './GiftScreen';
 import { GoalEditorScreen } from './GoalEditorScreen';
 import { GoalOrderScreen } from './GoalOrderScreen';
 import { GoalPurchaseScreen } from './GoalPurchaseScreen';
+import type { Goal } from './queries';
 import { SpendScreen } from './SpendScreen';
 import { TransferScreen } from './TransferScreen';
-import type { Goal } from './queries';
-
-import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {

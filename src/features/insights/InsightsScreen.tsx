@@ -3,15 +3,15 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sprout from 'lucide-react-native/icons/sprout';
 
 import { useChildName } from '@/features/bank/useChildName';
-import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
 import { EmptyState, IconTiles } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
 
-import { WeeklyCharts } from './WeeklyCharts';
 import { useInsights } from './queries';
+import { WeeklyCharts } from './WeeklyCharts';
 
 export function InsightsScreen({ route }: ScreenProps<'Insights'>) {
   const { childId } = route.params;

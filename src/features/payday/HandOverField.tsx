@@ -19,5 +19,7 @@ interface HandOverFieldProps {
 }
 
 export function HandOverField(props: HandOverFieldProps) {
-  return <TileGroup label={translateMessage('payday.method')} options={METHOD_OPTIONS} {...props} />;
+  return (
+    <TileGroup label={translateMessage('payday.method')} options={METHOD_OPTIONS} {...props} />
+  );
 }

@@ -9,10 +9,10 @@ import { translateMessage } from '@/i18n/translate';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { Row } from '@/ui/Row';
-import { Text } from '@/ui/Text';
 import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
 import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
 import { useCountUp } from '@/ui/useCountUp';
 
 import { useCountdown } from './countdown';

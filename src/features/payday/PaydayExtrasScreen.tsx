@@ -1,6 +1,6 @@
 import { useChildName } from '@/features/bank/useChildName';
-import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
 import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
@@ -12,10 +12,7 @@ export function PaydayExtrasScreen({ route }: ScreenProps<'PaydayExtras'>) {
   const { childId } = route.params;
   const extrasQuery = usePaydayExtras(childId);
   return (
-    <Screen
-      title={translateMessage('paydayExtras.title')}
-      overline={useChildName(childId)}
-    >
+    <Screen title={translateMessage('paydayExtras.title')} overline={useChildName(childId)}>
       <QueryBoundary query={extrasQuery} fallback={<Skeleton heights={[110, 110]} />}>
         {(extras) => <PaydayExtrasForm childId={childId} extras={extras} />}
       </QueryBoundary>

@@ -9,13 +9,13 @@ import { translateMessage } from '@/i18n/translate';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
+import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
 import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
-import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
 
-import { PaydayLineSummary } from './PaydayLineSummary';
 import { pairLinesWithChildren } from './lines';
+import { PaydayLineSummary } from './PaydayLineSummary';
 import { type PaydayRun, usePaydayRuns } from './queries';
 
 export function PaydayHistoryScreen() {

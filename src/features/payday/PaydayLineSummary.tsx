@@ -6,9 +6,9 @@ import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { accentColors } from '@/theme/colors';
 import { Avatar } from '@/ui/Avatar';
+import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
 
 import type { PaydayLine } from './queries';
 

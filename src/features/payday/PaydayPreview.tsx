@@ -9,15 +9,15 @@ import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconCircle } from '@/ui/Icon';
+import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
+import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
 import { Row } from '@/ui/Row';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
-import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
-import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
 
-import { PaydayLineSummary } from './PaydayLineSummary';
 import { useCountdown } from './countdown';
 import { pairLinesWithChildren } from './lines';
+import { PaydayLineSummary } from './PaydayLineSummary';
 
 const MAX_HERO_TEXT_LENGTH = 9;
 
@@ -28,7 +28,8 @@ export function PaydayPreview({ preview }: { preview: Schemas['PaydayPreview'] }
     <>
       {preview.hasRun && <AlreadyRanState nextPaydayAt={preview.nextPaydayAt} />}
       {preview.hasRun && hasLines && <SectionHeader title={translateMessage('payday.nextTime')} />}
-      {!preview.hasRun && (hasLines ? <PaydayTotal total={preview.total} /> : <NothingToPayState />)}
+      {!preview.hasRun &&
+        (hasLines ? <PaydayTotal total={preview.total} /> : <NothingToPayState />)}
       {pairLinesWithChildren(preview.lines, family).map(({ child, line }) => (
         <Card key={child.id} testID={`payday-line-${child.name}`}>
           <PaydayLineSummary child={child} line={line} />

@@ -6,9 +6,9 @@ import { isTransientError } from '@/api/errors';
 import { useFamily } from '@/auth/session';
 import { PaydayCelebration } from '@/features/celebrations/PaydayCelebration';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { WriteButton } from '@/features/shared/WriteButton';
-import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { ThemeScope } from '@/theme/ThemeScope';
@@ -17,8 +17,8 @@ import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
 
 import { HandOverField } from './HandOverField';
-import { PaydayPreview } from './PaydayPreview';
 import { pairLinesWithChildren } from './lines';
+import { PaydayPreview } from './PaydayPreview';
 import { type PaydayRun, usePaydayPreview, useRunPayday } from './queries';
 
 export function RunPaydayScreen({ navigation }: ScreenProps<'RunPayday'>) {

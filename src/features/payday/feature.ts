@@ -1,8 +1,8 @@
+import type { FeatureDefinition } from '@/features/shared/featureDefinition';
+
 import { PaydayExtrasScreen } from './PaydayExtrasScreen';
 import { PaydayHistoryScreen } from './PaydayHistoryScreen';
 import { RunPaydayScreen } from './RunPaydayScreen';
-
-import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
