@@ -73,7 +73,10 @@ def get_streak_details(child: Child, month: date | None) -> StreakDetails:
         milestones=list(MILESTONES),
         max_shield_count=MAX_SHIELD_COUNT,
         first_date=db.session.scalars(select(func.min(StreakDay.day)).where(is_own_day)).one(),
-        month_days=[StreakDaySummary(date=day, status=state.status) for day, state in month_days],
+        month_days=[
+            StreakDaySummary(date=day, status=_get_visible_status(state))
+            for day, state in month_days
+        ],
         pauses=[StreakPauseResponse.model_validate(row) for row in list_unfinished_pauses(child)],
         pause_start_dates=get_pause_start_dates(summary.today),
     )
@@ -112,7 +115,7 @@ def _load_summaries(family: Family, children: Sequence[Child]) -> dict[uuid.UUID
 def _summarize_days(rows: Sequence[RecentDay], today: date) -> StreakSummary:
     # The last row is dated after today if the family has moved to an earlier time zone.
     _, _, state, _, family_length = rows[-1]
-    statuses = {row.day: row.state.status for row in rows if row.day <= today}
+    statuses = {row.day: _get_visible_status(row.state) for row in rows if row.day <= today}
     monday = today - timedelta(days=today.weekday())
     return StreakSummary(
         today=today,
@@ -130,6 +133,12 @@ def _summarize_days(rows: Sequence[RecentDay], today: date) -> StreakSummary:
         notice=_find_notice(rows),
         family_length=family_length,
     )
+
+
+def _get_visible_status(state: StreakState) -> DayStatus:
+    """A day before the child's first active day is not shown as missed."""
+    is_before_start = state.best_length == 0 and state.status is DayStatus.MISSED
+    return DayStatus.OPEN if is_before_start else state.status
 
 
 def _find_notice(rows: Sequence[RecentDay]) -> StreakNotice | None:

@@ -3,6 +3,7 @@ from datetime import date
 from pennyglow.database import db
 from pennyglow.streaks import service
 from pennyglow.streaks.summaries import get_streak_summary
+from tests.support import create_id, synchronize_session
 
 
 def record_chores(child, day, approved_count=0, pending_count=0):
@@ -12,15 +13,18 @@ def record_chores(child, day, approved_count=0, pending_count=0):
     db.session.commit()
 
 
-def record_entry_today(child):
-    service.record_memory_entry(child, child.family.today)
-    db.session.commit()
-
-
-def get_length_and_shields(child):
+def read_summary(child):
+    synchronize_session()
     summary = get_streak_summary(child)
+    db.session.commit()
+    return summary
+
+
+def read_length_and_shields(child):
+    summary = read_summary(child)
     return summary.length, summary.shield_count
 
 
-def get_family_length(child):
-    return get_streak_summary(child).family_length
+def post_pause(client, child, start_date, day_count, **fields):
+    body = {"id": create_id(), "startDate": start_date, "dayCount": day_count}
+    return client.post(f"/children/{child.id}/streak-pauses", json=body | fields)

@@ -24,7 +24,7 @@ export const streaksMessages = {
   'streaks.notice.reset.parent':
     'A {count}-day streak ended. If it was illness or a holiday, pausing those days brings it back.',
 
-  'streaks.status.open': 'Still to come',
+  'streaks.status.open': 'Nothing yet',
   'streaks.status.active': 'Done',
   'streaks.status.pending': 'Waiting',
   'streaks.status.exempt': 'Day off',
