@@ -13,6 +13,17 @@ interface AccountFieldProps<Values extends FieldValues> {
   onSubmitEditing?: () => void;
 }
 
+export function NameField<Values extends FieldValues>(props: AccountFieldProps<Values>) {
+  return (
+    <FormField
+      label={translateMessage('account.name')}
+      rule={createTextRule(fieldLimits.SignUpRequest.displayName)}
+      autoComplete="given-name"
+      {...props}
+    />
+  );
+}
+
 export function EmailField<Values extends FieldValues>(props: AccountFieldProps<Values>) {
   return (
     <FormField

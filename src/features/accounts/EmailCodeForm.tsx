@@ -2,6 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 
 import { CodeField } from './AccountFields';
+import { ResendCodeButton } from './ResendCodeButton';
 
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
@@ -9,7 +10,6 @@ import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
-import { showToast } from '@/ui/Toast';
 
 
 interface EmailCodeFormProps {
@@ -32,10 +32,6 @@ export function EmailCodeForm({
 }: EmailCodeFormProps) {
   const form = useForm({ defaultValues: { code: '' } });
   const submission = useFormSubmission(form, ({ code }) => onSubmit(code));
-  const resending = useFormSubmission(useForm(), async () => {
-    await onResend();
-    showToast(translateMessage('account.codeResent'));
-  });
 
   return (
     <Screen
@@ -51,14 +47,8 @@ export function EmailCodeForm({
     >
       <Notice icon={Mail} message={translateMessage('account.codeSent', { email })} />
       <CodeField control={form.control} name="code" onSubmitEditing={submission.submitForm} />
-      <ErrorNotice error={resending.error ?? submission.error} />
-      <Button
-        variant="link"
-        size="medium"
-        label={translateMessage('account.resendCode')}
-        isLoading={resending.isSubmitting}
-        onPress={resending.submitForm}
-      />
+      <ErrorNotice error={submission.error} />
+      <ResendCodeButton onResend={onResend} />
     </Screen>
   );
 }

@@ -1,15 +1,12 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { EmailField, PasswordField } from './AccountFields';
+import { EmailField, NameField, PasswordField } from './AccountFields';
 import { EmailCodeForm } from './EmailCodeForm';
 import { useRequestSignUpCode, useSignUp } from './queries';
 
-import { fieldLimits } from '@/api/fieldLimits';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import { FormField } from '@/features/shared/FormField';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
-import { createTextRule } from '@/features/shared/formRules';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
@@ -58,16 +55,17 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
         </>
       }
     >
-      <FormField
-        control={form.control}
-        name="displayName"
-        label={translateMessage('account.name')}
-        rule={createTextRule(fieldLimits.SignUpRequest.displayName)}
-        autoComplete="given-name"
-      />
+      <NameField control={form.control} name="displayName" />
       <EmailField control={form.control} name="email" />
       <PasswordField isNew control={form.control} name="password" onSubmitEditing={submitForm} />
       <ErrorNotice error={error} />
+      <Button
+        variant="link"
+        size="medium"
+        className="self-start"
+        label={translateMessage('signUp.invitation')}
+        onPress={() => navigation.navigate('JoinFamily')}
+      />
       <Button
         variant="link"
         size="medium"

@@ -1,5 +1,10 @@
 
+import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { ClaimCodeScreen } from './ClaimCodeScreen';
+import { DevicesScreen } from './DevicesScreen';
+import { ForgotPasswordScreen } from './ForgotPasswordScreen';
+import { JoinFamilyScreen } from './JoinFamilyScreen';
+import { ParentsScreen } from './ParentsScreen';
 import { PairDeviceScreen } from './PairDeviceScreen';
 import { ParentUnlockScreen } from './ParentUnlockScreen';
 import { PinScreen } from './PinScreen';
@@ -14,6 +19,11 @@ declare module '@/features/shared/featureDefinition' {
     Start: undefined;
     SignUp: undefined;
     SignIn: undefined;
+    ForgotPassword: undefined;
+    JoinFamily: undefined;
+    ChangePassword: undefined;
+    Devices: undefined;
+    Parents: undefined;
     ClaimCode: undefined;
     Pin: { profileId: string };
     ParentUnlock: { profileId: string };
@@ -27,10 +37,12 @@ export const accountsFeature: FeatureDefinition = {
       Start: StartScreen,
       SignUp: SignUpScreen,
       SignIn: SignInScreen,
+      ForgotPassword: ForgotPasswordScreen,
+      JoinFamily: JoinFamilyScreen,
       ClaimCode: ClaimCodeScreen,
       Pin: PinScreen,
       ParentUnlock: ParentUnlockScreen,
     },
   },
-  parent: { screens: { PairDevice: PairDeviceScreen } },
+  parent: { screens: { PairDevice: PairDeviceScreen, ChangePassword: ChangePasswordScreen, Devices: DevicesScreen, Parents: ParentsScreen } },
 };

@@ -1,4 +1,4 @@
-import { useApiMutation } from '@/api/hooks';
+import { useApiMutation, useApiQuery } from '@/api/hooks';
 import type { Schemas } from '@/api/types';
 import { openPairedProfile } from '@/auth/childAccess';
 import { openParentProfile } from '@/auth/parentAccess';
@@ -62,5 +62,82 @@ export function useClaimPairingCode() {
     (api, body: WithoutDeviceName<Schemas['PairingClaimRequest']>) =>
       api.POST('/pair/claim', { body: { ...body, deviceName } }),
     (response, { pin }) => openPairedProfile(store, response, pin),
+  );
+}
+
+export function useRequestPasswordResetCode() {
+  return useApiMutation((api, email: string) =>
+    api.POST('/auth/password-reset-code', { body: { email } }),
+  );
+}
+
+export function useResetPassword() {
+  const store = useProfileStore();
+  const { deviceName } = useServices();
+  return useApiMutation(
+    (api, body: WithoutDeviceName<Schemas['PasswordResetRequest']>) =>
+      api.POST('/auth/password-reset', { body: { ...body, deviceName } }),
+    (response) => openParentProfile(store, response),
+  );
+}
+
+export function useChangePassword() {
+  return useApiMutation((api, body: Schemas['PasswordChangeRequest']) =>
+    api.PUT('/account/password', { body }),
+  );
+}
+
+export function useUpdateAccount() {
+  return useApiMutation((api, body: Schemas['AccountRequest']) => api.PUT('/account', { body }));
+}
+
+export function useResetPin(childId: string) {
+  return useApiMutation((api, body: Schemas['PinRequest']) =>
+    api.PUT('/children/{child_id}/pin', { params: { path: { child_id: childId } }, body }),
+  );
+}
+
+export function useDevices() {
+  return useApiQuery({ key: ['devices'], topics: ['devices'] }, (api) => api.GET('/devices'));
+}
+
+export function useRemoveDevice() {
+  return useApiMutation((api, deviceId: string) =>
+    api.DELETE('/devices/{device_id}', { params: { path: { device_id: deviceId } } }),
+  );
+}
+
+export function useParents() {
+  return useApiQuery({ key: ['parents'], topics: ['family'] }, (api) => api.GET('/parents'));
+}
+
+export function useInviteCoparent() {
+  return useApiMutation((api, email: string) => api.POST('/invitations', { body: { email } }));
+}
+
+export function useCancelInvitation() {
+  return useApiMutation((api, invitationId: string) =>
+    api.DELETE('/invitations/{invitation_id}', {
+      params: { path: { invitation_id: invitationId } },
+    }),
+  );
+}
+
+export function useAcceptInvitation() {
+  const store = useProfileStore();
+  const { deviceName } = useServices();
+  return useApiMutation(
+    (api, body: WithoutDeviceName<Schemas['SignUpRequest']>) =>
+      api.POST('/auth/accept-invitation', { body: { ...body, deviceName } }),
+    (response) => openParentProfile(store, response),
+  );
+}
+
+export function useRemoveCoparent(coparentId: string) {
+  return useApiMutation((api, password: string) =>
+    api.POST('/coparents/{coparent_id}/removal', {
+      params: { path: { coparent_id: coparentId } },
+      body: { password },
+    }),
   );
 }

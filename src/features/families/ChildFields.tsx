@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { type Control, Controller } from 'react-hook-form';
+import { type Control, Controller, type FieldPath, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { fieldLimits } from '@/api/fieldLimits';
@@ -31,8 +31,26 @@ export function createDefaultChild(childIndex: number): Schemas['NewChildRequest
   };
 }
 
-export function validatePin(text: string): string | undefined {
+function validatePin(text: string): string | undefined {
   return /^\d{4}$/.test(text) ? undefined : translateMessage('child.pinError');
+}
+
+export function PinField<Values extends FieldValues>(props: {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+  autoFocus?: boolean;
+}) {
+  return (
+    <FormField
+      label={translateMessage('child.pin')}
+      hint={translateMessage('child.pinHint')}
+      rule={validatePin}
+      inputMode="numeric"
+      maxLength={PIN_LENGTH}
+      autoComplete="off"
+      {...props}
+    />
+  );
 }
 
 interface ChildFieldsProps {
@@ -65,18 +83,7 @@ export function ChildFields({ control, index, hasPin = true }: ChildFieldsProps)
           <AvatarField value={value} onChange={onChange} />
         )}
       />
-      {hasPin && (
-        <FormField
-          control={control}
-          name={`children.${index}.pin`}
-          label={translateMessage('child.pin')}
-          hint={translateMessage('child.pinHint')}
-          rule={validatePin}
-          inputMode="numeric"
-          maxLength={PIN_LENGTH}
-          autoComplete="off"
-        />
-      )}
+      {hasPin && <PinField control={control} name={`children.${index}.pin`} />}
     </>
   );
 }

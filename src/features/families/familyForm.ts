@@ -50,6 +50,20 @@ export function createDefaultFamilyValues(): FamilyFormValues {
   };
 }
 
+export function convertToFormValues(family: Schemas['FamilyResponse']): FamilyFormValues {
+  const { name, country, currency, timeZone, paydayWeekday, autoSavePercent } = family;
+  return {
+    name,
+    country,
+    currency,
+    timeZone,
+    paydayWeekday,
+    autoSavePercent,
+    rateTokenCount: String(family.rateTokenCount),
+    rateAmount: formatAmountInput(family.rateAmount, family),
+  };
+}
+
 export function convertToSettings(values: FamilyFormValues): Schemas['FamilySettingsRequest'] {
   return {
     ...values,

@@ -1,3 +1,5 @@
+import { AddChildScreen } from './AddChildScreen';
+import { FamilySettingsScreen } from './FamilySettingsScreen';
 import { FamilySetupScreen } from './FamilySetupScreen';
 
 import type { FeatureDefinition } from '@/features/shared/featureDefinition';
@@ -6,9 +8,12 @@ import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
     FamilySetup: undefined;
+    FamilySettings: { section: 'family' | 'payday' };
+    AddChild: undefined;
   }
 }
 
 export const familiesFeature: FeatureDefinition = {
   setup: { screens: { FamilySetup: FamilySetupScreen } },
+  parent: { screens: { FamilySettings: FamilySettingsScreen, AddChild: AddChildScreen } },
 };

@@ -1,9 +1,18 @@
+import { ExportNotice } from './ExportNotice';
+import { PrivacyNoticeScreen } from './PrivacyNoticeScreen';
+import { PrivacyScreen } from './PrivacyScreen';
+
 import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
     PrivacyNotice: { audience: 'parent' | 'child' };
+    Privacy: undefined;
   }
 }
 
-export const privacyFeature: FeatureDefinition = {};
+export const privacyFeature: FeatureDefinition = {
+  signedOut: { screens: { PrivacyNotice: PrivacyNoticeScreen } },
+  parent: { screens: { PrivacyNotice: PrivacyNoticeScreen, Privacy: PrivacyScreen } },
+  child: { screens: { PrivacyNotice: PrivacyNoticeScreen }, Overlay: ExportNotice },
+};

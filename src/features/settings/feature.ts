@@ -1,11 +1,17 @@
+import { ChildSettingsScreen } from './ChildSettingsScreen';
+import { EditChildScreen } from './EditChildScreen';
+import { ProfileSync } from './ProfileSync';
+
 import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
-    ForgotPassword: undefined;
     EditChild: { childId: string };
     ChildSettings: undefined;
   }
 }
 
-export const settingsFeature: FeatureDefinition = {};
+export const settingsFeature: FeatureDefinition = {
+  parent: { screens: { EditChild: EditChildScreen }, Overlay: ProfileSync },
+  child: { screens: { ChildSettings: ChildSettingsScreen }, Overlay: ProfileSync },
+};

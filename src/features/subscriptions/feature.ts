@@ -1,3 +1,6 @@
+import { PurchaseSync } from './PurchaseSync';
+import { SubscriptionScreen } from './SubscriptionScreen';
+
 import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
@@ -6,4 +9,6 @@ declare module '@/features/shared/featureDefinition' {
   }
 }
 
-export const subscriptionsFeature: FeatureDefinition = {};
+export const subscriptionsFeature: FeatureDefinition = {
+  parent: { screens: { Subscription: SubscriptionScreen }, Overlay: PurchaseSync },
+};

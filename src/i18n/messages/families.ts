@@ -46,5 +46,12 @@ export const familiesMessages = {
   'child.avatar.panda': 'Panda',
   'child.avatar.penguin': 'Penguin',
 
+  'child.add.title': 'Add a child',
+  'child.add.submit': 'Add child',
+  'child.add.done': '{name} has joined the family',
+  'family.rateChangeNote': 'Changes apply from the next Payday, including to tokens already earned.',
+  'family.saved': 'Changes saved',
+
+  'errors.currency_locked': 'The currency can’t change now that money has been recorded.',
   'errors.child_limit_reached': 'A family can have up to {limit} children.',
 } as const;

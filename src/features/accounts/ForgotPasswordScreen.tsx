@@ -1,0 +1,60 @@
+import Mail from 'lucide-react-native/icons/mail';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { CodeField, EmailField, PasswordField } from './AccountFields';
+import { ResendCodeButton } from './ResendCodeButton';
+import { useRequestPasswordResetCode, useResetPassword } from './queries';
+
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { translateMessage } from '@/i18n/translate';
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
+export function ForgotPasswordScreen() {
+  const requestCode = useRequestPasswordResetCode();
+  const [recipient, setRecipient] = useState<string | null>(null);
+  const form = useForm({ defaultValues: { email: '' } });
+  const { submitForm, isSubmitting, error } = useFormSubmission(form, async ({ email }) => {
+    await requestCode.mutateAsync(email);
+    setRecipient(email.trim());
+  });
+
+  if (recipient) return <NewPasswordForm email={recipient} onBack={() => setRecipient(null)} />;
+  return (
+    <Screen
+      title={translateMessage('password.reset.title')}
+      footer={<Button label={translateMessage('password.reset.sendCode')} isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <Text tone="secondary">{translateMessage('password.reset.explanation')}</Text>
+      <EmailField autoFocus control={form.control} name="email" onSubmitEditing={submitForm} />
+      <ErrorNotice error={error} />
+    </Screen>
+  );
+}
+
+function NewPasswordForm({ email, onBack }: { email: string; onBack: () => void }) {
+  const requestCode = useRequestPasswordResetCode();
+  const resetPassword = useResetPassword();
+  const form = useForm({ defaultValues: { code: '', password: '' } });
+  const { submitForm, isSubmitting, error } = useFormSubmission(form, (values) =>
+    resetPassword.mutateAsync({ ...values, email }),
+  );
+  return (
+    <Screen
+      title={translateMessage('signUp.codeTitle')}
+      onBack={onBack}
+      footer={<Button label={translateMessage('password.reset.submit')} isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <Notice icon={Mail} message={translateMessage('password.reset.codeSent', { email })} />
+      <CodeField control={form.control} name="code" />
+      <PasswordField isNew control={form.control} name="password" label={translateMessage('password.new')} onSubmitEditing={submitForm} />
+      <Text variant="secondary">{translateMessage('password.signOutNote')}</Text>
+      <ErrorNotice error={error} />
+      <ResendCodeButton onResend={() => requestCode.mutateAsync(email)} />
+    </Screen>
+  );
+}

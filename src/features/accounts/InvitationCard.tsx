@@ -1,0 +1,49 @@
+import Mail from 'lucide-react-native/icons/mail';
+import { View } from 'react-native';
+
+import { useCancelInvitation, useInviteCoparent } from './queries';
+
+import type { Schemas } from '@/api/types';
+import { useFamily } from '@/auth/session';
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { useWriteRestriction } from '@/features/shared/WriteButton';
+import { convertToLocalDate, formatDate } from '@/i18n/dates';
+import { translateMessage } from '@/i18n/translate';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { IconCircle } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { showToast } from '@/ui/Toast';
+
+interface InvitationCardProps {
+  invitation: Schemas['InvitationSummary'];
+  isEditable: boolean;
+}
+
+export function InvitationCard({ invitation, isEditable }: InvitationCardProps) {
+  const { timeZone } = useFamily();
+  const restriction = useWriteRestriction();
+  const inviteCoparent = useInviteCoparent();
+  const cancelInvitation = useCancelInvitation();
+  const date = formatDate(convertToLocalDate(invitation.expiresAt, timeZone), 'dayMonth');
+  const resendInvitation = () =>
+    inviteCoparent.mutate(invitation.email, {
+      onSuccess: () => showToast(translateMessage('parents.inviteSent')),
+    });
+  return (
+    <Card>
+      <Row
+        leading={<IconCircle icon={Mail} tint="yellow" />}
+        title={invitation.email}
+        subtitle={translateMessage('parents.invitationExpiry', { date })}
+      />
+      <ErrorNotice error={inviteCoparent.error ?? cancelInvitation.error} />
+      {isEditable && (
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Button variant="link" size="medium" label={translateMessage('parents.resend')} disabled={restriction !== null} isLoading={inviteCoparent.isPending} onPress={resendInvitation} />
+          <Button variant="dangerLink" size="medium" label={translateMessage('parents.cancelInvitation')} isLoading={cancelInvitation.isPending} onPress={() => cancelInvitation.mutate(invitation.id)} />
+        </View>
+      )}
+    </Card>
+  );
+}

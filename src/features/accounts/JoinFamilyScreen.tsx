@@ -1,0 +1,50 @@
+import Mail from 'lucide-react-native/icons/mail';
+import { useForm } from 'react-hook-form';
+
+import { CodeField, EmailField, NameField, PasswordField } from './AccountFields';
+import { useAcceptInvitation } from './queries';
+
+import { hasErrorCode } from '@/api/errors';
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { translateMessage } from '@/i18n/translate';
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+
+export function JoinFamilyScreen({ navigation }: ScreenProps<'JoinFamily'>) {
+  const acceptInvitation = useAcceptInvitation();
+  const form = useForm({ defaultValues: { email: '', code: '', displayName: '', password: '' } });
+  const { submitForm, isSubmitting, error } = useFormSubmission(form, (values) =>
+    acceptInvitation.mutateAsync(values),
+  );
+  return (
+    <Screen
+      title={translateMessage('join.title')}
+      footer={
+        <>
+          {hasErrorCode(error, 'invalid_email_code') ? (
+            <Notice variant="error" message={translateMessage('join.invalidCode')} />
+          ) : (
+            <ErrorNotice error={error} />
+          )}
+          <Button label={translateMessage('join.submit')} isLoading={isSubmitting} onPress={submitForm} />
+        </>
+      }
+    >
+      <Notice icon={Mail} message={translateMessage('join.explanation')} />
+      <EmailField control={form.control} name="email" />
+      <CodeField control={form.control} name="code" autoFocus={false} />
+      <NameField control={form.control} name="displayName" />
+      <PasswordField isNew control={form.control} name="password" onSubmitEditing={submitForm} />
+      <Button
+        variant="link"
+        size="medium"
+        className="self-start"
+        label={translateMessage('account.privacyNotice')}
+        onPress={() => navigation.navigate('PrivacyNotice', { audience: 'parent' })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { ChildFields, type ChildrenFormValues, createDefaultChild } from './ChildFields';
+import { useCreateChild } from './queries';
+
+import { useFamily } from '@/auth/session';
+import { DiscardGuard } from '@/features/shared/DiscardGuard';
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { WriteButton } from '@/features/shared/WriteButton';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { translateMessage } from '@/i18n/translate';
+import { Screen } from '@/ui/Screen';
+import { showToast } from '@/ui/Toast';
+
+export function AddChildScreen({ navigation }: ScreenProps<'AddChild'>) {
+  const family = useFamily();
+  const createChild = useCreateChild();
+  const [defaultValues] = useState(() => ({ children: [createDefaultChild(family.children.length)] }));
+  const form = useForm<ChildrenFormValues>({ defaultValues });
+  const { submitForm, isSubmitting, hasUnsavedChanges, error } = useFormSubmission(form, async () => {
+    const { name } = await createChild.mutateAsync(form.getValues('children.0'));
+    showToast(translateMessage('child.add.done', { name }));
+    navigation.goBack();
+  });
+  return (
+    <Screen
+      title={translateMessage('child.add.title')}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <WriteButton label={translateMessage('child.add.submit')} isLoading={isSubmitting} onPress={submitForm} />
+        </>
+      }
+    >
+      <ChildFields control={form.control} index={0} />
+      <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
+    </Screen>
+  );
+}
