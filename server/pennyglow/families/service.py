@@ -7,6 +7,7 @@ from pennyglow.api.errors import ApiError, InvalidFieldError, NotFoundError
 from pennyglow.api.idempotency import find_replayed_record
 from pennyglow.clock import get_current_time
 from pennyglow.database import db
+from pennyglow.families.listeners import notify_time_zone_changed
 from pennyglow.families.models import Child, Family
 from pennyglow.families.schemas import (
     MAX_CHILD_COUNT,
@@ -41,8 +42,11 @@ def update_family(family: Family, settings: FamilySettingsRequest) -> None:
     lock_family(family)
     if family.is_currency_locked and settings.currency != family.currency:
         raise CurrencyLockedError(f"family {family.id} has transactions in {family.currency}")
+    previous_time_zone, previous_today = family.time_zone, family.today
     for name, value in settings:
         setattr(family, name, value)
+    if family.time_zone != previous_time_zone:
+        notify_time_zone_changed(family, previous_today)
     publish_change(family.id, "family")
 
 

@@ -90,6 +90,7 @@ def check_purchase(purchase_id: uuid.UUID) -> None:
     if purchase is None:
         return
     lock_family(purchase.family)
+    db.session.refresh(purchase)
     try:
         verified = get_service(PurchaseVerifiers).verify_purchase(
             purchase.store, purchase.reference
