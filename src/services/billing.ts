@@ -72,7 +72,9 @@ function convertPurchase(purchase: Purchase): StorePurchase {
 async function listPaidPurchases(): Promise<StorePurchase[]> {
   await initConnection();
   const purchases = await getAvailablePurchases({ onlyIncludeActiveItemsIOS: true });
-  return purchases.filter(({ purchaseState }) => purchaseState === 'purchased').map(convertPurchase);
+  return purchases
+    .filter(({ purchaseState }) => purchaseState === 'purchased')
+    .map(convertPurchase);
 }
 
 async function purchaseSubscription(sku: string, familyId: string): Promise<PurchaseOutcome> {

@@ -5,19 +5,19 @@ from sqlalchemy import delete
 from pennyglow.accounts.devices import remove_devices
 from pennyglow.accounts.models import EmailCode
 from pennyglow.accounts.service import list_parents
-from pennyglow.chores.service import close_family_days
 from pennyglow.database import db
 from pennyglow.families.listeners import notify_child_deleted
 from pennyglow.families.models import Child, Family
 from pennyglow.families.service import lock_child, lock_family
 from pennyglow.media.service import delete_child_files
 from pennyglow.realtime.events import publish_change
+from pennyglow.streaks.service import close_days
 
 
 def delete_child(child: Child) -> None:
     family = child.family
     lock_family(family)
-    close_family_days(family)  # Siblings take over this child's turns, from today only.
+    close_days(child)  # Siblings take over this child's turns, from today only.
     _remove_devices_and_files(child)
     db.session.execute(delete(Child).filter_by(id=child.id))
     db.session.expire(family, ["children"])

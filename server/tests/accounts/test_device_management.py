@@ -1,8 +1,11 @@
 import pytest
 
+from pennyglow.compass.answering import answer_message
+from pennyglow.compass.schemas import CompassSendEvent
+from pennyglow.compass.service import record_agreement
 from tests.factories.accounts import create_coparent
-from tests.factories.families import PIN
-from tests.support import ApiClient, read_emailed_code, record_statements, run_due_jobs
+from tests.factories.families import PIN, create_child
+from tests.support import ApiClient, create_id, read_emailed_code, record_statements, run_due_jobs
 
 NEW_PIN = "9075"
 
@@ -46,6 +49,21 @@ def test_removed_device_loses_access_at_once(parent_client, child_client):
     parent_client.delete(f"/devices/{child_client.device.id}")
 
     assert child_client.get("/session").status_code == 401
+
+
+def test_tablet_handed_to_a_child_gets_no_alert(family, parent, parent_client, child, push_sender):
+    parent_client.put("/push-token", json={"token": "phone"})
+    tablet_client = ApiClient(parent)
+    tablet_client.put("/push-token", json={"token": "tablet"})
+    tablet_client.post("/auth/sign-out")
+    ApiClient(child)
+    sibling = create_child(family, name="Theo")
+    record_agreement(sibling)
+
+    answer_message(sibling, CompassSendEvent(id=create_id(), text="I want to kill myself"))
+    run_due_jobs()
+
+    assert [push["device_id"] for push in push_sender.messages] == [parent_client.device.id]
 
 
 def test_device_list_takes_two_statements(parent_client, child_client):

@@ -47,7 +47,9 @@ def test_emailed_code_resets_password(inbox, parent, anonymous_client):
     anonymous_client.post("/auth/password-reset-code", json={"email": parent.auth_subject})
     body = {"email": parent.auth_subject, "password": PASSWORD, "deviceName": "Phone"}
 
-    response = anonymous_client.post("/auth/password-reset", json=body | {"code": inbox.read_code()})
+    response = anonymous_client.post(
+        "/auth/password-reset", json=body | {"code": inbox.read_code()}
+    )
 
     assert response.status_code == 200
 

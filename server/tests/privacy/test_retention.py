@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
@@ -22,7 +22,7 @@ def run_retention(set_time, parent, child):
 
     def run_retention(*days):
         for day in days:
-            set_time((LAPSED_AT + timedelta(days=day, seconds=day * 5)).isoformat(), "UTC")
+            set_time((LAPSED_AT + timedelta(days=day, minutes=day)).isoformat(), "UTC")
             enqueue_retention_jobs()
             run_due_jobs()
 

@@ -16,18 +16,38 @@ import { showToast } from '@/ui/Toast';
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const changePassword = useChangePassword();
   const form = useForm({ defaultValues: { password: '', newPassword: '' } });
-  const { submitForm, isSubmitting, hasUnsavedChanges, error } = useFormSubmission(form, async (values) => {
-    await changePassword.mutateAsync(values);
-    showToast(translateMessage('password.change.done'));
-    navigation.goBack();
-  });
+  const { submitForm, isSubmitting, hasUnsavedChanges, error } = useFormSubmission(
+    form,
+    async (values) => {
+      await changePassword.mutateAsync(values);
+      showToast(translateMessage('password.change.done'));
+      navigation.goBack();
+    },
+  );
   return (
     <Screen
       title={translateMessage('password.change.title')}
-      footer={<WriteButton worksWhenLapsed label={translateMessage('common.save')} isLoading={isSubmitting} onPress={submitForm} />}
+      footer={
+        <WriteButton
+          worksWhenLapsed
+          label={translateMessage('common.save')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
-      <PasswordField control={form.control} name="password" label={translateMessage('password.current')} />
-      <PasswordField isNew control={form.control} name="newPassword" label={translateMessage('password.new')} onSubmitEditing={submitForm} />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={translateMessage('password.current')}
+      />
+      <PasswordField
+        isNew
+        control={form.control}
+        name="newPassword"
+        label={translateMessage('password.new')}
+        onSubmitEditing={submitForm}
+      />
       <ErrorNotice error={error} />
       <Notice message={translateMessage('password.signOutNote')} />
       <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />

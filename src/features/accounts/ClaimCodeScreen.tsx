@@ -17,7 +17,6 @@ import { IconCircle } from '@/ui/Icon';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
-
 export function ClaimCodeScreen() {
   const claimCode = useClaimPairingCode();
   const [code, setCode] = useState<string | null>(null);

@@ -17,7 +17,6 @@ import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 
-
 const SUMMARY_POINTS = [
   { name: 'stored', icon: Archive, tint: 'blue' },
   { name: 'never', icon: EyeOff, tint: 'orange' },

@@ -32,7 +32,11 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
         {({ devices }) => (
           <RowGroup>
             {devices.map((device) => (
-              <DeviceRow key={device.id} device={device} onRemove={() => setSelectedDevice(device)} />
+              <DeviceRow
+                key={device.id}
+                device={device}
+                onRemove={() => setSelectedDevice(device)}
+              />
             ))}
           </RowGroup>
         )}
@@ -48,7 +52,9 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
           />
         ))}
       </RowGroup>
-      {selectedDevice && <RemoveDeviceSheet device={selectedDevice} onClose={() => setSelectedDevice(null)} />}
+      {selectedDevice && (
+        <RemoveDeviceSheet device={selectedDevice} onClose={() => setSelectedDevice(null)} />
+      )}
     </Screen>
   );
 }
@@ -61,13 +67,20 @@ function DeviceRow({ device, onRemove }: { device: Device; onRemove: () => void 
     <Row
       leading={device.avatar ? <Avatar name={device.avatar} /> : <IconCircle icon={Smartphone} />}
       title={device.name}
-      subtitle={isCurrent ? translateMessage('devices.current') : translateMessage('devices.detail', { name: device.userName, date })}
+      subtitle={
+        isCurrent
+          ? translateMessage('devices.current')
+          : translateMessage('devices.detail', { name: device.userName, date })
+      }
       trailing={
         !isCurrent && (
           <IconButton
             variant="plain"
             icon={Trash}
-            label={translateMessage('devices.removeLabel', { name: device.userName, device: device.name })}
+            label={translateMessage('devices.removeLabel', {
+              name: device.userName,
+              device: device.name,
+            })}
             onPress={onRemove}
           />
         )
@@ -82,7 +95,9 @@ function RemoveDeviceSheet({ device, onClose }: { device: Device; onClose: () =>
   return (
     <ConfirmSheet
       title={translateMessage('devices.removeTitle', { name, device: device.name })}
-      message={translateMessage(device.avatar ? 'devices.removeChild' : 'devices.removeParent', { name })}
+      message={translateMessage(device.avatar ? 'devices.removeChild' : 'devices.removeParent', {
+        name,
+      })}
       confirmLabel={translateMessage('devices.removeConfirm')}
       isLoading={removeDevice.isPending}
       onConfirm={() => removeDevice.mutate(device.id, { onSuccess: onClose })}

@@ -11,7 +11,6 @@ import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 
-
 interface EmailCodeFormProps {
   title: string;
   email: string;

@@ -27,7 +27,13 @@ export function ForgotPasswordScreen() {
   return (
     <Screen
       title={translateMessage('password.reset.title')}
-      footer={<Button label={translateMessage('password.reset.sendCode')} isLoading={isSubmitting} onPress={submitForm} />}
+      footer={
+        <Button
+          label={translateMessage('password.reset.sendCode')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <Text tone="secondary">{translateMessage('password.reset.explanation')}</Text>
       <EmailField autoFocus control={form.control} name="email" onSubmitEditing={submitForm} />
@@ -47,11 +53,23 @@ function NewPasswordForm({ email, onBack }: { email: string; onBack: () => void 
     <Screen
       title={translateMessage('signUp.codeTitle')}
       onBack={onBack}
-      footer={<Button label={translateMessage('password.reset.submit')} isLoading={isSubmitting} onPress={submitForm} />}
+      footer={
+        <Button
+          label={translateMessage('password.reset.submit')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <Notice icon={Mail} message={translateMessage('password.reset.codeSent', { email })} />
       <CodeField control={form.control} name="code" />
-      <PasswordField isNew control={form.control} name="password" label={translateMessage('password.new')} onSubmitEditing={submitForm} />
+      <PasswordField
+        isNew
+        control={form.control}
+        name="password"
+        label={translateMessage('password.new')}
+        onSubmitEditing={submitForm}
+      />
       <Text variant="secondary">{translateMessage('password.signOutNote')}</Text>
       <ErrorNotice error={error} />
       <ResendCodeButton onResend={() => requestCode.mutateAsync(email)} />

@@ -40,8 +40,21 @@ export function InvitationCard({ invitation, isEditable }: InvitationCardProps) 
       <ErrorNotice error={inviteCoparent.error ?? cancelInvitation.error} />
       {isEditable && (
         <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Button variant="link" size="medium" label={translateMessage('parents.resend')} disabled={restriction !== null} isLoading={inviteCoparent.isPending} onPress={resendInvitation} />
-          <Button variant="dangerLink" size="medium" label={translateMessage('parents.cancelInvitation')} isLoading={cancelInvitation.isPending} onPress={() => cancelInvitation.mutate(invitation.id)} />
+          <Button
+            variant="link"
+            size="medium"
+            label={translateMessage('parents.resend')}
+            disabled={restriction !== null}
+            isLoading={inviteCoparent.isPending}
+            onPress={resendInvitation}
+          />
+          <Button
+            variant="dangerLink"
+            size="medium"
+            label={translateMessage('parents.cancelInvitation')}
+            isLoading={cancelInvitation.isPending}
+            onPress={() => cancelInvitation.mutate(invitation.id)}
+          />
         </View>
       )}
     </Card>

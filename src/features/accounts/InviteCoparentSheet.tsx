@@ -24,7 +24,11 @@ export function InviteCoparentSheet({ onClose }: { onClose: () => void }) {
       <Text tone="secondary">{translateMessage('parents.inviteExplanation')}</Text>
       <EmailField autoFocus control={form.control} name="email" onSubmitEditing={submitForm} />
       <ErrorNotice error={error} />
-      <WriteButton label={translateMessage('parents.inviteSubmit')} isLoading={isSubmitting} onPress={submitForm} />
+      <WriteButton
+        label={translateMessage('parents.inviteSubmit')}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
     </Sheet>
   );
 }

@@ -29,7 +29,11 @@ export function JoinFamilyScreen({ navigation }: ScreenProps<'JoinFamily'>) {
           ) : (
             <ErrorNotice error={error} />
           )}
-          <Button label={translateMessage('join.submit')} isLoading={isSubmitting} onPress={submitForm} />
+          <Button
+            label={translateMessage('join.submit')}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
         </>
       }
     >

@@ -23,7 +23,6 @@ import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 
-
 type Child = Schemas['ChildSummary'];
 
 export function PairDeviceScreen({ route }: ScreenProps<'PairDevice'>) {

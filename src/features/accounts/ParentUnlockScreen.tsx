@@ -14,7 +14,6 @@ import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
-
 export function ParentUnlockScreen({ navigation, route }: ScreenProps<'ParentUnlock'>) {
   const store = useProfileStore();
   const { apiUrl } = useServices();

@@ -31,14 +31,25 @@ export function ParentsScreen() {
   return (
     <Screen
       title={translateMessage('parents.title')}
-      footer={isOwner && <WriteButton label={translateMessage('parents.invite')} onPress={() => setIsInviting(true)} />}
+      footer={
+        isOwner && (
+          <WriteButton
+            label={translateMessage('parents.invite')}
+            onPress={() => setIsInviting(true)}
+          />
+        )
+      }
     >
       <QueryBoundary query={parentsQuery} fallback={<Skeleton heights={[74, 200]} />}>
         {({ parents, invitations }) => (
           <>
             <RowGroup>
               {parents.map((parent) => (
-                <ParentRow key={parent.id} parent={parent} isRemovable={isOwner && parent.role === 'coparent'} />
+                <ParentRow
+                  key={parent.id}
+                  parent={parent}
+                  isRemovable={isOwner && parent.role === 'coparent'}
+                />
               ))}
             </RowGroup>
             {parents.length + invitations.length === 1 && (
@@ -48,7 +59,9 @@ export function ParentsScreen() {
                 message={translateMessage('parents.emptyMessage')}
               />
             )}
-            {invitations.length > 0 && <SectionHeader title={translateMessage('parents.invitations')} />}
+            {invitations.length > 0 && (
+              <SectionHeader title={translateMessage('parents.invitations')} />
+            )}
             {invitations.map((invitation) => (
               <InvitationCard key={invitation.id} invitation={invitation} isEditable={isOwner} />
             ))}
@@ -61,7 +74,13 @@ export function ParentsScreen() {
   );
 }
 
-function ParentRow({ parent, isRemovable }: { parent: Schemas['ParentDetail']; isRemovable: boolean }) {
+function ParentRow({
+  parent,
+  isRemovable,
+}: {
+  parent: Schemas['ParentDetail'];
+  isRemovable: boolean;
+}) {
   const removeCoparent = useRemoveCoparent(parent.id);
   const [isRemoving, setIsRemoving] = useState(false);
   const { displayName: name, email, role } = parent;
@@ -70,10 +89,18 @@ function ParentRow({ parent, isRemovable }: { parent: Schemas['ParentDetail']; i
       <Row
         leading={<IconCircle icon={User} tint={role === 'owner' ? 'orange' : 'blue'} />}
         title={name}
-        subtitle={translateMessage('parents.detail', { role: translateMessage(`parents.${role}`), email })}
+        subtitle={translateMessage('parents.detail', {
+          role: translateMessage(`parents.${role}`),
+          email,
+        })}
         trailing={
           isRemovable && (
-            <IconButton variant="plain" icon={Trash} label={translateMessage('parents.removeLabel', { name })} onPress={() => setIsRemoving(true)} />
+            <IconButton
+              variant="plain"
+              icon={Trash}
+              label={translateMessage('parents.removeLabel', { name })}
+              onPress={() => setIsRemoving(true)}
+            />
           )
         }
       />

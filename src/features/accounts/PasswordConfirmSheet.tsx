@@ -25,7 +25,11 @@ export function PasswordConfirmSheet({ onConfirm, ...sheetProps }: PasswordConfi
   });
   return (
     <ConfirmSheet {...sheetProps} isLoading={isSubmitting} onConfirm={submitForm}>
-      <PasswordField control={form.control} name="password" label={translateMessage('password.confirm')} />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={translateMessage('password.confirm')}
+      />
       <ErrorNotice error={error} />
     </ConfirmSheet>
   );

@@ -14,7 +14,6 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
-
 export function PinScreen({ navigation, route }: ScreenProps<'Pin'>) {
   const store = useProfileStore();
   const { apiUrl } = useServices();
@@ -25,7 +24,7 @@ export function PinScreen({ navigation, route }: ScreenProps<'Pin'>) {
       headerAction={
         <Touchable
           className="justify-center"
-          onPress={() => navigation.navigate('Help', { country })}
+          onPress={() => navigation.navigate('Help', { country, profileId: id })}
         >
           <Badge tint="blue" icon={LifeBuoy} label={translateMessage('pin.help')} />
         </Touchable>

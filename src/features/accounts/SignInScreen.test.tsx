@@ -5,7 +5,6 @@ import { SignInScreen } from './SignInScreen';
 import { createErrorResponse } from '@/testing/fakeServer';
 import { ADA, renderScreen } from '@/testing/renderScreen';
 
-
 async function submitSignIn(email, response?) {
   const result = await renderScreen(SignInScreen, {
     role: 'signedOut',

@@ -10,7 +10,6 @@ import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 
-
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const signIn = useSignIn();
   const form = useForm({ defaultValues: { email: '', password: '' } });

@@ -12,7 +12,6 @@ import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 
-
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const requestCode = useRequestSignUpCode();
   const signUp = useSignUp();

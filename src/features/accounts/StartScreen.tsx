@@ -1,4 +1,3 @@
-
 import { ProfilePicker } from './ProfilePicker';
 import { Welcome } from './Welcome';
 

@@ -1,4 +1,3 @@
-
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { ClaimCodeScreen } from './ClaimCodeScreen';
 import { DevicesScreen } from './DevicesScreen';
@@ -44,5 +43,12 @@ export const accountsFeature: FeatureDefinition = {
       ParentUnlock: ParentUnlockScreen,
     },
   },
-  parent: { screens: { PairDevice: PairDeviceScreen, ChangePassword: ChangePasswordScreen, Devices: DevicesScreen, Parents: ParentsScreen } },
+  parent: {
+    screens: {
+      PairDevice: PairDeviceScreen,
+      ChangePassword: ChangePasswordScreen,
+      Devices: DevicesScreen,
+      Parents: ParentsScreen,
+    },
+  },
 };

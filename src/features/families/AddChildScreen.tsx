@@ -17,20 +17,29 @@ import { showToast } from '@/ui/Toast';
 export function AddChildScreen({ navigation }: ScreenProps<'AddChild'>) {
   const family = useFamily();
   const createChild = useCreateChild();
-  const [defaultValues] = useState(() => ({ children: [createDefaultChild(family.children.length)] }));
+  const [defaultValues] = useState(() => ({
+    children: [createDefaultChild(family.children.length)],
+  }));
   const form = useForm<ChildrenFormValues>({ defaultValues });
-  const { submitForm, isSubmitting, hasUnsavedChanges, error } = useFormSubmission(form, async () => {
-    const { name } = await createChild.mutateAsync(form.getValues('children.0'));
-    showToast(translateMessage('child.add.done', { name }));
-    navigation.goBack();
-  });
+  const { submitForm, isSubmitting, hasUnsavedChanges, error } = useFormSubmission(
+    form,
+    async () => {
+      const { name } = await createChild.mutateAsync(form.getValues('children.0'));
+      showToast(translateMessage('child.add.done', { name }));
+      navigation.goBack();
+    },
+  );
   return (
     <Screen
       title={translateMessage('child.add.title')}
       footer={
         <>
           <ErrorNotice error={error} />
-          <WriteButton label={translateMessage('child.add.submit')} isLoading={isSubmitting} onPress={submitForm} />
+          <WriteButton
+            label={translateMessage('child.add.submit')}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
         </>
       }
     >

@@ -24,7 +24,6 @@ import { SelectField } from '@/ui/SelectField';
 import { Stepper } from '@/ui/Stepper';
 import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
 
-
 const LIMITS = fieldLimits.FamilySettingsRequest;
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 

@@ -22,22 +22,31 @@ export function FamilySettingsScreen({ navigation, route }: ScreenProps<'FamilyS
   const form = useForm({ defaultValues: convertToFormValues(family) });
   // The rate is typed in the currency, so it has to be confirmed when the currency changes.
   const hasNewCurrency = useWatch({ control: form.control, name: 'currency' }) !== family.currency;
-  const { submitForm, isSubmitting, hasUnsavedChanges, error } = useFormSubmission(form, async (values) => {
-    await updateFamily.mutateAsync(convertToSettings(values));
-    showToast(translateMessage('family.saved'));
-    navigation.goBack();
-  });
+  const { submitForm, isSubmitting, hasUnsavedChanges, error } = useFormSubmission(
+    form,
+    async (values) => {
+      await updateFamily.mutateAsync(convertToSettings(values));
+      showToast(translateMessage('family.saved'));
+      navigation.goBack();
+    },
+  );
   return (
     <Screen
       title={translateMessage(`setup.${section}.title`)}
       footer={
         <>
           <ErrorNotice error={error} />
-          <WriteButton label={translateMessage('common.save')} isLoading={isSubmitting} onPress={submitForm} />
+          <WriteButton
+            label={translateMessage('common.save')}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
         </>
       }
     >
-      {section === 'family' && <RegionFields control={form.control} isCurrencyLocked={family.isCurrencyLocked} />}
+      {section === 'family' && (
+        <RegionFields control={form.control} isCurrencyLocked={family.isCurrencyLocked} />
+      )}
       {(section === 'payday' || hasNewCurrency) && (
         <>
           <PaydayFields control={form.control} />

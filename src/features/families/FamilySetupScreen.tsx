@@ -17,7 +17,6 @@ import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 
-
 const STEPS = ['family', 'payday', 'children'] as const;
 
 export function FamilySetupScreen() {

@@ -4,7 +4,6 @@ import { FamilySetupScreen } from './FamilySetupScreen';
 
 import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
-
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
     FamilySetup: undefined;

@@ -26,7 +26,13 @@ function DeletionCard({ scope, onConfirm }: DeletionCardProps) {
   return (
     <Card>
       <Text tone="secondary">{translateMessage(`privacy.${scope}.explanation`)}</Text>
-      <WriteButton worksWhenLapsed variant="dangerLink" size="medium" label={translateMessage(`privacy.${scope}.action`)} onPress={() => setIsConfirming(true)} />
+      <WriteButton
+        worksWhenLapsed
+        variant="dangerLink"
+        size="medium"
+        label={translateMessage(`privacy.${scope}.action`)}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <PasswordConfirmSheet
           title={translateMessage(`privacy.${scope}.title`)}

@@ -23,7 +23,11 @@ export function ChildDataCard({ child: { id, name, avatar }, isDeletable }: Chil
   const deleteChild = useDeleteChild(id);
   const restriction = useWriteRestriction({ worksWhenLapsed: true });
   const [openSheet, setOpenSheet] = useState<'export' | 'deletion' | null>(null);
-  const buttonProps = { size: 'medium', className: 'grow', disabled: restriction !== null } as const;
+  const buttonProps = {
+    size: 'medium',
+    className: 'grow',
+    disabled: restriction !== null,
+  } as const;
   return (
     <Card>
       <Row leading={<Avatar name={avatar} />} title={name} subtitle={restriction} />

@@ -49,7 +49,13 @@ export function ConsentCard() {
         title={translateMessage('privacy.consent.given')}
         subtitle={formatDate(convertToLocalDate(consentedAt, timeZone), 'withYear')}
       />
-      <WriteButton worksWhenLapsed variant="outline" size="medium" label={translateMessage('privacy.consent.withdraw')} onPress={() => setIsWithdrawing(true)} />
+      <WriteButton
+        worksWhenLapsed
+        variant="outline"
+        size="medium"
+        label={translateMessage('privacy.consent.withdraw')}
+        onPress={() => setIsWithdrawing(true)}
+      />
       {isWithdrawing && (
         <ConfirmSheet
           title={translateMessage('privacy.consent.withdrawTitle')}

@@ -25,11 +25,22 @@ export function ExportNotice() {
   const name = unseenExport.parentName ?? translateMessage('privacy.notice.unknownParent');
   const date = formatDate(convertToLocalDate(unseenExport.createdAt, timeZone), 'dayMonth');
   return (
-    <View role="alert" className="absolute inset-0 items-center justify-end bg-scrim p-5" style={{ paddingBottom: bottom + 20 }}>
+    <View
+      role="alert"
+      className="absolute inset-0 items-center justify-end bg-scrim p-5"
+      style={{ paddingBottom: bottom + 20 }}
+    >
       <Card className="w-full max-w-content">
-        <Row leading={<IconCircle icon={Download} />} title={translateMessage('privacy.notice.title', { name })} />
+        <Row
+          leading={<IconCircle icon={Download} />}
+          title={translateMessage('privacy.notice.title', { name })}
+        />
         <Text>{translateMessage('privacy.notice.message', { date })}</Text>
-        <Button label={translateMessage('privacy.notice.confirm')} isLoading={markSeen.isPending} onPress={() => markSeen.mutate()} />
+        <Button
+          label={translateMessage('privacy.notice.confirm')}
+          isLoading={markSeen.isPending}
+          onPress={() => markSeen.mutate()}
+        />
       </Card>
     </View>
   );

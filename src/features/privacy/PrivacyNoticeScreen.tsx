@@ -38,7 +38,10 @@ export function PrivacyNoticeScreen({ route }: ScreenProps<'PrivacyNotice'>) {
       />
       {SECTIONS.map(({ name, icon, tint }) => (
         <Card key={name}>
-          <Row leading={<IconCircle icon={icon} tint={tint} />} title={translateMessage(`privacy.${audience}.${name}`)} />
+          <Row
+            leading={<IconCircle icon={icon} tint={tint} />}
+            title={translateMessage(`privacy.${audience}.${name}`)}
+          />
           {translateMessage(`privacy.${audience}.${name}Text`)
             .split('\n')
             .map((paragraph) => (

@@ -20,7 +20,10 @@ export function useExportChild(childId: string) {
   const today = useToday();
 
   async function downloadAndShareArchive(password: string): Promise<void> {
-    const api = createApiClient(apiUrl, { tokenSource, timeoutMilliseconds: EXPORT_TIMEOUT_MILLISECONDS });
+    const api = createApiClient(apiUrl, {
+      tokenSource,
+      timeoutMilliseconds: EXPORT_TIMEOUT_MILLISECONDS,
+    });
     const archive = await unwrapResponse(
       api.POST('/children/{child_id}/export', {
         params: { path: { child_id: childId } },
@@ -29,7 +32,11 @@ export function useExportChild(childId: string) {
       }),
     );
     const content = new Uint8Array(archive);
-    await sharing.shareFile({ name: `pennyglow-${today}.zip`, mimeType: 'application/zip', content });
+    await sharing.shareFile({
+      name: `pennyglow-${today}.zip`,
+      mimeType: 'application/zip',
+      content,
+    });
   }
 
   return useMutation({ mutationFn: downloadAndShareArchive });
@@ -39,7 +46,10 @@ export function useDeleteChild(childId: string) {
   const store = useProfileStore();
   return useApiMutation(
     (api, password: string) =>
-      api.POST('/children/{child_id}/deletion', { params: { path: { child_id: childId } }, body: { password } }),
+      api.POST('/children/{child_id}/deletion', {
+        params: { path: { child_id: childId } },
+        body: { password },
+      }),
     () => store.removeProfile(childId),
   );
 }
@@ -65,7 +75,9 @@ export function useDeleteAccount() {
 }
 
 export function useUnseenExport() {
-  return useApiQuery({ key: ['unseenExport'], topics: ['privacy'] }, (api) => api.GET('/exports/unseen'));
+  return useApiQuery({ key: ['unseenExport'], topics: ['privacy'] }, (api) =>
+    api.GET('/exports/unseen'),
+  );
 }
 
 export function useMarkExportsSeen() {

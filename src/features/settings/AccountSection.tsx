@@ -31,7 +31,12 @@ export function AccountSection() {
     <>
       <SectionHeader title={translateMessage('settings.account')} />
       <RowGroup>
-        <Row leading={<IconCircle icon={User} tint="orange" />} title={name} subtitle={email} onPress={() => setOpenSheet('name')} />
+        <Row
+          leading={<IconCircle icon={User} tint="orange" />}
+          title={name}
+          subtitle={email}
+          onPress={() => setOpenSheet('name')}
+        />
         <Row
           leading={<IconCircle icon={KeyRound} tint="yellow" />}
           title={translateMessage('password.change.title')}
@@ -67,7 +72,11 @@ function NameSheet({ displayName, onClose }: { displayName: string; onClose: () 
     <Sheet title={translateMessage('settings.rename')} onClose={onClose}>
       <NameField autoFocus control={form.control} name="displayName" onSubmitEditing={submitForm} />
       <ErrorNotice error={error} />
-      <WriteButton label={translateMessage('common.save')} isLoading={isSubmitting} onPress={submitForm} />
+      <WriteButton
+        label={translateMessage('common.save')}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
     </Sheet>
   );
 }
@@ -84,7 +93,9 @@ function SignOutSheet({ onClose }: { onClose: () => void }) {
       onConfirm={() => signOut.mutate()}
       onClose={onClose}
     >
-      {privateKeyId && <Notice variant="warning" message={translateMessage('settings.signOut.familyKey')} />}
+      {privateKeyId && (
+        <Notice variant="warning" message={translateMessage('settings.signOut.familyKey')} />
+      )}
       <ErrorNotice error={signOut.error} />
     </ConfirmSheet>
   );

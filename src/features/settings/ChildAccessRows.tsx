@@ -73,7 +73,12 @@ function PinResetSheet({ child: { id, name }, onClose }: { child: Child; onClose
       <Text tone="secondary">{translateMessage('settings.pin.explanation', { name })}</Text>
       <PinField autoFocus control={form.control} name="pin" />
       <ErrorNotice error={error} />
-      <WriteButton worksWhenLapsed label={translateMessage('settings.pin.submit')} isLoading={isSubmitting} onPress={submitForm} />
+      <WriteButton
+        worksWhenLapsed
+        label={translateMessage('settings.pin.submit')}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
     </Sheet>
   );
 }

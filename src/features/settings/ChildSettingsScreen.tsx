@@ -28,12 +28,16 @@ export function ChildSettingsScreen({ navigation }: ScreenProps<'ChildSettings'>
           title={profile.name}
           subtitle={family.name}
         />
-        <Button icon={Lock} label={translateMessage('settings.child.lock')} onPress={() => void profileStore.activateProfile(null)} />
+        <Button
+          icon={Lock}
+          label={translateMessage('settings.child.lock')}
+          onPress={() => void profileStore.activateProfile(null)}
+        />
       </Card>
       <PreferenceRows>
         <Row
           leading={<IconCircle icon={Bell} tint="yellow" />}
-          title={translateMessage('settings.reminders')}
+          title={translateMessage('reminders.title')}
           onPress={() => navigation.navigate('Reminders')}
         />
       </PreferenceRows>

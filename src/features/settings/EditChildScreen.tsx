@@ -27,16 +27,23 @@ function ChildEditor({ child }: { child: Schemas['ChildProfile'] }) {
   const navigation = useNavigation();
   const updateChild = useUpdateChild(child.id);
   const form = useForm<ChildrenFormValues>({ defaultValues: { children: [child] } });
-  const { submitForm, isSubmitting, hasUnsavedChanges, error } = useFormSubmission(form, async () => {
-    const { name, birthYear, avatar } = form.getValues('children.0');
-    await updateChild.mutateAsync({ name, birthYear, avatar });
-    showToast(translateMessage('family.saved'));
-    navigation.goBack();
-  });
+  const { submitForm, isSubmitting, hasUnsavedChanges, error } = useFormSubmission(
+    form,
+    async () => {
+      const { name, birthYear, avatar } = form.getValues('children.0');
+      await updateChild.mutateAsync({ name, birthYear, avatar });
+      showToast(translateMessage('family.saved'));
+      navigation.goBack();
+    },
+  );
   const saveAction = (
     <>
       <ErrorNotice error={error} />
-      <WriteButton label={translateMessage('common.save')} isLoading={isSubmitting} onPress={submitForm} />
+      <WriteButton
+        label={translateMessage('common.save')}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
     </>
   );
   return (

@@ -27,7 +27,10 @@ export function ChildrenSection() {
             key={id}
             leading={<Avatar name={avatar} />}
             title={name}
-            subtitle={translateMessage(isCompassEnabled ? 'settings.childWithCompass' : 'settings.childWithoutCompass', { year: birthYear })}
+            subtitle={translateMessage(
+              isCompassEnabled ? 'settings.childWithCompass' : 'settings.childWithoutCompass',
+              { year: birthYear },
+            )}
             onPress={() => navigation.navigate('EditChild', { childId: id })}
           />
         ))}
@@ -69,7 +72,11 @@ export function FamilySection() {
         <Row
           leading={<IconCircle icon={Users} tint="green" />}
           title={translateMessage('parents.title')}
-          subtitle={parents.length > 1 ? parents.map(({ displayName }) => displayName).join(', ') : translateMessage('parents.invite')}
+          subtitle={
+            parents.length > 1
+              ? parents.map(({ displayName }) => displayName).join(', ')
+              : translateMessage('parents.invite')
+          }
           onPress={() => navigation.navigate('Parents')}
         />
         <Row

@@ -23,7 +23,10 @@ export function PreferenceRows({ children }: { children: ReactNode }) {
       />
       <ChipGroup
         label={translateMessage('settings.appearance')}
-        options={APPEARANCES.map((value) => ({ value, label: translateMessage(`settings.appearance.${value}`) }))}
+        options={APPEARANCES.map((value) => ({
+          value,
+          label: translateMessage(`settings.appearance.${value}`),
+        }))}
         value={appearance}
         onChange={(value) => usePreferences.setState({ appearance: value })}
       />

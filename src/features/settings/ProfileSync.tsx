@@ -18,7 +18,8 @@ export function ProfileSync() {
     }
     for (const { id, displayName } of parents) {
       const profile = store.findProfile(id);
-      if (profile && profile.name !== displayName) void store.updateProfile(profile, { name: displayName });
+      if (profile && profile.name !== displayName)
+        void store.updateProfile(profile, { name: displayName });
     }
   }, [store, children, country, parents]);
 

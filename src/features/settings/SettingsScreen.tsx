@@ -40,7 +40,7 @@ export function SettingsScreen() {
       <PreferenceRows>
         <Row
           leading={<IconCircle icon={Bell} tint="yellow" />}
-          title={translateMessage('settings.reminders')}
+          title={translateMessage('reminders.title')}
           onPress={() => navigation.navigate('Reminders')}
         />
       </PreferenceRows>

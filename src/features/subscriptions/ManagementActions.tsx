@@ -31,16 +31,26 @@ export function ManagementActions({ purchase }: { purchase: Schemas['PurchaseSum
       <ErrorNotice error={openManagementPage.error} />
       <WriteButton
         variant={purchase.willRenew ? 'outline' : 'primary'}
-        label={translateMessage(purchase.willRenew ? 'subscription.manage' : 'subscription.renew', { store })}
+        label={translateMessage(purchase.willRenew ? 'subscription.manage' : 'subscription.renew', {
+          store,
+        })}
         onPress={openStore}
       />
       {purchase.willRenew && (
-        <WriteButton variant="dangerLink" size="medium" label={translateMessage('subscription.cancel')} onPress={() => setIsCancelling(true)} />
+        <WriteButton
+          variant="dangerLink"
+          size="medium"
+          label={translateMessage('subscription.cancel')}
+          onPress={() => setIsCancelling(true)}
+        />
       )}
       {isCancelling && (
         <ConfirmSheet
           title={translateMessage('subscription.cancelTitle')}
-          message={translateMessage('subscription.cancelMessage', { store, date: formatLocalDate(purchase.expiresAt, timeZone) })}
+          message={translateMessage('subscription.cancelMessage', {
+            store,
+            date: formatLocalDate(purchase.expiresAt, timeZone),
+          })}
           confirmLabel={translateMessage('subscription.cancelConfirm', { store })}
           cancelLabel={translateMessage('subscription.keep')}
           onConfirm={openStore}

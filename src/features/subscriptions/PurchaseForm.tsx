@@ -27,7 +27,9 @@ export function PurchaseForm() {
         {(plans) => <PlanChoice plans={plans} />}
       </QueryBoundary>
       <ErrorNotice error={restorePurchases.error} />
-      {restorePurchases.data === 0 && <Notice message={translateMessage('subscription.nothingToRestore')} />}
+      {restorePurchases.data === 0 && (
+        <Notice message={translateMessage('subscription.nothingToRestore')} />
+      )}
       <Button
         variant="link"
         size="medium"
@@ -47,7 +49,12 @@ function PlanChoice({ plans }: { plans: Plan[] }) {
     <>
       <View role="radiogroup" aria-label={translateMessage('subscription.plans')} className="gap-2">
         {plans.map((plan) => (
-          <PlanOption key={plan.productId} plan={plan} isSelected={plan.productId === productId} onPress={() => setProductId(plan.productId)} />
+          <PlanOption
+            key={plan.productId}
+            plan={plan}
+            isSelected={plan.productId === productId}
+            onPress={() => setProductId(plan.productId)}
+          />
         ))}
       </View>
       {purchaseSubscription.error && (
@@ -56,7 +63,9 @@ function PlanChoice({ plans }: { plans: Plan[] }) {
           <Text variant="secondary">{translateMessage('subscription.failureAdvice')}</Text>
         </>
       )}
-      {purchaseSubscription.data === 'pending' && <Notice message={translateMessage('subscription.pending')} />}
+      {purchaseSubscription.data === 'pending' && (
+        <Notice message={translateMessage('subscription.pending')} />
+      )}
       <WriteButton
         worksWhenLapsed
         label={translateMessage('subscription.subscribe')}
@@ -64,13 +73,23 @@ function PlanChoice({ plans }: { plans: Plan[] }) {
         onPress={() => purchaseSubscription.mutate(productId)}
       />
       <Text variant="secondary" className="text-center">
-        {translateMessage('subscription.terms', { store: translateMessage(`subscription.store.${store}`) })}
+        {translateMessage('subscription.terms', {
+          store: translateMessage(`subscription.store.${store}`),
+        })}
       </Text>
     </>
   );
 }
 
-function PlanOption({ plan, isSelected, onPress }: { plan: Plan; isSelected: boolean; onPress: () => void }) {
+function PlanOption({
+  plan,
+  isSelected,
+  onPress,
+}: {
+  plan: Plan;
+  isSelected: boolean;
+  onPress: () => void;
+}) {
   return (
     <Touchable
       role="radio"
@@ -78,7 +97,10 @@ function PlanOption({ plan, isSelected, onPress }: { plan: Plan; isSelected: boo
       className={`flex-row flex-wrap items-center gap-x-3 rounded-card border-2 bg-surface p-4 ${isSelected ? 'border-primary' : 'border-border'}`}
       onPress={onPress}
     >
-      <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'primary' : 'inputBorder'} />
+      <Icon
+        icon={isSelected ? CircleCheck : Circle}
+        color={isSelected ? 'primary' : 'inputBorder'}
+      />
       <Text variant="rowTitle" className="grow">
         {translateMessage(`subscription.plan.${plan.period}`)}
       </Text>

@@ -64,7 +64,12 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
 function StatusCard({ subscription }: { subscription: Subscription }) {
   const { title, detail } = describeSubscription(subscription, useFamily().timeZone);
   return (
-    <EmptyState tint={STATUS_TINTS[subscription.status]} illustration={<MoneyJarIllustration size={84} />} title={title} message={detail} />
+    <EmptyState
+      tint={STATUS_TINTS[subscription.status]}
+      illustration={<MoneyJarIllustration size={84} />}
+      title={title}
+      message={detail}
+    />
   );
 }
 

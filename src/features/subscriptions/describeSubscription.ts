@@ -31,7 +31,9 @@ export function describeSubscription(
   return {
     title: translateMessage('subscription.lapsed'),
     detail: deletionScheduledAt
-      ? translateMessage('subscription.deletionDetail', { date: formatLocalDate(deletionScheduledAt, timeZone) })
+      ? translateMessage('subscription.deletionDetail', {
+          date: formatLocalDate(deletionScheduledAt, timeZone),
+        })
       : translateMessage('subscription.lapsedDetail'),
   };
 }

@@ -48,7 +48,9 @@ export function usePurchaseSubscription() {
   const submitPurchases = useSubmitPurchases();
   return useMutation({
     mutationFn: async (productId: string) => {
-      const outcome = await billing.purchaseSubscription(productId, family.id).catch(throwStoreError);
+      const outcome = await billing
+        .purchaseSubscription(productId, family.id)
+        .catch(throwStoreError);
       if (typeof outcome === 'string') return outcome;
       await submitPurchases([outcome]);
       return 'purchased';

@@ -65,7 +65,8 @@ export const accountsMessages = {
   'pairing.done': '{name}’s device is paired',
 
   'password.reset.title': 'Reset your password',
-  'password.reset.explanation': 'Type the email address that you sign in with, and we’ll send you a code.',
+  'password.reset.explanation':
+    'Type the email address that you sign in with, and we’ll send you a code.',
   'password.reset.sendCode': 'Email me a code',
   'password.reset.codeSent': 'If {email} has an account, we’ve emailed it a 6-digit code.',
   'password.reset.submit': 'Save and sign in',
@@ -79,14 +80,16 @@ export const accountsMessages = {
   'join.title': 'Join your family',
   'join.explanation': 'Use the address that your invitation was sent to, and the code inside it.',
   'join.submit': 'Join the family',
-  'join.invalidCode': 'That email and code don’t match a current invitation. Check both, or ask for a new one.',
+  'join.invalidCode':
+    'That email and code don’t match a current invitation. Check both, or ask for a new one.',
 
   'devices.title': 'Devices',
   'devices.current': 'This device',
   'devices.detail': '{name} · since {date}',
   'devices.removeLabel': 'Remove {name} from {device}',
   'devices.removeTitle': 'Remove {name} from {device}?',
-  'devices.removeChild': '{name} is signed out there straight away, and needs a new code to get back in. Anything still waiting to sync on it is lost.',
+  'devices.removeChild':
+    '{name} is signed out there straight away, and needs a new code to get back in. Anything still waiting to sync on it is lost.',
   'devices.removeParent': '{name} is signed out there straight away, and it gets no more alerts.',
   'devices.removeConfirm': 'Remove device',
   'devices.pair': 'Pair a device',
@@ -97,10 +100,12 @@ export const accountsMessages = {
   'parents.coparent': 'Co-parent',
   'parents.detail': '{role} · {email}',
   'parents.emptyTitle': 'Share the load',
-  'parents.emptyMessage': 'A co-parent can approve chores, run Payday and get alerts on their own phone.',
+  'parents.emptyMessage':
+    'A co-parent can approve chores, run Payday and get alerts on their own phone.',
   'parents.ownerOnly': 'Only the owner can invite or remove a co-parent.',
   'parents.invite': 'Invite a co-parent',
-  'parents.inviteExplanation': 'We’ll email them a code that works once, for 7 days. They’ll see everything that you see, including alerts.',
+  'parents.inviteExplanation':
+    'We’ll email them a code that works once, for 7 days. They’ll see everything that you see, including alerts.',
   'parents.inviteSubmit': 'Send invitation',
   'parents.inviteSent': 'Invitation sent',
   'parents.invitations': 'Invited',
@@ -109,14 +114,16 @@ export const accountsMessages = {
   'parents.cancelInvitation': 'Cancel invitation',
   'parents.removeLabel': 'Remove {name}',
   'parents.removeTitle': 'Remove {name}?',
-  'parents.removeMessage': '{name}’s account is deleted, and they are signed out everywhere. What they approved and paid stays as it is.',
+  'parents.removeMessage':
+    '{name}’s account is deleted, and they are signed out everywhere. What they approved and paid stays as it is.',
   'parents.removeConfirm': 'Remove co-parent',
 
   'errors.email_code_limit_reached': {
     one: 'That’s too many tries for this address. Please try again in an hour.',
     other: 'That’s too many tries for this address. Please try again in {count} hours.',
   },
-  'errors.coparent_limit_reached': 'A family can have up to {limit} co-parents, counting invitations.',
+  'errors.coparent_limit_reached':
+    'A family can have up to {limit} co-parents, counting invitations.',
   'errors.already_in_family': 'That person is already a parent in your family.',
   'errors.invalid_credentials': 'That email and password don’t match. Please try again.',
   'errors.invalid_password': 'That isn’t your password. Please try again.',

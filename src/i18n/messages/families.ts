@@ -49,7 +49,8 @@ export const familiesMessages = {
   'child.add.title': 'Add a child',
   'child.add.submit': 'Add child',
   'child.add.done': '{name} has joined the family',
-  'family.rateChangeNote': 'Changes apply from the next Payday, including to tokens already earned.',
+  'family.rateChangeNote':
+    'Changes apply from the next Payday, including to tokens already earned.',
   'family.saved': 'Changes saved',
 
   'errors.currency_locked': 'The currency can’t change now that money has been recorded.',

@@ -10,29 +10,36 @@ export const privacyMessages = {
   'privacy.consent.give': 'Give consent',
   'privacy.consent.withdraw': 'Withdraw consent',
   'privacy.consent.withdrawTitle': 'Withdraw your consent?',
-  'privacy.consent.withdrawMessage': 'Your children are signed out straight away, and we collect nothing more from them. What is already stored stays until you delete it. You can consent again later.',
+  'privacy.consent.withdrawMessage':
+    'Your children are signed out straight away, and we collect nothing more from them. What is already stored stays until you delete it. You can consent again later.',
   'privacy.consent.withdrawConfirm': 'Withdraw and sign them out',
 
   'privacy.export.action': 'Export',
   'privacy.export.title': 'Export {name}’s data',
-  'privacy.export.message': 'You get one ZIP file with everything stored about {name}, including photos, Memory Jar entries and Compass chats. We’ll tell {name} that you saved a copy.',
+  'privacy.export.message':
+    'You get one ZIP file with everything stored about {name}, including photos, Memory Jar entries and Compass chats. We’ll tell {name} that you saved a copy.',
   'privacy.export.confirm': 'Export and share',
   'privacy.deletion.label': 'Delete {name}’s profile',
   'privacy.deletion.title': 'Delete {name}’s profile?',
-  'privacy.deletion.message': '{name}’s balances, history, photos, business, Memory Jar and Compass chats are deleted for good. Export first if you want a copy.',
+  'privacy.deletion.message':
+    '{name}’s balances, history, photos, business, Memory Jar and Compass chats are deleted for good. Export first if you want a copy.',
   'privacy.deletion.confirm': 'Delete for good',
   'privacy.family.explanation': 'Deletes every child’s data and every parent’s account.',
   'privacy.family.action': 'Delete family',
   'privacy.family.title': 'Delete your family?',
-  'privacy.family.message': 'Everything is deleted for good, and everyone is signed out. This doesn’t cancel a subscription, so cancel that in the App Store or Google Play.',
-  'privacy.account.explanation': 'Takes you out of this family. Only the owner can delete a child or the family.',
+  'privacy.family.message':
+    'Everything is deleted for good, and everyone is signed out. This doesn’t cancel a subscription, so cancel that in the App Store or Google Play.',
+  'privacy.account.explanation':
+    'Takes you out of this family. Only the owner can delete a child or the family.',
   'privacy.account.action': 'Delete my account',
   'privacy.account.title': 'Delete your account?',
-  'privacy.account.message': 'You are signed out everywhere and get no more alerts. The family carries on. If you pay for the subscription, cancel it in the App Store or Google Play.',
+  'privacy.account.message':
+    'You are signed out everywhere and get no more alerts. The family carries on. If you pay for the subscription, cancel it in the App Store or Google Play.',
 
   'privacy.notice.title': '{name} saved a copy of your things',
   'privacy.notice.unknownParent': 'Your grown-up',
-  'privacy.notice.message': 'The copy was made on {date}. It has your chores, money, photos, Memory Jar and saved Compass chats. We always tell you when this happens.',
+  'privacy.notice.message':
+    'The copy was made on {date}. It has your chores, money, photos, Memory Jar and saved Compass chats. We always tell you when this happens.',
   'privacy.notice.confirm': 'OK',
 
   'privacy.parent.title': 'Privacy notice',
@@ -67,7 +74,8 @@ export const privacyMessages = {
   'privacy.child.storedText':
     'Your first name, the year you were born and your avatar.\nYour chores, money, business and photos. What you write in your Memory Jar and to Compass.',
   'privacy.child.purpose': 'Why we keep it',
-  'privacy.child.purposeText': 'So your things are here when you come back, and to help keep you safe.',
+  'privacy.child.purposeText':
+    'So your things are here when you come back, and to help keep you safe.',
   'privacy.child.access': 'What your grown-ups see',
   'privacy.child.accessText':
     'They see your chores, money, business and photos.\nTheir app doesn’t show what you write in your Memory Jar or your Compass chats. They can ask for a copy of everything. If they do, we tell you.',
@@ -75,9 +83,11 @@ export const privacyMessages = {
   'privacy.child.compassText':
     'Compass is a computer helper, not a person.\nIf it thinks you might be in danger, it tells your grown-ups, and may show them that message. It tells you what it sent.\nEach week they get a short note about how you seem. It never has your words in it.',
   'privacy.child.never': 'What we never do',
-  'privacy.child.neverText': 'We never show you ads, check where you are or sell your things. Strangers can’t see you or talk to you here.',
+  'privacy.child.neverText':
+    'We never show you ads, check where you are or sell your things. Strangers can’t see you or talk to you here.',
   'privacy.child.retention': 'How long we keep it',
-  'privacy.child.retentionText': 'Compass chats go away after 30 days. Your Memory Jar stays for as long as your family uses Pennyglow.',
+  'privacy.child.retentionText':
+    'Compass chats go away after 30 days. Your Memory Jar stays for as long as your family uses Pennyglow.',
   'privacy.child.rights': 'You can choose',
   'privacy.child.rightsText':
     'You don’t have to use Compass or the Memory Jar. You can delete any memory.\nAsk your grown-up if you want a copy of your things, or want them all deleted.',

@@ -10,7 +10,6 @@ export const settingsMessages = {
   'settings.privateModeDetail': 'Encrypt what your children write',
   'settings.privacyDetail': 'Consent, export and deletion',
   'settings.thisDevice': 'On this device',
-  'settings.reminders': 'Reminders',
   'settings.sound': 'Sounds',
   'settings.appearance': 'Colours',
   'settings.appearance.system': 'Auto',
@@ -21,15 +20,18 @@ export const settingsMessages = {
   'settings.switchProfile': 'Switch profile',
   'settings.switchProfileDetail': 'Locks your side with your password',
   'settings.signOut.title': 'Sign out?',
-  'settings.signOut.message': 'This device will stop getting your alerts. Your family’s information stays in your account.',
-  'settings.signOut.familyKey': 'Keep your Private Mode recovery code. You may need it when you sign in again.',
+  'settings.signOut.message':
+    'This device will stop getting your alerts. Your family’s information stays in your account.',
+  'settings.signOut.familyKey':
+    'Keep your Private Mode recovery code. You may need it when you sign in again.',
   'settings.signOut.confirm': 'Sign out of this device',
 
   'settings.childProfile': 'Profile',
   'settings.compassDetail': 'The computer helper to talk to. The help card stays either way.',
   'settings.childData': 'Export or delete data',
   'settings.pin.title': 'Reset PIN',
-  'settings.pin.explanation': '{name}’s devices stay paired and ask for the new PIN. Nothing waiting to sync is lost.',
+  'settings.pin.explanation':
+    '{name}’s devices stay paired and ask for the new PIN. Nothing waiting to sync is lost.',
   'settings.pin.submit': 'Save new PIN',
   'settings.pin.done': '{name} has a new PIN',
 
