@@ -2,7 +2,13 @@ import { execSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
-import { API_PORT, API_URL, DATABASE_NAME, WEB_PORT } from './e2e/support/environment';
+import {
+  API_PORT,
+  API_URL,
+  DATA_DIRECTORY,
+  DATABASE_NAME,
+  WEB_PORT,
+} from './e2e/support/environment';
 
 const chromiumPath =
   process.env.CHROMIUM_PATH ??
@@ -39,10 +45,9 @@ export default defineConfig({
   },
   webServer: [
     {
-      command: `node --import tsx scripts/e2eServer.ts ${API_PORT}`,
+      command: `node --import tsx scripts/e2eServer.ts ${API_PORT} "${DATA_DIRECTORY}/server.log"`,
       url: `${API_URL}/ready`,
-      env: { DEV_DATABASE_NAME: DATABASE_NAME },
-      stdout: process.env.E2E_SERVER_LOG ? 'pipe' : 'ignore',
+      env: { DEV_DATABASE_NAME: DATABASE_NAME, PYTHONUNBUFFERED: '1' },
       timeout: 180_000,
     },
     {

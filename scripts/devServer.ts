@@ -1,6 +1,7 @@
 /** The processes of the development server, shared by `npm run dev` and the end-to-end tests. */
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import type { Writable } from 'node:stream';
 
 import concurrently from 'concurrently';
 
@@ -22,7 +23,7 @@ export function prepareServer(...flags: string[]): void {
 }
 
 /** Starts the API and the worker. When one ends, or on a signal, both stop. */
-export function startServer(gunicornFlags: string) {
+export function startServer(gunicornFlags: string, outputStream: Writable = process.stdout) {
   const commands = {
     api: `gunicorn ${gunicornFlags} dev.entry:app`,
     worker: `celery --quiet --app dev.entry:celery worker --concurrency 2 --beat --scheduler celery.beat.Scheduler`,
@@ -32,6 +33,6 @@ export function startServer(gunicornFlags: string) {
       name,
       command: `exec ${PYTHON} -m ${command}`,
     })),
-    { cwd: 'server', killOthersOn: ['failure', 'success'] },
+    { cwd: 'server', outputStream, killOthersOn: ['failure', 'success'] },
   );
 }

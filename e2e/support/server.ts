@@ -35,6 +35,7 @@ function readLog(fileName) {
   return lines.map((line) => JSON.parse(line));
 }
 
+export const readServerLog = () => readFileSync(path.join(DATA_DIRECTORY, 'server.log'), 'utf8');
 export const listPushes = () => readLog('pushes.jsonl');
 export const listEmails = (address) =>
   readLog('mail.jsonl').filter(({ recipient }) => recipient === address);

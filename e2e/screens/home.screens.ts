@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+
+import { markCelebrationsSeen } from '../support/celebrations';
+import { approveCompletion, createChore, earnTokens, submitCompletion } from '../support/chores';
+import { createFamily, getWeekday, MAYA, THEO } from '../support/family';
+import { enterPairingCode, expect, getButton, getText, signIn, test } from '../support/fixtures';
+import { captureLoadingAndError, captureScreen } from '../support/screenshots';
+import { lapseFamily, runSql } from '../support/server';
+
+async function createActiveFamily({ children = [MAYA, THEO], settings = {}, savings = 3850 } = {}) {
+  const family = await createFamily({ children, settings });
+  const [child] = family.children;
+  await createChore(family, { title: 'Feed Biscuit', icon: 'pet', tokens: 10 });
+  await submitCompletion(
+    child,
+    await createChore(family, { childIds: family.children.map(({ id }) => id) }),
+  );
+  const reading = await createChore(family, {
+    title: 'Read for 20 minutes',
+    icon: 'book',
+    tokens: 85,
+  });
+  await approveCompletion(family, await submitCompletion(child, reading));
+  await earnTokens(family, family.children.at(-1), 60);
+  for (const [account, amount] of Object.entries({
+    everyday: Math.round(savings * 0.37),
+    savings,
+  })) {
+    await family.api.post(`/children/${child.id}/gifts`, {
+      id: randomUUID(),
+      account,
+      amount,
+      sender: 'Gran',
+    });
+  }
+  await markCelebrationsSeen(child);
+  return family;
+}
+
+async function captureHomes({ openParentDevice, openChildDevice }, family, state: string) {
+  const [parentPage, childPage] = [await openParentDevice(family), await openChildDevice(family)];
+  await expect(parentPage.getByTestId('child-card').first()).toBeVisible();
+  await captureScreen(parentPage, `home/parent-${state}`);
+  await expect(getText(childPage, 'Feed Biscuit')).toBeVisible();
+  await captureScreen(childPage, `home/child-${state}`);
+  return { parentPage, childPage };
+}
+
+test('an ordinary day, then offline', async ({ openParentDevice, openChildDevice }) => {
+  const { parentPage, childPage } = await captureHomes(
+    { openParentDevice, openChildDevice },
+    await createActiveFamily(),
+    'filled',
+  );
+  await parentPage.getByTestId('child-card').last().click();
+  await captureScreen(parentPage, 'home/detail');
+  await getButton(parentPage, 'Back').click();
+  for (const [role, page] of Object.entries({ parent: parentPage, child: childPage })) {
+    await page.context().setOffline(true);
+    await expect(getText(page, 'Offline – changes will sync')).toBeVisible();
+    await captureScreen(page, `home/${role}-offline`);
+  }
+});
+
+test('Payday in gold', async ({ openParentDevice, openChildDevice }) => {
+  const family = await createActiveFamily({ settings: { paydayWeekday: getWeekday() } });
+  await captureHomes({ openParentDevice, openChildDevice }, family, 'gold');
+});
+
+test('lapsed', async ({ openParentDevice, openChildDevice }) => {
+  const family = await createActiveFamily();
+  await lapseFamily(family);
+  await captureHomes({ openParentDevice, openChildDevice }, family, 'lapsed');
+});
+
+test('long names and large amounts', async ({ openParentDevice, openChildDevice }) => {
+  const family = await createActiveFamily({
+    children: [{ ...MAYA, name: 'Maximiliana-Oluwadamilola' }],
+    settings: { name: 'The Featherstonehaugh-Wolfeschlegel Household', rateAmount: 500_000 },
+    savings: 99_999_999,
+  });
+  await captureHomes({ openParentDevice, openChildDevice }, family, 'long');
+});
+
+test('loading, failure and no chores', async ({ family, openDevice }) => {
+  const [parentPage, childPage] = [await openDevice(), await openDevice()];
+  await captureLoadingAndError(parentPage, 'home/parent', /^\/home\//, () =>
+    signIn(parentPage, family.email),
+  );
+  const { code } = await family.api.post('/pair/code', { childId: family.children[0].id });
+  await getButton(childPage, 'I’m a kid with a code').click();
+  await captureScreen(childPage, 'onboarding/claim-code');
+  await captureLoadingAndError(childPage, 'home/child', /^\/home\//, () =>
+    enterPairingCode(childPage, code),
+  );
+  await expect(getText(childPage, 'Savings')).toBeVisible();
+  await captureScreen(childPage, 'home/child-empty');
+});
+
+test('pairing and consent', async ({ family, openParentDevice }) => {
+  const page = await openParentDevice(family);
+  await page.getByTestId('child-card').click();
+  await getButton(page, 'Pair a device').click();
+  await expect(page.getByTestId('pairing-code')).toBeVisible();
+  await captureScreen(page, 'onboarding/pair-device');
+  await runSql('UPDATE family SET consented_at = NULL WHERE id = :id', { id: family.id });
+  await page.reload();
+  await page.getByTestId('child-card').click();
+  await getButton(page, 'Pair a device').click();
+  await expect(getButton(page, 'Email me a consent code')).toBeVisible();
+  await captureScreen(page, 'onboarding/consent');
+});

@@ -1,0 +1,56 @@
+import pytest
+
+from tests.factories.chores import create_chore, create_completion
+from tests.factories.families import create_child
+from tests.factories.wellbeing import create_alert
+from tests.support import record_statements
+
+
+def count_statements(client, path):
+    client.get(path)  # The first read of a date settles the streaks.
+    with record_statements() as statements:
+        client.get(path)
+    return len(statements)
+
+
+def test_new_family_has_no_chores(parent_client, child):
+    assert parent_client.get("/home/parent").json["hasChores"] is False
+
+
+def test_parent_home_counts_pending_chores(parent_client, child):
+    create_completion(child)
+
+    assert parent_client.get("/home/parent").json["approvals"]["choreCount"] == 1
+
+
+def test_parent_home_lists_open_alerts(parent_client, child):
+    alert = create_alert(child)
+
+    assert parent_client.get("/home/parent").json["alerts"]["items"][0]["id"] == str(alert.id)
+
+
+def test_parent_home_marks_children_without_a_device(parent_client, family, child_client):
+    create_child(family, name="Theo")
+
+    overviews = parent_client.get("/home/parent").json["children"]
+
+    assert {item["child"]["name"]: item["hasDevice"] for item in overviews} == {
+        "Maya": True,
+        "Theo": False,
+    }
+
+
+def test_child_home_omits_chores_of_a_sibling(child_client, family):
+    create_chore(create_child(family, name="Theo"))
+
+    assert child_client.get("/home/child").json["agenda"]["occurrences"] == []
+
+
+@pytest.mark.parametrize("sibling_count", [0, 3])
+def test_home_statement_counts(parent_client, child_client, family, child, sibling_count):
+    create_completion(child)
+    for _ in range(sibling_count):
+        create_completion(create_child(family))
+
+    assert count_statements(child_client, "/home/child") == 4
+    assert count_statements(parent_client, "/home/parent") == 9
