@@ -1,3 +1,5 @@
+import './viewShot.css';
+
 import { browserSharing } from './sharing';
 
 import type { Printing } from '@/services/printing';

@@ -2247,7 +2247,7 @@ export interface components {
          * CardColor
          * @enum {string}
          */
-        CardColor: "ocean" | "forest" | "plum" | "brick" | "midnight" | "sunshine" | "rose" | "mint";
+        CardColor: "ocean" | "forest" | "plum" | "brick" | "midnight" | "berry" | "sunshine" | "tangerine" | "rose" | "lilac" | "sky" | "mint";
         /**
          * CardIcon
          * @enum {string}

@@ -8,7 +8,11 @@ export const cardColors = {
   plum: { background: '#663B78', text: LIGHT_TEXT },
   brick: { background: '#933C16', text: LIGHT_TEXT },
   midnight: { background: '#2B3152', text: LIGHT_TEXT },
+  berry: { background: '#962A52', text: LIGHT_TEXT },
   sunshine: { background: '#F9C440', text: DARK_TEXT },
+  tangerine: { background: '#F8A664', text: DARK_TEXT },
   rose: { background: '#F6AFA6', text: DARK_TEXT },
+  lilac: { background: '#D3B8E6', text: DARK_TEXT },
+  sky: { background: '#A5D2EC', text: DARK_TEXT },
   mint: { background: '#A9DCC0', text: DARK_TEXT },
 } as const;

@@ -17,8 +17,12 @@ class CardColor(enum.StrEnum):
     PLUM = "plum"
     BRICK = "brick"
     MIDNIGHT = "midnight"
+    BERRY = "berry"
     SUNSHINE = "sunshine"
+    TANGERINE = "tangerine"
     ROSE = "rose"
+    LILAC = "lilac"
+    SKY = "sky"
     MINT = "mint"
 
 

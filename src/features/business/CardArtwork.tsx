@@ -49,7 +49,6 @@ export function CardArtwork({ design, avatar, width }: CardProps & { width: numb
         <View style={{ gap: 2 * scale }}>
           <Text
             allowFontScaling={false}
-            numberOfLines={3}
             className="font-heading"
             style={createTextStyle(getNameSize(design.name), 1.15)}
           >
@@ -58,7 +57,6 @@ export function CardArtwork({ design, avatar, width }: CardProps & { width: numb
           {tagline !== '' && (
             <Text
               allowFontScaling={false}
-              numberOfLines={3}
               className="font-regular"
               style={createTextStyle(tagline.length <= 36 ? 15 : 12, 1.25)}
             >

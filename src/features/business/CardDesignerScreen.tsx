@@ -57,14 +57,6 @@ export function CardDesignerScreen({ navigation, route }: ScreenProps<'CardDesig
       }
     >
       <CardPreview design={design} avatar={avatar} />
-      <ColorChoice
-        value={design.color}
-        onChange={(color) => form.setValue('color', color, { shouldDirty: true })}
-      />
-      <IconChoice
-        value={design.icon}
-        onChange={(icon) => form.setValue('icon', icon, { shouldDirty: true })}
-      />
       <FormField
         control={form.control}
         name="name"
@@ -78,6 +70,14 @@ export function CardDesignerScreen({ navigation, route }: ScreenProps<'CardDesig
         label={translateMessage('business.card.tagline')}
         hint={translateMessage('business.card.taglineHint')}
         rule={createTextRule(limits.tagline)}
+      />
+      <ColorChoice
+        value={design.color}
+        onChange={(color) => form.setValue('color', color, { shouldDirty: true })}
+      />
+      <IconChoice
+        value={design.icon}
+        onChange={(icon) => form.setValue('icon', icon, { shouldDirty: true })}
       />
       <View
         ref={artworkRef}

@@ -40,9 +40,8 @@ function createStyles(color: Schemas['CardColor'], page: PrintedDocument['page']
     header > div:first-child { flex: 1; min-width: 0; }
     h1 { margin-bottom: 4pt; font: bold 24pt/1.15 Georgia, serif; }
     h1, p, dd, td:first-child { overflow-wrap: anywhere; }
-    dl { display: flex; gap: 20pt; align-items: center; padding: 22pt 12pt; }
+    dl { display: flex; gap: 28pt; padding: 22pt 12pt; }
     dl > div:first-child { flex: 1; min-width: 0; }
-    dl > div { align-self: flex-start; }
     dd { font-size: 12pt; font-weight: bold; }
     dt, th, footer { color: ${theme.textSecondary}; }
     dt, th, .label { font-size: 8.5pt; font-weight: bold; letter-spacing: 0.08em;
