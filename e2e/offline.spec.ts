@@ -1,6 +1,12 @@
-import { backdateChore, createChore, getChoreRow, submitCompletion } from './support/chores';
+import {
+  backdateChore,
+  createChore,
+  earnTokens,
+  getChoreRow,
+  submitCompletion,
+} from './support/chores';
 import { API_PORT, API_URL } from './support/environment';
-import { getDate } from './support/family';
+import { createFamily, getDate, getWeekday } from './support/family';
 import { expect, getButton, getText, openTab, test } from './support/fixtures';
 import { listMediaFiles } from './support/media';
 import { addMemory, createMemory, listMemories } from './support/memories';
@@ -153,4 +159,17 @@ test('money actions are disabled offline, with the reason', async ({ family, ope
 
   await expect(getButton(page, 'Move')).toBeDisabled();
   await expect(getText(page, 'You need to be online to do this.').first()).toBeVisible();
+});
+
+test('Payday is disabled offline, with the reason', async ({ openParentDevice }) => {
+  const family = await createFamily({ settings: { paydayWeekday: getWeekday() } });
+  await earnTokens(family, family.children[0], 100);
+  const page = await openParentDevice(family);
+  await getButton(page, 'Run Payday').click();
+  await expect(getButton(page, 'Pay £10.00')).toBeEnabled();
+
+  await page.context().setOffline(true);
+
+  await expect(getButton(page, 'Pay £10.00')).toBeDisabled();
+  await expect(getText(page, 'You need to be online to do this.').last()).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { markCelebrationsSeen } from '../support/celebrations';
 import { getDate } from '../support/family';
 import { expect, getButton, getField, getText, openTab, test } from '../support/fixtures';
 import { denyCamera, expectLoadedImage, pressShutter } from '../support/media';
@@ -44,7 +45,7 @@ test('a child browses the jar', async ({ family, openChildDevice, openParentDevi
   await createMemory(child, LONG_TEXT, { kind: 'moment', date: getDate(-8) });
   await createMemory(child, 'My warm bed when it rains', { date: getDate(-3) });
   await createMemory(child, 'I scored my first goal!', { kind: 'moment', date: getDate(-1) });
-  await runSql('DELETE FROM celebration WHERE child_id = :id', { id: child.id });
+  await markCelebrationsSeen(child);
   const page = await openChildDevice(family);
   await addMemory(page, 'Biscuit in the snow', { hasPhoto: true });
   await addMemory(page, 'Gran taught me to make pancakes');

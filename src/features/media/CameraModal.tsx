@@ -42,14 +42,20 @@ export function CameraModal({ onCapture, onClose }: CameraModalProps) {
 
   return (
     <FullScreenModal title={translateMessage('media.camera.title')} onClose={onClose}>
-      <View className="mx-3 flex-1 overflow-hidden rounded-card bg-surface">
-        <CameraView
-          ref={cameraRef}
-          facing={facing}
-          style={{ flex: 1 }}
-          onCameraReady={() => setIsReady(true)}
-          onMountError={() => setHasFailed(true)}
-        />
+      <View className="flex-1 justify-center px-3">
+        {/* The sensor's shape, so that the preview shows all that the photo will. */}
+        <View
+          className="w-full max-w-content shrink self-center overflow-hidden rounded-card bg-surface"
+          style={{ aspectRatio: 3 / 4 }}
+        >
+          <CameraView
+            ref={cameraRef}
+            facing={facing}
+            style={{ flex: 1 }}
+            onCameraReady={() => setIsReady(true)}
+            onMountError={() => setHasFailed(true)}
+          />
+        </View>
       </View>
       <View className="gap-3 px-5 py-4">
         {hasFailed && <Notice variant="error" message={translateMessage('media.camera.failed')} />}

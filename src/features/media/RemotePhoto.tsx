@@ -54,7 +54,8 @@ export function RemotePhoto({
         key={photo.id}
         {...imageProps}
         isThumbnail={!isFullSize}
-        contentFit="cover"
+        // A crop could hide something from the parent who decides on the photo.
+        contentFit={photo.state === 'pending' ? 'contain' : 'cover'}
       />
     </View>
   );

@@ -53,7 +53,7 @@ export function MemoryCard({ memory, onPress }: MemoryCardProps) {
           </View>
         ) : (
           <Text
-            variant={text.length > maxHeadingLength ? 'label' : 'heading'}
+            variant={text.length > maxHeadingLength ? 'body' : 'heading'}
             numberOfLines={isTile ? MAX_TILE_LINE_COUNT : undefined}
           >
             {text}

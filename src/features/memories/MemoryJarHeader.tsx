@@ -40,7 +40,7 @@ export function MemoryJarHeader({ totalCount, isPicking, onPick }: MemoryJarHead
           />
         )}
       </View>
-      {hasEntries && <MemoryJarIllustration size={width < NARROW_WIDTH ? 96 : 132} />}
+      {hasEntries && <MemoryJarIllustration size={width < NARROW_WIDTH ? 78 : 132} />}
     </View>
   );
 }

@@ -6,7 +6,6 @@ import { hasErrorCode } from '@/api/errors';
 import { useFamilyCipher } from '@/auth/familyCipher';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { WriteButton } from '@/features/shared/WriteButton';
-import { formatDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { useOfflineQueue } from '@/offline/OfflineQueueProvider';
 import { Button } from '@/ui/Button';
@@ -29,9 +28,7 @@ interface MemorySheetProps {
 export function MemorySheet({ memory, onPickAnother, isPicking, onClose }: MemorySheetProps) {
   const isUnreadable = useFamilyCipher().decodeText(memory.id, memory) === null;
   const [isConfirming, setIsConfirming] = useState(false);
-  const title = onPickAnother
-    ? translateMessage('memories.picked')
-    : formatDate(memory.date, 'withYear');
+  const title = translateMessage(onPickAnother ? 'memories.picked' : 'memories.detail');
 
   return (
     <Sheet title={title} onClose={onClose}>

@@ -20,7 +20,7 @@ export function PhotoApprovalCard({ approval }: { approval: Schemas['PhotoApprov
       onApprove={(note) => decidePhoto({ action: 'approve', note })}
       onReject={(note) => decidePhoto({ action: 'reject', note })}
     >
-      <RemotePhoto photo={approval.photo} label={title} height={180} />
+      <RemotePhoto photo={approval.photo} label={title} height={240} />
     </ApprovalCard>
   );
 }

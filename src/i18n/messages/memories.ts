@@ -10,6 +10,7 @@ export const memoriesMessages = {
   'memories.pick': 'Pick one for me',
   'memories.pickAnother': 'Pick another',
   'memories.picked': 'Remember this?',
+  'memories.detail': 'From your jar',
   'memories.saved': 'It’s in your jar!',
   'memories.kind.gratitude': 'Thankful',
   'memories.kind.moment': 'Moment',
