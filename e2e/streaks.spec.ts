@@ -11,6 +11,7 @@ import {
 
 async function restartApp(childPage) {
   await childPage.reload();
+  await getButton(childPage, 'Maya').click();
   await typeDigits(childPage, PIN);
 }
 

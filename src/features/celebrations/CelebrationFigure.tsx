@@ -1,7 +1,10 @@
+import { useWindowDimensions } from 'react-native';
+
 import { Text } from '@/ui/Text';
 import { useCountUp } from '@/ui/useCountUp';
 
-const MAX_HERO_LENGTH = 9;
+/** The window width that each character needs at the hero size, gutters included. */
+const WIDTH_PER_CHARACTER = 35;
 
 interface CelebrationFigureProps {
   value: number;
@@ -10,7 +13,8 @@ interface CelebrationFigureProps {
 
 /** The large figure of a celebration, counting up from zero. */
 export function CelebrationFigure({ value, formatValue }: CelebrationFigureProps) {
-  const isLong = formatValue(value).length > MAX_HERO_LENGTH;
+  const { width } = useWindowDimensions();
+  const isLong = formatValue(value).length * WIDTH_PER_CHARACTER > width;
   return (
     <Text
       variant={isLong ? 'amountLarge' : 'amountHero'}

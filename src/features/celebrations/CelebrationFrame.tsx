@@ -25,6 +25,8 @@ import { Text } from '@/ui/Text';
 import { Sunburst } from '@/ui/illustrations/Sunburst';
 
 const SHORT_WINDOW_HEIGHT = 700;
+/** Puts the scene on the centre of the Sunburst. */
+const SCENE_TOP = 85;
 const BACKGROUND_CLASS_NAMES: Record<Schemas['CelebrationKind'], string> = {
   approval: 'bg-tint-yellow',
   bonus: 'bg-tint-blue',
@@ -73,11 +75,15 @@ export function CelebrationFrame({
           style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
         >
           <Sunburst />
-          <ScrollView contentContainerClassName="w-full max-w-content grow justify-center self-center px-5 py-3">
+          <ScrollView contentContainerClassName="w-full max-w-content self-center px-5 pb-3">
             <View
               aria-hidden
               className="items-center justify-center"
-              style={isShort ? { height: 190, transform: [{ scale: 0.72 }] } : { height: 290 }}
+              style={
+                isShort
+                  ? { height: 200, marginTop: 24, transform: [{ scale: 0.72 }] }
+                  : { height: 290, marginTop: Math.max(0, SCENE_TOP - insets.top) }
+              }
             >
               <Scene />
             </View>

@@ -3,7 +3,7 @@ export const streaksMessages = {
   'streaks.title.parent': '{name}’s streak',
   'streaks.length': '{count}-day streak',
   'streaks.none.child': 'Start a streak',
-  'streaks.none.parent': 'No streak yet',
+  'streaks.none.parent': 'No streak right now',
   'streaks.days': { one: '{count} day', other: '{count} days' },
   'streaks.best': { one: 'Best ever: {count} day', other: 'Best ever: {count} days' },
   'streaks.hint.start': 'A chore or a memory lights the flame',
