@@ -4,3 +4,4 @@ worker_class = "gevent"
 worker_connections = 5000
 keepalive = 75
 graceful_timeout = 5
+control_socket_disable = True

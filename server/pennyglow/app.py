@@ -79,5 +79,7 @@ def _create_flask_config(settings: Settings) -> dict[str, object]:
             "subprotocols": [SUBPROTOCOL],
             "max_message_size": MAX_FRAME_BYTES,
             "ping_interval": 25,
+            # The token is not a cookie, so another site cannot make a browser send it.
+            "cors_allowed_origins": ["*"],
         },
     }
