@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+import { strFromU8, unzipSync } from 'fflate';
 
 import { PASSWORD } from './support/family';
 import { expect, getButton, getField, getText, openTab, test } from './support/fixtures';
@@ -187,4 +190,20 @@ test('a parent who lost the key starts a new one', async ({ family, openParentDe
   await getButton(page, 'Start a new key').click();
 
   await expect(getButton(page, 'Share the key with a device')).toBeVisible();
+});
+
+test('the export is decrypted on the device', async ({ family, openParentDevice }) => {
+  await createMemory(family.children[0], TEXT);
+  const page = await openParentDevice(family);
+  await enablePrivateMode(page);
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Privacy and data/).click();
+  await getButton(page, 'Export Maya’s data').click();
+  const download = page.waitForEvent('download');
+
+  await getField(page, 'Password').fill(PASSWORD);
+  await getButton(page, 'Export and share').click();
+
+  const files = unzipSync(readFileSync(await (await download).path()));
+  expect(JSON.parse(strFromU8(files['data/memory_entry.json']))).toMatchObject([{ text: TEXT }]);
 });

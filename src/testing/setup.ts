@@ -14,7 +14,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@shopify/flash-list', () => jest.requireActual('@shopify/flash-list'));
+// jestSetup supplies layout measurements, but its mock of the package itself has no FlashList.
+jest.doMock('@shopify/flash-list', () => jest.requireActual('@shopify/flash-list'));
 jest.mock('expo-localization', () => ({
   getLocales: () => [
     { languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB', currencyCode: 'GBP' },

@@ -12,6 +12,7 @@ import { FamilyPaydayCard } from '@/features/payday/PaydayCards';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { WriteButton } from '@/features/shared/WriteButton';
 import { FamilyStreakBadge } from '@/features/streaks/FamilyStreakBadge';
+import { TrialEndingCard } from '@/features/subscriptions/TrialEndingCard';
 import { AlertCard } from '@/features/wellbeing/AlertCard';
 import { formatDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
@@ -47,6 +48,7 @@ function ParentHome({ home }: { home: Schemas['ParentHomeResponse'] }) {
         <AlertCard key={alert.id} alert={alert} />
       ))}
       <ApprovalsCard counts={home.approvals} />
+      <TrialEndingCard />
       {!home.hasChores && <FirstChorePrompt />}
       {hasPayday && <FamilyPaydayCard status={home.payday} />}
       <SectionHeader
