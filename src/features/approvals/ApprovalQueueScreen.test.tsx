@@ -34,7 +34,7 @@ test('a rejection sends its note', async () => {
   await pressButton('Reject: bed');
   await userEvent.paste(screen.getByLabelText('Note (optional)'), 'Bed not made');
 
-  await pressButton('Reject');
+  await userEvent.press(screen.getByLabelText('Reject'));
 
   await waitFor(() => expect(requests.at(-1)?.body).toEqual({ note: 'Bed not made' }));
 });
@@ -44,7 +44,7 @@ test('a failed rejection keeps the note', async () => {
   await pressButton('Reject: bed');
   await userEvent.paste(screen.getByLabelText('Note (optional)'), 'Bed not made');
 
-  await pressButton('Reject');
+  await userEvent.press(screen.getByLabelText('Reject'));
 
   await screen.findByText(/can’t reach Pennyglow/);
   expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Bed not made');
