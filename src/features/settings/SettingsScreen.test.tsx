@@ -1,0 +1,59 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { ChildSettingsScreen } from './ChildSettingsScreen';
+import { EditChildScreen } from './EditChildScreen';
+import { ProfileSync } from './ProfileSync';
+import { SettingsScreen } from './SettingsScreen';
+
+import { usePreferences } from '@/services/preferences';
+import { createErrorResponse } from '@/testing/fakeServer';
+import { ADA, MAYA, renderScreen } from '@/testing/renderScreen';
+
+test('the appearance choice is stored for the device', async () => {
+  await renderScreen(ChildSettingsScreen, { role: 'child' });
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  expect(usePreferences.getState().appearance).toBe('dark');
+});
+
+test('switching profile locks the parent’s side', async () => {
+  const { profileStore } = await renderScreen(SettingsScreen);
+
+  await userEvent.press(screen.getByText('Switch profile'));
+
+  await waitFor(() => expect(profileStore.findProfile(ADA.id).isLocked).toBe(true));
+});
+
+test('a failed sign-out keeps the profile and says why', async () => {
+  const { profileStore } = await renderScreen(SettingsScreen);
+
+  await userEvent.press(screen.getByText('Sign out'));
+  await userEvent.press(screen.getByText('Sign out of this device'));
+
+  await screen.findByText(/can’t reach Pennyglow/);
+  expect(profileStore.findProfile(ADA.id)).toBeDefined();
+});
+
+test('a failed Compass change leaves the switch as it was', async () => {
+  await renderScreen(EditChildScreen, {
+    params: { childId: MAYA.id },
+    routes: {
+      [`PUT /children/${MAYA.id}/compass-access`]: createErrorResponse('internal_error', 500),
+    },
+  });
+
+  fireEvent(screen.getByLabelText('Compass'), 'valueChange', false);
+
+  await screen.findByText(/Something went wrong/);
+  expect(screen.getByRole('switch')).toBeChecked();
+});
+
+test('an edited name reaches the stored profile', async () => {
+  const { profileStore } = await renderScreen(ProfileSync, {
+    role: 'child',
+    family: { children: [{ ...MAYA, name: 'Mae' }] },
+  });
+
+  await waitFor(() => expect(profileStore.findProfile(MAYA.id).name).toBe('Mae'));
+});
