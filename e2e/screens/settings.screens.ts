@@ -149,7 +149,7 @@ test('a child sees an export notice and their profile', async ({ family, openChi
   await expect(getButton(page, 'OK')).toBeVisible();
   await captureScreen(page, 'privacy/export-notice');
   await getButton(page, 'OK').click();
-  await getButton(page, /profile/i).click();
+  await getButton(page, 'My profile').click();
   await captureScreen(page, 'settings/child-profile');
   await getButton(page, /^Your privacy/).click();
   await captureScreen(page, 'privacy/child-notice');

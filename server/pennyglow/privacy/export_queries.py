@@ -1,4 +1,4 @@
-"""The queries of an export. They follow foreign keys, so a new table is covered without a change."""
+"""The queries of an export. They follow foreign keys, so they cover any new table."""
 
 import re
 from collections.abc import Iterator

@@ -26,7 +26,7 @@ photos/   The photos. Each is named after its id in data/photo.json.
 
 Amounts are in {currency} with the decimal point left out: 150 means {example_amount}.
 Each time includes its offset from UTC.
-"sealed_text" and "sealed_excerpt" hold text that Private Mode encrypted with your family's key.
+"sealed_text" and "sealed_excerpt" hold Private Mode text that your device had no key for.
 Passwords, PINs and sign-in details are never included.
 """
 

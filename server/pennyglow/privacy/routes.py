@@ -1,4 +1,5 @@
 import uuid
+from typing import Any
 
 from flask import Response, send_file
 
@@ -18,7 +19,7 @@ from pennyglow.api.rate_limits import limit_authentication_rate
 from pennyglow.privacy import deletion, exports
 from pennyglow.privacy.schemas import UnseenExportResponse
 
-ARCHIVE_SCHEMA = {"type": "string", "format": "binary"}
+ARCHIVE_SCHEMA: dict[str, Any] = {"type": "string", "format": "binary"}
 
 blueprint = FeatureBlueprint("privacy", __name__)
 

@@ -3,8 +3,10 @@ import { useMutation } from '@tanstack/react-query';
 import { createApiClient, unwrapResponse } from '@/api/client';
 import { useConnection } from '@/api/connection';
 import { useApiMutation, useApiQuery } from '@/api/hooks';
+import { decryptArchive } from '@/auth/decryptArchive';
+import { useFamilyCipher } from '@/auth/familyCipher';
 import { useProfile, useProfileStore } from '@/auth/profileHooks';
-import { useSession, useToday } from '@/auth/session';
+import { useFamily, useSession, useToday } from '@/auth/session';
 import { useServices } from '@/services/appServices';
 
 // An archive holds years of photos.
@@ -18,6 +20,8 @@ export function useExportChild(childId: string) {
   const { apiUrl, sharing } = useServices();
   const { tokenSource } = useConnection();
   const today = useToday();
+  const { privateKeyId } = useFamily();
+  const cipher = useFamilyCipher();
 
   async function downloadAndShareArchive(password: string): Promise<void> {
     const api = createApiClient(apiUrl, {
@@ -31,7 +35,8 @@ export function useExportChild(childId: string) {
         parseAs: 'arrayBuffer',
       }),
     );
-    const content = new Uint8Array(archive);
+    const bytes = new Uint8Array(archive);
+    const content = privateKeyId ? decryptArchive(bytes, cipher) : bytes;
     await sharing.shareFile({
       name: `pennyglow-${today}.zip`,
       mimeType: 'application/zip',
