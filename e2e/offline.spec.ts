@@ -5,9 +5,10 @@ import {
   getChoreRow,
   submitCompletion,
 } from './support/chores';
+import { openCompass } from './support/compass';
 import { API_PORT, API_URL } from './support/environment';
 import { createFamily, getDate, getWeekday } from './support/family';
-import { expect, getButton, getText, openTab, test } from './support/fixtures';
+import { expect, getButton, getField, getText, openTab, test } from './support/fixtures';
 import { listMediaFiles } from './support/media';
 import { addMemory, createMemory, listMemories } from './support/memories';
 import { countQueuedData, readDeviceStorage, restartApp } from './support/offline';
@@ -172,4 +173,16 @@ test('Payday is disabled offline, with the reason', async ({ openParentDevice })
 
   await expect(getButton(page, 'Pay £10.00')).toBeDisabled();
   await expect(getText(page, 'You need to be online to do this.').last()).toBeVisible();
+});
+
+test('Compass is disabled offline, with the reason', async ({ family, openChildDevice }) => {
+  const page = await openChildDevice(family);
+  await openCompass(page);
+  await getField(page, 'Message to Compass').fill('Hello');
+  await expect(getButton(page, 'Send')).toBeEnabled();
+
+  await page.context().setOffline(true);
+
+  await expect(getText(page, 'Compass needs the internet.')).toBeVisible();
+  await expect(getButton(page, 'Send')).toBeDisabled();
 });

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useFamilyCipher } from '@/auth/familyCipher';
@@ -9,11 +9,13 @@ import { getMemoriesKey } from './queries';
 export function MemoryCacheGuard() {
   const queryClient = useQueryClient();
   const { isPrivateMode, isLocked } = useFamilyCipher();
+  const isRestoring = useIsRestoring();
   useEffect(() => {
+    if (isRestoring) return;
     queryClient.removeQueries({ queryKey: getMemoriesKey(!isPrivateMode) });
     // Plaintext rows that arrived while the key was missing were cached without their text.
     if (isPrivateMode && !isLocked)
       void queryClient.invalidateQueries({ queryKey: getMemoriesKey(true) });
-  }, [queryClient, isPrivateMode, isLocked]);
+  }, [queryClient, isPrivateMode, isLocked, isRestoring]);
   return null;
 }

@@ -44,6 +44,15 @@ function renderJar(
   });
 }
 
+function GuardedJar() {
+  return (
+    <>
+      <MemoryJarScreen />
+      <MemoryCacheGuard />
+    </>
+  );
+}
+
 function queueMemory(overrides = {}) {
   const item = { kind: 'memory', memoryKind: 'moment', text: 'Snow day', sealedText: null };
   const store = new QueueStore('maya-id', createFakePhotoFiles());
@@ -159,7 +168,7 @@ test('pages cached before Private Mode began are removed', async () => {
   );
   screen.unmount();
 
-  await renderJar([], { ...PRIVATE_OPTIONS, Component: MemoryCacheGuard });
+  await renderJar([], { ...PRIVATE_OPTIONS, Component: GuardedJar });
 
   await waitFor(
     async () => expect(await dumpDeviceStorage()).not.toContain(RECORD.text),
