@@ -39,6 +39,7 @@ test('a parent runs Payday on the day', async ({ openParentDevice, openChildDevi
 });
 
 test('a parent has nothing to pay', async ({ family, openParentDevice }) => {
+  await createChore(family);
   const page = await openParentDevice(family);
   await captureLoadingAndError(page, 'payday/preview', /\/payday\/preview$/, () =>
     openPaydayPreview(page),

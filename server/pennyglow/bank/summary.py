@@ -57,9 +57,7 @@ def _get_summary(child: Child) -> BankSummary:
 
 
 def _build_goal_responses(child: Child, weeks: list[WeeklyTotals]) -> list[GoalResponse]:
-    payday_count = sum(week.payday_amount > 0 for week in weeks)
-    regularly_saved = sum(week.regularly_saved for week in weeks)
-    saved_per_payday = regularly_saved // payday_count if payday_count else 0
+    saved_per_payday = _calculate_saved_per_payday(weeks)
     goals = list_active_goals(child)
     progress_list = calculate_goal_progress(child.savings, [goal.target for goal in goals])
     return [
@@ -74,3 +72,11 @@ def _build_goal_responses(child: Child, weeks: list[WeeklyTotals]) -> list[GoalR
         )
         for goal, progress in zip(goals, progress_list, strict=True)
     ]
+
+
+def _calculate_saved_per_payday(weeks: list[WeeklyTotals]) -> int:
+    """Average the weeks that have a Payday or a transfer. Without any Payday, return 0."""
+    if not any(week.payday_amount for week in weeks):
+        return 0
+    amounts = [week.regularly_saved for week in weeks if week.payday_amount or week.regularly_saved]
+    return sum(amounts) // len(amounts)

@@ -53,6 +53,22 @@ def test_estimate_uses_paydays_and_transfers_but_not_gifts(child_client, child):
     assert list_goal_values(child_client, child, "remainingPaydayCount") == [5]
 
 
+def test_estimate_spreads_transfers_over_their_own_weeks(child_client, child, set_time):
+    create_goal(child, target=1000)
+    create_transaction(child, 300, Account.SAVINGS, TransactionType.TRANSFER)
+    set_time("2027-01-22 09:00")
+    create_transaction(child, 100, Account.SAVINGS, TransactionType.AUTOSAVE)
+
+    assert list_goal_values(child_client, child, "remainingPaydayCount") == [3]
+
+
+def test_estimate_is_absent_before_the_first_payday(child_client, child):
+    create_goal(child)
+    create_transaction(child, 300, Account.SAVINGS, TransactionType.TRANSFER)
+
+    assert list_goal_values(child_client, child, "remainingPaydayCount") == [None]
+
+
 def test_new_goal_goes_last(child_client, child):
     create_goal(child)
 

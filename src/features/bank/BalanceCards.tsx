@@ -11,36 +11,45 @@ import { useCountUp } from '@/ui/useCountUp';
 import { ACCOUNT_APPEARANCES, ACCOUNTS } from './appearance';
 import type { Account } from './queries';
 
-const DIGIT_WIDTH = 18;
+const CHARACTER_WIDTHS = { amountLarge: 18.5, amount: 13.5 };
+/** The gutters, the gap and both cards' padding. */
 const HORIZONTAL_SPACING = 116;
 
-/** The two balances side by side, or stacked when the larger one would not fit half the width. */
+type AmountVariant = keyof typeof CHARACTER_WIDTHS;
+
+/** The two balances side by side, or stacked if even the smaller type would not fit. */
 export function BalanceCards({ balances }: { balances: Record<Account, number> }) {
   const { width, fontScale } = useWindowDimensions();
-  const longestText = formatAmount(Math.max(balances.everyday, balances.savings), useFamily());
-  const isStacked =
-    2 * longestText.length * DIGIT_WIDTH * fontScale + HORIZONTAL_SPACING > width + DIGIT_WIDTH;
+  const { length } = formatAmount(Math.max(balances.everyday, balances.savings), useFamily());
+  const canFit = (variant: AmountVariant) =>
+    2 * length * CHARACTER_WIDTHS[variant] * fontScale + HORIZONTAL_SPACING <= width;
+  const variant = canFit('amountLarge') ? 'amountLarge' : 'amount';
+  const isStacked = !canFit(variant);
   return (
     <View className={`gap-3 ${isStacked ? 'flex-col' : 'flex-row'}`}>
       {ACCOUNTS.map((account) => (
         <View key={account} className={isStacked ? '' : 'flex-1'}>
-          <BalanceCard account={account} balance={balances[account]} />
+          <BalanceCard account={account} balance={balances[account]} variant={variant} />
         </View>
       ))}
     </View>
   );
 }
 
-function BalanceCard({ account, balance }: { account: Account; balance: number }) {
+interface BalanceCardProps {
+  account: Account;
+  balance: number;
+  variant: AmountVariant;
+}
+
+function BalanceCard({ account, balance, variant }: BalanceCardProps) {
   const { icon, tint } = ACCOUNT_APPEARANCES[account];
   return (
     <Card tint={tint} testID={`balance-${account}`}>
       <Icon icon={icon} size={26} />
       <View accessible>
         <Text variant="secondary">{translateMessage(`common.${account}`)}</Text>
-        <Text variant="amountLarge" numberOfLines={1} adjustsFontSizeToFit>
-          {formatAmount(useCountUp(balance), useFamily())}
-        </Text>
+        <Text variant={variant}>{formatAmount(useCountUp(balance), useFamily())}</Text>
       </View>
     </Card>
   );

@@ -75,6 +75,8 @@ export function WeeklyCharts({ weeks }: { weeks: InsightsWeek[] }) {
               values={values}
               selectedIndex={selectedIndex}
               color={color}
+              startLabel={translateMessage('bank.chart.start', { count: lastIndex })}
+              endLabel={translateMessage('insights.thisWeek')}
               label={weekLabels
                 .map((label, index) => `${label}: ${formatValue(values[index])}`)
                 .join(', ')}

@@ -30,19 +30,23 @@ export function PaydayLineSummary({ child, line }: PaydayLineSummaryProps) {
 
   return (
     <View className="gap-2.5">
-      <Row
-        leading={<Avatar name={child.avatar} />}
-        title={child.name}
-        subtitle={
-          <View className="flex-row items-center gap-1.5">
-            <TokenIllustration size={17} />
-            <Text variant="secondaryStrong" tone="secondary" className="shrink">
-              {tokenLabel}
-            </Text>
-          </View>
-        }
-        trailing={<Text variant="amount">{formatAmount(line.total, family)}</Text>}
-      />
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+        <View className="grow basis-40">
+          <Row
+            leading={<Avatar name={child.avatar} />}
+            title={child.name}
+            subtitle={
+              <View className="flex-row items-center gap-1.5">
+                <TokenIllustration size={17} />
+                <Text variant="secondaryStrong" tone="secondary" className="shrink">
+                  {tokenLabel}
+                </Text>
+              </View>
+            }
+          />
+        </View>
+        <Text variant="amount">{formatAmount(line.total, family)}</Text>
+      </View>
       {(line.allowance > 0 || line.interest > 0) && (
         <View className="gap-1">
           {sources.map(({ label, amount }) => (

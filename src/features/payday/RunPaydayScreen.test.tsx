@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { createErrorResponse } from '@/testing/fakeServer';
 import { MAYA, renderScreen } from '@/testing/renderScreen';
@@ -39,7 +39,8 @@ test('paying sends the previewed lines and the chosen method', async () => {
   await userEvent.press(await screen.findByRole('radio', { name: 'Jar' }));
   await userEvent.press(screen.getByRole('button', { name: 'Pay £10.00' }));
 
-  await waitFor(() => expect(requests.at(-1).body).toMatchObject({ method: 'jar', lines: [LINE] }));
+  await screen.findByText('Payday is done!');
+  expect(requests.at(-1).body).toMatchObject({ method: 'jar', lines: [LINE] });
 });
 
 test('the method of the latest run is preselected', async () => {
