@@ -2,12 +2,12 @@
 
 import uuid
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from pennyglow.accounts.models import Device, Parent
 from pennyglow.approvals.service import count_pending_approvals
 from pennyglow.chores.agenda import build_chore_agenda, count_chore_progress
-from pennyglow.chores.service import list_active_chores
+from pennyglow.chores.models import Chore
 from pennyglow.database import db
 from pennyglow.families.models import Child, Family
 from pennyglow.families.schemas import ChildProfile
@@ -40,7 +40,7 @@ def build_parent_home(family: Family, parent: Parent) -> ParentHomeResponse:
         approvals=count_pending_approvals(family),
         payday=get_family_payday_status(family),
         family_streak_length=streaks.family_length,
-        has_chores=bool(list_active_chores(family.id)),
+        has_chores=_has_created_chore(family),
         children=[
             ChildOverview(
                 child=ChildProfile.model_validate(child),
@@ -57,3 +57,7 @@ def build_parent_home(family: Family, parent: Parent) -> ParentHomeResponse:
 def _list_paired_child_ids(family: Family) -> set[uuid.UUID]:
     statement = select(Child.id).join(Device).where(Child.family_id == family.id)
     return set(db.session.scalars(statement))
+
+
+def _has_created_chore(family: Family) -> bool:
+    return db.session.execute(select(exists().where(Chore.family_id == family.id))).scalar_one()

@@ -17,6 +17,12 @@ def test_new_family_has_no_chores(parent_client, child):
     assert parent_client.get("/home/parent").json["hasChores"] is False
 
 
+def test_archived_chore_ends_the_first_chore_prompt(parent_client, child):
+    parent_client.delete(f"/chores/{create_chore(child).id}")
+
+    assert parent_client.get("/home/parent").json["hasChores"] is True
+
+
 def test_parent_home_counts_pending_chores(parent_client, child):
     create_completion(child)
 
