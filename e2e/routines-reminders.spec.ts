@@ -34,7 +34,7 @@ test('signing out cancels the reminder', async ({ family, openParentDevice }) =>
 
   await getButton(page, 'Back').click();
   await getButton(page, 'Sign out').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await getButton(page, 'Sign out of this device').click();
 
   await expect.poll(() => listReminders(page)).toEqual([]);
 });
