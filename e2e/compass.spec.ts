@@ -111,3 +111,25 @@ test('a child asks to talk from the PIN screen', async ({ family, openChildDevic
   await expect(getText(page, /We’ve told Ada/)).toBeVisible();
   expect((await family.api.get('/wellbeing')).openAlerts[0].kind).toBe('talk_request');
 });
+
+test('a tapped alert asks for the password while a child’s profile is open', async ({
+  family,
+  openParentDevice,
+}) => {
+  const page = await openParentDevice(family);
+  const deviceId = await waitForPushDevice(family);
+  await page.getByTestId('child-card').click();
+  await getButton(page, /^Pair a device/).click();
+  await getButton(page, /^Share this phone instead/).click();
+  await typeDigits(page, PIN);
+  await openCompass(page);
+  await sendCompassMessage(page, URGENT_TEXT);
+
+  await tapNotification(page, (await waitForPush(deviceId)).data);
+
+  await getField(page, 'Password').fill(PASSWORD);
+  await expect(getText(page, URGENT_TEXT)).toBeHidden();
+  await getField(page, 'Password').press('Enter');
+  await expect(getText(page, 'What to do')).toBeVisible();
+  await expect(getText(page, URGENT_TEXT)).toBeVisible();
+});

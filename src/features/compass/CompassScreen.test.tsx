@@ -2,24 +2,27 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { openEnvelope, sealEnvelope } from '@/auth/envelope';
 import { FamilyKeysContext } from '@/auth/familyCipher';
+import { FAMILY_KEY, PRIVATE_FAMILY } from '@/testing/privateMode';
 import { MAYA, renderScreen } from '@/testing/renderScreen';
 import { SocketProvider, startSocketServer } from '@/testing/socketServer';
 
 import { CompassScreen } from './CompassScreen';
 
-const KEY = { id: '0a1b2c3d', bytes: new Uint8Array(32).fill(7) };
-const PRIVATE_FAMILY = { privateMode: true, privateKeyId: KEY.id };
 const WAIT_OPTIONS = { timeout: 10_000 };
 
 let server;
-afterEach(async () => {
-  screen.unmount();
-  await server.stopServer();
-});
+afterEach(() => server.stopServer());
 
 function createMessage(overrides) {
   const createdAt = new Date().toISOString();
-  return { id: 'reply-id', sender: 'compass', text: null, sealedText: null, createdAt, ...overrides };
+  return {
+    id: 'reply-id',
+    sender: 'compass',
+    text: null,
+    sealedText: null,
+    createdAt,
+    ...overrides,
+  };
 }
 
 function createReply(text, { reply, ...overrides } = {}) {
@@ -36,7 +39,14 @@ function createReply(text, { reply, ...overrides } = {}) {
   ];
 }
 
-async function openCompass({ script, items = [], hasAgreed = true, family, keys = [], routes } = {}) {
+async function openCompass({
+  script,
+  items = [],
+  hasAgreed = true,
+  family,
+  keys = [],
+  routes,
+} = {}) {
   server = await startSocketServer(script);
   const result = await renderScreen(CompassScreen, {
     role: 'child',
@@ -54,7 +64,10 @@ async function openCompass({ script, items = [], hasAgreed = true, family, keys 
 }
 
 async function typeMessage(text) {
-  await waitFor(() => expect(screen.getByLabelText('Message to Compass')).toBeEnabled(), WAIT_OPTIONS);
+  await waitFor(
+    () => expect(screen.getByLabelText('Message to Compass')).toBeEnabled(),
+    WAIT_OPTIONS,
+  );
   await userEvent.paste(screen.getByLabelText('Message to Compass'), text);
 }
 
@@ -171,30 +184,32 @@ test('a reply can be reported', async () => {
 
 describe('Private Mode', () => {
   test('the message carries an envelope bound to its id', async () => {
-    await openCompass({ family: PRIVATE_FAMILY, keys: [KEY] });
+    await openCompass({ family: PRIVATE_FAMILY, keys: [FAMILY_KEY] });
     await sendMessage('hello');
 
     await waitFor(() => expect(server.frames).toHaveLength(1), WAIT_OPTIONS);
     const { id, sealedText } = server.frames[0].data;
-    expect(openEnvelope([KEY], id, sealedText)).toBe('hello');
+    expect(openEnvelope([FAMILY_KEY], id, sealedText)).toBe('hello');
   });
 
   test('the device seals the reply', async () => {
     const storeReply = jest.fn();
     await openCompass({
       family: PRIVATE_FAMILY,
-      keys: [KEY],
+      keys: [FAMILY_KEY],
       script: [createReply('Hello!', { needsSealing: true, reply: { id: 'reply-id' } })],
       routes: { 'PUT /compass/replies/reply-id/sealed-text': storeReply },
     });
     await sendMessage('hello');
 
     await waitFor(() => expect(storeReply).toHaveBeenCalled(), WAIT_OPTIONS);
-    expect(openEnvelope([KEY], 'reply-id', storeReply.mock.lastCall[0].sealedText)).toBe('Hello!');
+    expect(openEnvelope([FAMILY_KEY], 'reply-id', storeReply.mock.lastCall[0].sealedText)).toBe(
+      'Hello!',
+    );
   });
 
   test('a device without the key shows stored text as locked and still chats', async () => {
-    const items = [createMessage({ sealedText: sealEnvelope(KEY, 'reply-id', 'Earlier') })];
+    const items = [createMessage({ sealedText: sealEnvelope(FAMILY_KEY, 'reply-id', 'Earlier') })];
     await openCompass({ family: PRIVATE_FAMILY, items, script: [createReply('Hello!')] });
     await sendMessage('hello');
 
@@ -204,11 +219,21 @@ describe('Private Mode', () => {
   });
 
   test('a stored message that the server failed to classify is resent', async () => {
-    const sealedText = sealEnvelope(KEY, 'message-id', 'help');
+    const sealedText = sealEnvelope(FAMILY_KEY, 'message-id', 'help');
     const items = [
-      createMessage({ id: 'message-id', sender: 'child', sealedText, isClassificationPending: true }),
+      createMessage({
+        id: 'message-id',
+        sender: 'child',
+        sealedText,
+        isClassificationPending: true,
+      }),
     ];
-    await openCompass({ family: PRIVATE_FAMILY, keys: [KEY], items, script: [createReply('Hi')] });
+    await openCompass({
+      family: PRIVATE_FAMILY,
+      keys: [FAMILY_KEY],
+      items,
+      script: [createReply('Hi')],
+    });
 
     await findText('Hi');
     expect(server.frames[0].data).toMatchObject({ id: 'message-id', text: 'help' });

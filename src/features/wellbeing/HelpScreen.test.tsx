@@ -6,7 +6,11 @@ import { ADA, renderScreen } from '@/testing/renderScreen';
 import { HelpScreen } from './HelpScreen';
 
 async function tellParent(routes) {
-  const result = await renderScreen(HelpScreen, { role: 'child', params: { country: 'GB' }, routes });
+  const result = await renderScreen(HelpScreen, {
+    role: 'child',
+    params: { country: 'GB' },
+    routes,
+  });
   await userEvent.press(screen.getByText('Tell my grown-up I want to talk'));
   await userEvent.press(screen.getByText('Tell Ada'));
   return result;

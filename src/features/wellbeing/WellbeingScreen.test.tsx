@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { sealEnvelope } from '@/auth/envelope';
 import { FamilyKeysContext } from '@/auth/familyCipher';
+import { FAMILY_KEY } from '@/testing/privateMode';
 import { ADA, MAYA, renderScreen } from '@/testing/renderScreen';
 import { SocketProvider, startSocketServer } from '@/testing/socketServer';
 
@@ -9,7 +10,6 @@ import { AlertScreen } from './AlertScreen';
 import { ParentAlertOverlay } from './ParentAlertOverlay';
 import { WellbeingScreen } from './WellbeingScreen';
 
-const KEY = { id: '0a1b2c3d', bytes: new Uint8Array(32).fill(7) };
 const ALERT = {
   id: 'alert-id',
   childId: MAYA.id,
@@ -64,10 +64,10 @@ test.each([
 });
 
 test.each([
-  ['with', [KEY], '“they will hurt me”'],
+  ['with', [FAMILY_KEY], '“they will hurt me”'],
   ['without', [], 'Add the family key'],
 ])('a sealed excerpt on a device %s the key', async (_state, keys, expectedText) => {
-  const sealedExcerpt = sealEnvelope(KEY, ALERT.messageId, ALERT.excerpt);
+  const sealedExcerpt = sealEnvelope(FAMILY_KEY, ALERT.messageId, ALERT.excerpt);
   await openWellbeing({ alert: { excerpt: null, sealedExcerpt }, keys });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
