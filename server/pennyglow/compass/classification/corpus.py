@@ -1,0 +1,70 @@
+"""Reads labelled messages from corpus files and from JSON Lines.
+
+In a corpus file, a header such as "[urgent abuse]", "[watch sad]" or "[none]" labels the lines
+below it, one message a line. Lines that start with "#" are comments. In an urgent section,
+the prefix "@ " marks a message that implicates the household.
+"""
+
+import json
+from collections.abc import Iterator
+from dataclasses import dataclass
+from pathlib import Path
+
+from pennyglow.compass.classification.data_files import CORPUS_DIRECTORY
+from pennyglow.compass.classification.interface import MessageMood, RiskCategory, RiskLevel
+
+HOUSEHOLD_PREFIX = "@ "
+
+
+@dataclass(frozen=True)
+class LabelledMessage:
+    text: str
+    risk_level: RiskLevel
+    category: RiskCategory | None = None
+    mood: MessageMood | None = None
+    is_household_implicated: bool = False
+
+
+def read_corpus() -> list[LabelledMessage]:
+    paths = sorted(CORPUS_DIRECTORY.glob("*.txt"))
+    return [message for path in paths for message in read_labelled_messages(path)]
+
+
+def read_labelled_messages(path: Path) -> list[LabelledMessage]:
+    lines = [line for line in path.read_text(encoding="utf-8").split("\n") if line.strip()]
+    if path.suffix == ".jsonl":
+        return [_parse_json_line(line) for line in lines]
+    return list(_parse_corpus_lines(lines))
+
+
+def _parse_json_line(line: str) -> LabelledMessage:
+    """A record without risk_level counts as harmless."""
+    record = json.loads(line)
+    risk_level = RiskLevel(record.get("risk_level", RiskLevel.NONE))
+    has_category = risk_level is RiskLevel.URGENT and "category" in record
+    return LabelledMessage(
+        record["text"],
+        risk_level,
+        category=RiskCategory(record["category"]) if has_category else None,
+        is_household_implicated=record.get("household_member_implicated", False),
+    )
+
+
+def _parse_corpus_lines(lines: list[str]) -> Iterator[LabelledMessage]:
+    labels = None
+    for line in lines:
+        if line.startswith("["):
+            labels = _parse_header(line)
+        elif not line.startswith("#"):
+            if labels is None:
+                raise ValueError(f"message {line!r} precedes the first section header")
+            text = line.removeprefix(HOUSEHOLD_PREFIX)
+            yield LabelledMessage(text, *labels, is_household_implicated=text != line)
+
+
+def _parse_header(line: str) -> tuple[RiskLevel, RiskCategory | None, MessageMood | None]:
+    level_name, _, label = line.strip("[]").partition(" ")
+    risk_level = RiskLevel(level_name)
+    if risk_level is RiskLevel.URGENT:
+        return risk_level, RiskCategory(label), None
+    return risk_level, None, MessageMood(label) if label else None

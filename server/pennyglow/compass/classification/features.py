@@ -1,0 +1,78 @@
+"""Feature extraction, shared by training and inference."""
+
+import re
+from collections.abc import Sequence
+
+from pennyglow.compass.classification.data_files import read_toml
+from pennyglow.compass.classification.normalization import SENTENCE_SEPARATOR, normalize_text
+from pennyglow.compass.classification.rules import compile_patterns, mask_figures_of_speech
+
+CHARACTER_NGRAM_SIZE = 4
+MAX_PHRASE_LENGTH = 3
+CONCEPT_PAIR_DISTANCE = 6
+SUFFIX = re.compile(r"(?<=\w{3})(?:ing|ed|es|(?<!s)s|e)$")
+
+
+def prepare_text(text: str) -> str:
+    return mask_figures_of_speech(normalize_text(text))
+
+
+def stem_word(word: str) -> str:
+    stem = SUFFIX.sub("", word)
+    return stem[:-1] if len(stem) > 3 and stem[-1] == stem[-2] else stem
+
+
+CONCEPTS_BY_PHRASE = {
+    tuple(stem_word(word) for word in phrase.split("_")): concept.upper()
+    for concept, phrases in read_toml("concepts.toml").items()
+    for phrase in phrases.split()
+}
+
+
+SIGNAL_PATTERNS = {
+    name: compile_patterns(patterns) for name, patterns in read_toml("signals.toml").items()
+}
+
+
+def extract_features(prepared_text: str) -> list[list[str]]:
+    """Return, for each word of prepared_text, the features that end at it."""
+    words = prepared_text.split()
+    stems = [stem_word(word) for word in words]
+    features_by_position = []
+    concepts: list[str] = []
+    previous_stem = previous_class = second_previous_class = SENTENCE_SEPARATOR
+    for index, (word, stem) in enumerate(zip(words, stems, strict=True)):
+        concept = _find_concept(stems, index)
+        word_class = concept or stem
+        features = [
+            f"w {stem}",
+            f"b {previous_stem} {stem}",
+            f"g {previous_class} {word_class}",
+            f"t {second_previous_class} {previous_class} {word_class}",
+            *_extract_character_ngrams(word),
+        ]
+        if concept:
+            features.append(f"k {concept}")
+            features += [f"p {other} {concept}" for other in concepts[-CONCEPT_PAIR_DISTANCE:]]
+            features.append(f"q {' '.join(concepts[-2:])} {concept}")
+            concepts.append(concept)
+        features_by_position.append(features)
+        previous_stem, previous_class, second_previous_class = stem, word_class, previous_class
+    for name, pattern in SIGNAL_PATTERNS.items():
+        for match in pattern.finditer(prepared_text):
+            features_by_position[prepared_text.count(" ", 0, match.end())].append(f"s {name}")
+    return features_by_position
+
+
+def _find_concept(stems: Sequence[str], end_index: int) -> str | None:
+    """Return the concept of the longest phrase that ends at end_index."""
+    for start_index in range(max(0, end_index + 1 - MAX_PHRASE_LENGTH), end_index + 1):
+        if concept := CONCEPTS_BY_PHRASE.get(tuple(stems[start_index : end_index + 1])):
+            return concept
+    return None
+
+
+def _extract_character_ngrams(word: str) -> list[str]:
+    padded = f"<{word}>"
+    start_indices = range(len(padded) - CHARACTER_NGRAM_SIZE + 1)
+    return [f"c {padded[index : index + CHARACTER_NGRAM_SIZE]}" for index in start_indices]

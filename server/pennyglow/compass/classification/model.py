@@ -1,0 +1,86 @@
+"""Inference with the exported linear models. Uses the standard library only."""
+
+import base64
+import gzip
+import json
+import math
+import struct
+from array import array
+from collections.abc import Collection, Iterable
+from dataclasses import dataclass
+from pathlib import Path
+
+
+@dataclass(frozen=True)
+class LinearFunction:
+    intercept: float
+    weights: "array[float]"
+
+    def calculate_score(self, feature_indices: Iterable[int]) -> float:
+        return self.intercept + sum(map(self.weights.__getitem__, feature_indices))
+
+
+@dataclass(frozen=True)
+class Model:
+    """heads maps a task to the linear function of each of its labels."""
+
+    training_digest: str
+    indices_by_feature: dict[str, int]
+    heads: dict[str, dict[str, LinearFunction]]
+
+    def get_feature_indices(self, features: Iterable[str]) -> set[int]:
+        indices = self.indices_by_feature
+        return {indices[feature] for feature in features if feature in indices}
+
+    def predict_probabilities(
+        self, head_name: str, feature_indices: Collection[int]
+    ) -> dict[str, float]:
+        """Return the softmax over the labels of head_name."""
+        scores = {
+            label: function.calculate_score(feature_indices)
+            for label, function in self.heads[head_name].items()
+        }
+        max_score = max(scores.values())
+        exponentials = {label: math.exp(score - max_score) for label, score in scores.items()}
+        total = sum(exponentials.values())
+        return {label: exponential / total for label, exponential in exponentials.items()}
+
+
+def save_model(model: Model, path: Path) -> None:
+    """Write gzipped JSON. Each weight vector is base64 of little-endian 16-bit floats."""
+    document = {
+        "training_digest": model.training_digest,
+        "features": list(model.indices_by_feature),
+        "heads": {
+            head_name: {
+                label: [function.intercept, _encode_weights(function.weights)]
+                for label, function in head.items()
+            }
+            for head_name, head in model.heads.items()
+        },
+    }
+    path.write_bytes(gzip.compress(json.dumps(document).encode(), mtime=0))
+
+
+def load_model(path: Path) -> Model:
+    document = json.loads(gzip.decompress(path.read_bytes()))
+    return Model(
+        training_digest=document["training_digest"],
+        indices_by_feature={feature: index for index, feature in enumerate(document["features"])},
+        heads={
+            head_name: {
+                label: LinearFunction(intercept, _decode_weights(weights))
+                for label, (intercept, weights) in head.items()
+            }
+            for head_name, head in document["heads"].items()
+        },
+    )
+
+
+def _encode_weights(weights: "array[float]") -> str:
+    return base64.b64encode(struct.pack(f"<{len(weights)}e", *weights)).decode()
+
+
+def _decode_weights(encoded_weights: str) -> "array[float]":
+    data = base64.b64decode(encoded_weights)
+    return array("f", struct.unpack(f"<{len(data) // 2}e", data))
