@@ -30,7 +30,7 @@ test('a parent decides', async ({ openParentDevice, openChildDevice }) => {
   await getButton(childPage, 'Done: Make your bed').click();
   await takePhoto(childPage);
   await getButton(childPage, 'Done').click();
-  await expect(getText(childPage, 'Waiting for approval')).toBeVisible();
+  await expect(getText(childPage, /^Waiting for approval/)).toBeVisible();
   await submitCompletion(maya, await createChore(family, { title: 'Feed Biscuit', tokens: 10 }));
   const fields = { title: LONG_TITLE, tokens: 500, childIds: [theo.id] };
   await submitCompletion(theo, await createChore(family, fields));

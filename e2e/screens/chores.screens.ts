@@ -125,7 +125,7 @@ test('a child works through the day', async ({ openChildDevice }) => {
   await captureScreen(page, 'chores/detail-photo');
   await takePhoto(page);
   await getButton(page, 'Done').click();
-  await expect(getText(page, 'Waiting for approval')).toBeVisible();
+  await expect(getText(page, /^Waiting for approval/)).toBeVisible();
   await expect(page.getByTestId('chore-done-celebration')).toBeHidden();
   await captureScreen(page, 'chores/detail-photo-pending');
   await getButton(page, 'Back').click();
