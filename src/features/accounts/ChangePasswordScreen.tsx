@@ -1,17 +1,18 @@
 import { useForm } from 'react-hook-form';
 
-import { PasswordField } from './AccountFields';
-import { useChangePassword } from './queries';
 
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import { WriteButton } from '@/features/shared/WriteButton';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/Toast';
+
+import { PasswordField } from './AccountFields';
+import { useChangePassword } from './queries';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const changePassword = useChangePassword();

@@ -6,9 +6,6 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { CodeField } from './AccountFields';
-import { PinEntry } from './PinEntry';
-import { useClaimPairingCode } from './queries';
 
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
@@ -16,6 +13,10 @@ import { IconTiles } from '@/ui/EmptyState';
 import { IconCircle } from '@/ui/Icon';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+
+import { CodeField } from './AccountFields';
+import { PinEntry } from './PinEntry';
+import { useClaimPairingCode } from './queries';
 
 export function ClaimCodeScreen() {
   const claimCode = useClaimPairingCode();

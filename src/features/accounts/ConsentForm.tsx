@@ -4,8 +4,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 
-import { EmailCodeForm } from './EmailCodeForm';
-import { useGiveConsent, useRequestConsentCode } from './queries';
 
 import { useSession } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
@@ -16,6 +14,9 @@ import { IconCircle } from '@/ui/Icon';
 import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
+
+import { EmailCodeForm } from './EmailCodeForm';
+import { useGiveConsent, useRequestConsentCode } from './queries';
 
 const SUMMARY_POINTS = [
   { name: 'stored', icon: Archive, tint: 'blue' },

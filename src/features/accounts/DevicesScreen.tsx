@@ -2,13 +2,12 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { useDevices, useRemoveDevice } from './queries';
 
 import type { Schemas } from '@/api/types';
 import { useSession } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { convertToLocalDate, formatDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Avatar } from '@/ui/Avatar';
@@ -19,6 +18,8 @@ import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { ConfirmSheet } from '@/ui/Sheet';
 import { Skeleton } from '@/ui/Skeleton';
+
+import { useDevices, useRemoveDevice } from './queries';
 
 type Device = Schemas['DeviceSummary'];
 

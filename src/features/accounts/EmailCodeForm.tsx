@@ -1,8 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 
-import { CodeField } from './AccountFields';
-import { ResendCodeButton } from './ResendCodeButton';
 
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
@@ -10,6 +8,9 @@ import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
+
+import { CodeField } from './AccountFields';
+import { ResendCodeButton } from './ResendCodeButton';
 
 interface EmailCodeFormProps {
   title: string;

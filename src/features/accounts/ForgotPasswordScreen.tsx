@@ -2,9 +2,6 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { CodeField, EmailField, PasswordField } from './AccountFields';
-import { ResendCodeButton } from './ResendCodeButton';
-import { useRequestPasswordResetCode, useResetPassword } from './queries';
 
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
@@ -13,6 +10,10 @@ import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+
+import { CodeField, EmailField, PasswordField } from './AccountFields';
+import { useRequestPasswordResetCode, useResetPassword } from './queries';
+import { ResendCodeButton } from './ResendCodeButton';
 
 export function ForgotPasswordScreen() {
   const requestCode = useRequestPasswordResetCode();

@@ -1,7 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { View } from 'react-native';
 
-import { useCancelInvitation, useInviteCoparent } from './queries';
 
 import type { Schemas } from '@/api/types';
 import { useFamily } from '@/auth/session';
@@ -14,6 +13,8 @@ import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { showToast } from '@/ui/Toast';
+
+import { useCancelInvitation, useInviteCoparent } from './queries';
 
 interface InvitationCardProps {
   invitation: Schemas['InvitationSummary'];

@@ -1,15 +1,16 @@
 import { useForm } from 'react-hook-form';
 
-import { EmailField } from './AccountFields';
-import { useInviteCoparent } from './queries';
 
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import { WriteButton } from '@/features/shared/WriteButton';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
+
+import { EmailField } from './AccountFields';
+import { useInviteCoparent } from './queries';
 
 export function InviteCoparentSheet({ onClose }: { onClose: () => void }) {
   const inviteCoparent = useInviteCoparent();

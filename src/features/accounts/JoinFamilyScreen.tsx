@@ -1,8 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 
-import { CodeField, EmailField, NameField, PasswordField } from './AccountFields';
-import { useAcceptInvitation } from './queries';
 
 import { hasErrorCode } from '@/api/errors';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
@@ -12,6 +10,9 @@ import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
+
+import { CodeField, EmailField, NameField, PasswordField } from './AccountFields';
+import { useAcceptInvitation } from './queries';
 
 export function JoinFamilyScreen({ navigation }: ScreenProps<'JoinFamily'>) {
   const acceptInvitation = useAcceptInvitation();

@@ -3,15 +3,12 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { ConsentForm } from './ConsentForm';
-import { PinEntry } from './PinEntry';
-import { useClaimPairingCode, useCreatePairingCode } from './queries';
 
 import { useSocketEvent } from '@/api/connection';
 import type { Schemas } from '@/api/types';
 import { useCurrentTime, useFamily } from '@/auth/session';
-import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
@@ -22,6 +19,10 @@ import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
+
+import { ConsentForm } from './ConsentForm';
+import { PinEntry } from './PinEntry';
+import { useClaimPairingCode, useCreatePairingCode } from './queries';
 
 type Child = Schemas['ChildSummary'];
 

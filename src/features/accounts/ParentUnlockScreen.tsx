@@ -1,7 +1,5 @@
 import { useForm } from 'react-hook-form';
 
-import { PasswordField } from './AccountFields';
-import { useOpenedProfile } from './useOpenedProfile';
 
 import { unlockParentProfile } from '@/auth/parentAccess';
 import { useProfileStore } from '@/auth/profileHooks';
@@ -13,6 +11,9 @@ import { useServices } from '@/services/appServices';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+
+import { PasswordField } from './AccountFields';
+import { useOpenedProfile } from './useOpenedProfile';
 
 export function ParentUnlockScreen({ navigation, route }: ScreenProps<'ParentUnlock'>) {
   const store = useProfileStore();

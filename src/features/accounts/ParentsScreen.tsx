@@ -5,11 +5,6 @@ import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
-import { InvitationCard } from './InvitationCard';
-import { InviteCoparentSheet } from './InviteCoparentSheet';
-import { PasswordConfirmSheet } from './PasswordConfirmSheet';
-import { useParents, useRemoveCoparent } from './queries';
-import { useIsOwner } from './useIsOwner';
 
 import type { Schemas } from '@/api/types';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
@@ -23,6 +18,12 @@ import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Skeleton } from '@/ui/Skeleton';
+
+import { InvitationCard } from './InvitationCard';
+import { InviteCoparentSheet } from './InviteCoparentSheet';
+import { PasswordConfirmSheet } from './PasswordConfirmSheet';
+import { useParents, useRemoveCoparent } from './queries';
+import { useIsOwner } from './useIsOwner';
 
 export function ParentsScreen() {
   const parentsQuery = useParents();

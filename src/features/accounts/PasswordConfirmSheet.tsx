@@ -1,11 +1,12 @@
 import { useForm } from 'react-hook-form';
 
-import { PasswordField } from './AccountFields';
 
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
 import { translateMessage } from '@/i18n/translate';
 import { ConfirmSheet } from '@/ui/Sheet';
+
+import { PasswordField } from './AccountFields';
 
 interface PasswordConfirmSheetProps {
   title: string;

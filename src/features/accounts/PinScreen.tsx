@@ -1,7 +1,5 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 
-import { PinEntry } from './PinEntry';
-import { useOpenedProfile } from './useOpenedProfile';
 
 import { unlockChildProfile } from '@/auth/childAccess';
 import { useProfileStore } from '@/auth/profileHooks';
@@ -13,6 +11,9 @@ import { Badge } from '@/ui/Badge';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+
+import { PinEntry } from './PinEntry';
+import { useOpenedProfile } from './useOpenedProfile';
 
 export function PinScreen({ navigation, route }: ScreenProps<'Pin'>) {
   const store = useProfileStore();

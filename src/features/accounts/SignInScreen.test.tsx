@@ -1,9 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { SignInScreen } from './SignInScreen';
 
 import { createErrorResponse } from '@/testing/fakeServer';
 import { ADA, renderScreen } from '@/testing/renderScreen';
+
+import { SignInScreen } from './SignInScreen';
 
 async function submitSignIn(email, response?) {
   const result = await renderScreen(SignInScreen, {

@@ -1,7 +1,5 @@
 import { useForm } from 'react-hook-form';
 
-import { EmailField, PasswordField } from './AccountFields';
-import { useSignIn } from './queries';
 
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
@@ -9,6 +7,9 @@ import { useFormSubmission } from '@/features/shared/useFormSubmission';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
+
+import { EmailField, PasswordField } from './AccountFields';
+import { useSignIn } from './queries';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const signIn = useSignIn();

@@ -1,9 +1,6 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { EmailField, NameField, PasswordField } from './AccountFields';
-import { EmailCodeForm } from './EmailCodeForm';
-import { useRequestSignUpCode, useSignUp } from './queries';
 
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
@@ -11,6 +8,10 @@ import { useFormSubmission } from '@/features/shared/useFormSubmission';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
+
+import { EmailField, NameField, PasswordField } from './AccountFields';
+import { EmailCodeForm } from './EmailCodeForm';
+import { useRequestSignUpCode, useSignUp } from './queries';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const requestCode = useRequestSignUpCode();

@@ -1,7 +1,8 @@
+import { useProfiles } from '@/auth/profileHooks';
+
 import { ProfilePicker } from './ProfilePicker';
 import { Welcome } from './Welcome';
 
-import { useProfiles } from '@/auth/profileHooks';
 
 export function StartScreen() {
   const profiles = useProfiles();

@@ -4,9 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { translateMessage } from '@/i18n/translate';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
+import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
 
 export function Welcome() {
   const navigation = useNavigation();

@@ -1,17 +1,18 @@
+import type { FeatureDefinition } from '@/features/shared/featureDefinition';
+
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { ClaimCodeScreen } from './ClaimCodeScreen';
 import { DevicesScreen } from './DevicesScreen';
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 import { JoinFamilyScreen } from './JoinFamilyScreen';
-import { ParentsScreen } from './ParentsScreen';
 import { PairDeviceScreen } from './PairDeviceScreen';
+import { ParentsScreen } from './ParentsScreen';
 import { ParentUnlockScreen } from './ParentUnlockScreen';
 import { PinScreen } from './PinScreen';
 import { SignInScreen } from './SignInScreen';
 import { SignUpScreen } from './SignUpScreen';
 import { StartScreen } from './StartScreen';
 
-import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {

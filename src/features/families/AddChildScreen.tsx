@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ChildFields, type ChildrenFormValues, createDefaultChild } from './ChildFields';
-import { useCreateChild } from './queries';
 
 import { useFamily } from '@/auth/session';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import { WriteButton } from '@/features/shared/WriteButton';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/Toast';
+
+import { ChildFields, type ChildrenFormValues, createDefaultChild } from './ChildFields';
+import { useCreateChild } from './queries';
 
 export function AddChildScreen({ navigation }: ScreenProps<'AddChild'>) {
   const family = useFamily();

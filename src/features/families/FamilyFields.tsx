@@ -1,14 +1,6 @@
 import { type Control, Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import {
-  COMMON_CURRENCIES,
-  COMMON_TIME_ZONES,
-  COUNTRIES,
-  createCurrency,
-  createDefaultFamilyValues,
-  type FamilyFormValues,
-} from './familyForm';
 
 import { fieldLimits } from '@/api/fieldLimits';
 import { AmountField, FormField } from '@/features/shared/FormField';
@@ -19,10 +11,19 @@ import { parseAmount } from '@/i18n/parseAmount';
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { ChipGroup } from '@/ui/Chip';
+import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
 import { Row } from '@/ui/Row';
 import { SelectField } from '@/ui/SelectField';
 import { Stepper } from '@/ui/Stepper';
-import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
+
+import {
+  COMMON_CURRENCIES,
+  COMMON_TIME_ZONES,
+  COUNTRIES,
+  createCurrency,
+  createDefaultFamilyValues,
+  type FamilyFormValues,
+} from './familyForm';
 
 const LIMITS = fieldLimits.FamilySettingsRequest;
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];

@@ -1,19 +1,20 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import { PaydayFields, RegionFields } from './FamilyFields';
-import { convertToFormValues, convertToSettings } from './familyForm';
-import { useUpdateFamily } from './queries';
 
 import { useFamily } from '@/auth/session';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import { WriteButton } from '@/features/shared/WriteButton';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/Toast';
+
+import { PaydayFields, RegionFields } from './FamilyFields';
+import { convertToFormValues, convertToSettings } from './familyForm';
+import { useUpdateFamily } from './queries';
 
 export function FamilySettingsScreen({ navigation, route }: ScreenProps<'FamilySettings'>) {
   const { section } = route.params;

@@ -3,10 +3,6 @@ import { Fragment, useEffect, useState } from 'react';
 import { useFieldArray, useForm, type UseFormReturn } from 'react-hook-form';
 import { BackHandler } from 'react-native';
 
-import { ChildFields, type ChildrenFormValues, createDefaultChild } from './ChildFields';
-import { PaydayFields, RegionFields } from './FamilyFields';
-import { convertToSettings, createDefaultFamilyValues } from './familyForm';
-import { useSetUpFamily } from './queries';
 
 import { fieldLimits } from '@/api/fieldLimits';
 import { useSignOut } from '@/features/accounts/queries';
@@ -16,6 +12,11 @@ import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
+
+import { ChildFields, type ChildrenFormValues, createDefaultChild } from './ChildFields';
+import { PaydayFields, RegionFields } from './FamilyFields';
+import { convertToSettings, createDefaultFamilyValues } from './familyForm';
+import { useSetUpFamily } from './queries';
 
 const STEPS = ['family', 'payday', 'children'] as const;
 

@@ -1,8 +1,9 @@
+import type { FeatureDefinition } from '@/features/shared/featureDefinition';
+
 import { AddChildScreen } from './AddChildScreen';
 import { FamilySettingsScreen } from './FamilySettingsScreen';
 import { FamilySetupScreen } from './FamilySetupScreen';
 
-import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
-import { useDeleteAccount, useDeleteFamily } from './queries';
 
 import { PasswordConfirmSheet } from '@/features/accounts/PasswordConfirmSheet';
 import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
+
+import { useDeleteAccount, useDeleteFamily } from './queries';
 
 export function FamilyDeletion() {
   return <DeletionCard scope="family" onConfirm={useDeleteFamily().mutateAsync} />;

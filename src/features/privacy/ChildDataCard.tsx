@@ -2,7 +2,6 @@ import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useDeleteChild, useExportChild } from './queries';
 
 import type { Schemas } from '@/api/types';
 import { PasswordConfirmSheet } from '@/features/accounts/PasswordConfirmSheet';
@@ -12,6 +11,8 @@ import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Row';
+
+import { useDeleteChild, useExportChild } from './queries';
 
 interface ChildDataCardProps {
   child: Schemas['ChildSummary'];

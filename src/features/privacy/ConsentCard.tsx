@@ -3,7 +3,6 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useState } from 'react';
 
-import { useWithdrawConsent } from './queries';
 
 import { useFamily } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
@@ -14,6 +13,8 @@ import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { ConfirmSheet } from '@/ui/Sheet';
+
+import { useWithdrawConsent } from './queries';
 
 export function ConsentCard() {
   const navigation = useNavigation();

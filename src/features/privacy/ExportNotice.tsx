@@ -2,7 +2,6 @@ import Download from 'lucide-react-native/icons/download';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useMarkExportsSeen, useUnseenExport } from './queries';
 
 import { useFamily } from '@/auth/session';
 import { convertToLocalDate, formatDate } from '@/i18n/dates';
@@ -12,6 +11,8 @@ import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+
+import { useMarkExportsSeen, useUnseenExport } from './queries';
 
 /** Tells the child about an export. It is not a Modal, since iOS cannot open one over another. */
 export function ExportNotice() {

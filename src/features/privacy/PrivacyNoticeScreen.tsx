@@ -11,10 +11,10 @@ import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconCircle } from '@/ui/Icon';
+import { ShieldIllustration } from '@/ui/illustrations/ShieldIllustration';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { ShieldIllustration } from '@/ui/illustrations/ShieldIllustration';
 
 const SECTIONS = [
   { name: 'stored', icon: Archive, tint: 'blue' },

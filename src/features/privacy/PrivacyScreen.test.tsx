@@ -1,10 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { createErrorResponse } from '@/testing/fakeServer';
+import { ADA, MAYA, renderScreen } from '@/testing/renderScreen';
+
 import { ExportNotice } from './ExportNotice';
 import { PrivacyScreen } from './PrivacyScreen';
 
-import { createErrorResponse } from '@/testing/fakeServer';
-import { ADA, MAYA, renderScreen } from '@/testing/renderScreen';
 
 async function confirmAction(actionName, confirmationName) {
   await userEvent.press(screen.getByRole('button', { name: actionName }));

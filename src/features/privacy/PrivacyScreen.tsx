@@ -1,9 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Smile from 'lucide-react-native/icons/smile';
 
-import { AccountDeletion, FamilyDeletion } from './AccountDeletion';
-import { ChildDataCard } from './ChildDataCard';
-import { ConsentCard } from './ConsentCard';
 
 import { useFamily } from '@/auth/session';
 import { useIsOwner } from '@/features/accounts/useIsOwner';
@@ -13,6 +10,10 @@ import { IconCircle } from '@/ui/Icon';
 import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
+
+import { AccountDeletion, FamilyDeletion } from './AccountDeletion';
+import { ChildDataCard } from './ChildDataCard';
+import { ConsentCard } from './ConsentCard';
 
 export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
   const { children } = useFamily();

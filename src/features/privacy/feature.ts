@@ -1,8 +1,9 @@
+import type { FeatureDefinition } from '@/features/shared/featureDefinition';
+
 import { ExportNotice } from './ExportNotice';
 import { PrivacyNoticeScreen } from './PrivacyNoticeScreen';
 import { PrivacyScreen } from './PrivacyScreen';
 
-import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {

@@ -3,7 +3,6 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-import { PreferenceRows } from './PreferenceRows';
 
 import { useProfile, useProfileStore } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
@@ -15,6 +14,8 @@ import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
 import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
+
+import { PreferenceRows } from './PreferenceRows';
 
 export function ChildSettingsScreen({ navigation }: ScreenProps<'ChildSettings'>) {
   const profileStore = useProfileStore();

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
-import { ChildAccessRows } from './ChildAccessRows';
 
 import type { Schemas } from '@/api/types';
 import { useFamily } from '@/auth/session';
@@ -9,13 +8,15 @@ import { ChildFields, type ChildrenFormValues } from '@/features/families/ChildF
 import { useUpdateChild } from '@/features/families/queries';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import { WriteButton } from '@/features/shared/WriteButton';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { showToast } from '@/ui/Toast';
+
+import { ChildAccessRows } from './ChildAccessRows';
 
 export function EditChildScreen({ route }: ScreenProps<'EditChild'>) {
   const child = useFamily().children.find(({ id }) => id === route.params.childId);

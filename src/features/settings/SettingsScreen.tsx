@@ -3,9 +3,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-import { AccountSection } from './AccountSection';
-import { ChildrenSection, FamilySection } from './FamilySections';
-import { PreferenceRows } from './PreferenceRows';
 
 import { SubscriptionCard } from '@/features/subscriptions/SubscriptionCard';
 import { translateMessage } from '@/i18n/translate';
@@ -13,6 +10,10 @@ import { IconCircle } from '@/ui/Icon';
 import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
+
+import { AccountSection } from './AccountSection';
+import { ChildrenSection, FamilySection } from './FamilySections';
+import { PreferenceRows } from './PreferenceRows';
 
 export function SettingsScreen() {
   const navigation = useNavigation();

@@ -1,8 +1,9 @@
+import type { FeatureDefinition } from '@/features/shared/featureDefinition';
+
 import { ChildSettingsScreen } from './ChildSettingsScreen';
 import { EditChildScreen } from './EditChildScreen';
 import { ProfileSync } from './ProfileSync';
 
-import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {

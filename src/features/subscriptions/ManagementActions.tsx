@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import { formatLocalDate } from './describeSubscription';
-import { useOpenManagementPage } from './queries';
 
 import type { Schemas } from '@/api/types';
 import { useFamily } from '@/auth/session';
@@ -11,6 +9,9 @@ import { translateMessage } from '@/i18n/translate';
 import { useServices } from '@/services/appServices';
 import { Notice } from '@/ui/Notice';
 import { ConfirmSheet } from '@/ui/Sheet';
+
+import { formatLocalDate } from './describeSubscription';
+import { useOpenManagementPage } from './queries';
 
 export function ManagementActions({ purchase }: { purchase: Schemas['PurchaseSummary'] }) {
   const { billing } = useServices();

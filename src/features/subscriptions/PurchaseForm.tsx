@@ -3,7 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { usePlans, usePurchaseSubscription, useRestorePurchases } from './queries';
 
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
@@ -17,6 +16,8 @@ import { Notice } from '@/ui/Notice';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+
+import { usePlans, usePurchaseSubscription, useRestorePurchases } from './queries';
 
 export function PurchaseForm() {
   const plansQuery = usePlans();

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 
+import { useIsInForeground, useIsOnline } from '@/api/network';
+
 import { useSyncPurchases } from './queries';
 
-import { useIsInForeground, useIsOnline } from '@/api/network';
 
 /**
  * Submits the store account's purchases whenever the app opens or reconnects. That picks up an

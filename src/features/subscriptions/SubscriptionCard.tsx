@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { describeSubscription, STATUS_TINTS } from './describeSubscription';
-import { useSubscription } from './queries';
 
 import { useFamily } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
-import { Row } from '@/ui/Row';
 import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
+import { Row } from '@/ui/Row';
+
+import { describeSubscription, STATUS_TINTS } from './describeSubscription';
+import { useSubscription } from './queries';
 
 /** Opens the Subscription screen. Until the status has loaded, it is a plain link. */
 export function SubscriptionCard() {

@@ -1,10 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { createErrorResponse } from '@/testing/fakeServer';
+import { renderScreen } from '@/testing/renderScreen';
+
 import { PurchaseSync } from './PurchaseSync';
 import { SubscriptionScreen } from './SubscriptionScreen';
 
-import { createErrorResponse } from '@/testing/fakeServer';
-import { renderScreen } from '@/testing/renderScreen';
 
 const SUBMISSION_ROUTE = 'POST /subscription/purchases';
 const TRIAL = {

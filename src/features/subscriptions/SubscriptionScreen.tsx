@@ -2,25 +2,26 @@ import Compass from 'lucide-react-native/icons/compass';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Users from 'lucide-react-native/icons/users';
 
-import { ManagementActions } from './ManagementActions';
-import { PurchaseForm } from './PurchaseForm';
-import { describeSubscription, STATUS_TINTS, type Subscription } from './describeSubscription';
-import { useSubscription } from './queries';
 
 import { useFamily } from '@/auth/session';
-import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
 import { useServices } from '@/services/appServices';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconCircle } from '@/ui/Icon';
+import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
 import { Notice } from '@/ui/Notice';
 import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Skeleton } from '@/ui/Skeleton';
-import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
+
+import { describeSubscription, STATUS_TINTS, type Subscription } from './describeSubscription';
+import { ManagementActions } from './ManagementActions';
+import { PurchaseForm } from './PurchaseForm';
+import { useSubscription } from './queries';
 
 const BENEFITS = [
   { name: 'family', icon: Users, tint: 'orange' },

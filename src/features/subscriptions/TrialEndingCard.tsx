@@ -1,7 +1,8 @@
-import { SubscriptionCard } from './SubscriptionCard';
-import { useSubscription } from './queries';
-
 import { useCurrentTime, useFamily } from '@/auth/session';
+
+import { useSubscription } from './queries';
+import { SubscriptionCard } from './SubscriptionCard';
+
 
 const NOTICE_PERIOD_MILLISECONDS = 2 * 86_400_000;
 

@@ -1,7 +1,8 @@
+import type { FeatureDefinition } from '@/features/shared/featureDefinition';
+
 import { PurchaseSync } from './PurchaseSync';
 import { SubscriptionScreen } from './SubscriptionScreen';
 
-import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {

@@ -10,7 +10,7 @@ export const subscriptionsMessages = {
   'subscription.cancelled': 'Subscription cancelled',
   'subscription.cancelledDetail': 'Everything works until {date}.',
   'subscription.lapsed': 'Pennyglow is read-only',
-  'subscription.lapsedDetail': 'Subscribe to carry on where you left off.',
+  'subscription.lapsedDetail': 'Everything is safe. Subscribe to carry on where you left off.',
   'subscription.deletionDetail':
     'Subscribe by {date}, or your family’s information will be deleted.',
 
@@ -48,7 +48,7 @@ export const subscriptionsMessages = {
   'subscription.cancel': 'Cancel subscription',
   'subscription.cancelTitle': 'Cancel your subscription?',
   'subscription.cancelMessage':
-    'Everything works until {date}. Then Pennyglow is read-only, and we keep your family’s information for 90 days. Whoever subscribed finishes cancelling in {store}.',
+    'Everything works until {date}. Then Pennyglow is read-only, and we keep your family’s information for 90 days. You’ll finish in {store}, with the account that subscribed.',
   'subscription.cancelConfirm': 'Cancel in {store}',
   'subscription.keep': 'Keep my subscription',
 
