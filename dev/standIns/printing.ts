@@ -1,8 +1,8 @@
 import './viewShot.css';
 
-import { browserSharing } from './sharing';
-
 import type { Printing } from '@/services/printing';
+
+import { browserSharing } from './sharing';
 
 /** Downloads the HTML from which a phone renders the PDF. */
 export const browserPrinting: Printing = {

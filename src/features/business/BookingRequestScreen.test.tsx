@@ -1,11 +1,11 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Platform, View } from 'react-native';
 
-import { BookingRequestScreen } from './BookingRequestScreen';
-
 import { deviceDatePicker } from '@/services/datePicker';
 import { BOOKING } from '@/testing/businessData';
 import { renderScreen } from '@/testing/renderScreen';
+
+import { BookingRequestScreen } from './BookingRequestScreen';
 
 const MockView = View;
 jest.mock('@react-native-community/datetimepicker', () => ({

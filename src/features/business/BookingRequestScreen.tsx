@@ -1,24 +1,24 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useController, useForm } from 'react-hook-form';
 
-import { useRequestBooking } from './queries';
-
 import { fieldLimits } from '@/api/fieldLimits';
 import { useRecordId } from '@/api/hooks';
 import { useFamily, useToday } from '@/auth/session';
 import { DateField } from '@/features/shared/DateField';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import { AmountField, FormField } from '@/features/shared/FormField';
-import { WriteButton } from '@/features/shared/WriteButton';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { AmountField, FormField } from '@/features/shared/FormField';
 import { createTextRule, readAmount } from '@/features/shared/formRules';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { WriteButton } from '@/features/shared/WriteButton';
 import { addDays } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/Toast';
+
+import { useRequestBooking } from './queries';
 
 const MAX_DAYS_AHEAD = 365;
 const limits = fieldLimits.BookingRequest;

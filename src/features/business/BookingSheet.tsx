@@ -1,10 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { DetailLine } from './DetailLine';
-import { BookingBadge } from './StatusBadges';
-import { useCancelBooking } from './queries';
-
 import type { Schemas } from '@/api/types';
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
@@ -17,6 +13,10 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
+
+import { DetailLine } from './DetailLine';
+import { useCancelBooking } from './queries';
+import { BookingBadge } from './StatusBadges';
 
 interface BookingSheetProps {
   booking: Schemas['BookingResponse'];

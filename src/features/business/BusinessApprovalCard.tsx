@@ -1,7 +1,3 @@
-import { formatBookingTitle } from './BookingSheet';
-import { CARD_ASPECT_RATIO } from './CardArtwork';
-import { useDecideApproval } from './queries';
-
 import type { Schemas } from '@/api/types';
 import { useFamily } from '@/auth/session';
 import { RemotePhoto } from '@/features/media/RemotePhoto';
@@ -10,6 +6,10 @@ import { formatDate } from '@/i18n/dates';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Text } from '@/ui/Text';
+
+import { formatBookingTitle } from './BookingSheet';
+import { CARD_ASPECT_RATIO } from './CardArtwork';
+import { useDecideApproval } from './queries';
 
 /** A booking, a card or a reported payment in the Approval Queue. */
 export function BusinessApprovalCard({ approval }: { approval: Schemas['BusinessApproval'] }) {

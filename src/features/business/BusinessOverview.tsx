@@ -4,11 +4,6 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 
-import { BookingSheet } from './BookingSheet';
-import { BookingRow, InvoiceRow } from './BusinessRows';
-import { BusinessSummary } from './BusinessSummary';
-import { type useBusiness, useInvoices } from './queries';
-
 import type { Schemas } from '@/api/types';
 import { useProfile } from '@/auth/profileHooks';
 import { GoalsSection } from '@/features/bank/GoalsSection';
@@ -18,6 +13,11 @@ import { translateMessage } from '@/i18n/translate';
 import { EmptyState, IconTiles } from '@/ui/EmptyState';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Skeleton } from '@/ui/Skeleton';
+
+import { BookingSheet } from './BookingSheet';
+import { BookingRow, InvoiceRow } from './BusinessRows';
+import { BusinessSummary } from './BusinessSummary';
+import { type useBusiness, useInvoices } from './queries';
 
 const SECTIONS = ['bookings', 'invoices', 'goals'] as const;
 

@@ -3,14 +3,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useWindowDimensions } from 'react-native';
 
-import {
-  BOOKING_STYLES,
-  BookingBadge,
-  getInvoiceStatus,
-  INVOICE_STYLES,
-  InvoiceBadge,
-} from './StatusBadges';
-
 import type { Schemas } from '@/api/types';
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
@@ -20,6 +12,14 @@ import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
+
+import {
+  BOOKING_STYLES,
+  BookingBadge,
+  getInvoiceStatus,
+  INVOICE_STYLES,
+  InvoiceBadge,
+} from './StatusBadges';
 
 const MIN_WIDTH_FOR_ICON = 360;
 

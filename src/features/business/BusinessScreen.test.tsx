@@ -1,10 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { BusinessScreen } from './BusinessScreen';
-import { ChildBusinessScreen } from './ChildBusinessScreen';
-
 import { BOOKING, createBusinessRoutes } from '@/testing/businessData';
 import { MAYA, renderScreen } from '@/testing/renderScreen';
+
+import { BusinessScreen } from './BusinessScreen';
+import { ChildBusinessScreen } from './ChildBusinessScreen';
 
 const params = { childId: MAYA.id };
 

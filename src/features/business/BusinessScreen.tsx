@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { BusinessOverview, BusinessSkeleton } from './BusinessOverview';
-import { StartBusiness } from './StartBusiness';
-import { BLANK_DESIGN, type CardDesign } from './cardDesign';
-import { useBusiness } from './queries';
-import { useChild } from './useChild';
-
 import { useProfile } from '@/auth/profileHooks';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
+
+import { BusinessOverview, BusinessSkeleton } from './BusinessOverview';
+import { BLANK_DESIGN, type CardDesign } from './cardDesign';
+import { useBusiness } from './queries';
+import { StartBusiness } from './StartBusiness';
+import { useChild } from './useChild';
 
 export function BusinessScreen() {
   const navigation = useNavigation();

@@ -2,10 +2,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import Share from 'lucide-react-native/icons/share';
 import { View } from 'react-native';
 
-import { CardPreview } from './CardArtwork';
-import { ReviewNotice } from './ReviewNotice';
-import { useShareCard } from './sharing';
-
 import type { Schemas } from '@/api/types';
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
@@ -20,10 +16,14 @@ import { Text } from '@/ui/Text';
 import type { Tint } from '@/ui/tints';
 import { useCountUp } from '@/ui/useCountUp';
 
+import { CardPreview } from './CardArtwork';
+import { ReviewNotice } from './ReviewNotice';
+import { useShareCard } from './sharing';
+
 function AmountTile({ label, amount, tint }: { label: string; amount: number; tint: Tint }) {
   const amountText = formatAmount(useCountUp(amount), useFamily());
   return (
-    <Card tint={tint} className="min-w-[40%] grow" testID={`total-${label}`}>
+    <Card tint={tint} className="min-w-[40%] grow">
       <View>
         <Text variant="secondary">{label}</Text>
         <Text variant="amount">{amountText}</Text>

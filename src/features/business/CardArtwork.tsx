@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { Text, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { CARD_ICONS, type CardDesign } from './cardDesign';
-
 import { translateMessage } from '@/i18n/translate';
 import { cardColors } from '@/theme/cardColors';
 import { Avatar, type AvatarName } from '@/ui/Avatar';
+
+import { CARD_ICONS, type CardDesign } from './cardDesign';
 
 // The standard card of 3.5 by 2 inches, in layout units of 0.01 inch.
 const WIDTH = 350;

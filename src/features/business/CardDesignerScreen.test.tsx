@@ -1,11 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import { CardDesignerScreen } from './CardDesignerScreen';
-import { BLANK_DESIGN } from './cardDesign';
-
 import { CARD } from '@/testing/businessData';
 import { renderScreen } from '@/testing/renderScreen';
+
+import { BLANK_DESIGN } from './cardDesign';
+import { CardDesignerScreen } from './CardDesignerScreen';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
 
@@ -70,5 +70,5 @@ test('a failed capture keeps the input', async () => {
 test('an unchanged approved card cannot be resubmitted', async () => {
   await renderDesigner({ design: { ...BLANK_DESIGN, name: 'Bubbles' }, isApproved: true });
 
-  expect(screen.getByRole('button', { name: 'Send to my grown-up' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Send to my grown-up' })).toBeDisabled();
 });

@@ -2,24 +2,24 @@ import { randomUUID } from 'expo-crypto';
 import { useForm, useWatch } from 'react-hook-form';
 import { PixelRatio, View } from 'react-native';
 
-import { CardArtwork, CardPreview } from './CardArtwork';
-import { ColorChoice, IconChoice } from './CardOptions';
-import type { CardDesign } from './cardDesign';
-import { useSubmitCard } from './queries';
-import { useCardUpload } from './useCardUpload';
-import { useChild } from './useChild';
-
 import { fieldLimits } from '@/api/fieldLimits';
 import { useProfile } from '@/auth/profileHooks';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import { FormField } from '@/features/shared/FormField';
-import { WriteButton } from '@/features/shared/WriteButton';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { FormField } from '@/features/shared/FormField';
 import { createTextRule } from '@/features/shared/formRules';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Screen } from '@/ui/Screen';
+
+import { CardArtwork, CardPreview } from './CardArtwork';
+import type { CardDesign } from './cardDesign';
+import { ColorChoice, IconChoice } from './CardOptions';
+import { useSubmitCard } from './queries';
+import { useCardUpload } from './useCardUpload';
+import { useChild } from './useChild';
 
 /** 3.5 inches at 400 pixels per inch. */
 const EXPORT_WIDTH_PIXELS = 1400;

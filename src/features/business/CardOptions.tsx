@@ -2,13 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CARD_ICONS, type CardDesign } from './cardDesign';
-
 import { translateMessage } from '@/i18n/translate';
 import { cardColors } from '@/theme/cardColors';
 import { FieldFrame } from '@/ui/FieldFrame';
 import { Icon } from '@/ui/Icon';
 import { Touchable } from '@/ui/Touchable';
+
+import { CARD_ICONS, type CardDesign } from './cardDesign';
 
 interface ChoiceProps<Value> {
   value: Value;

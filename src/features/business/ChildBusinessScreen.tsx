@@ -3,15 +3,15 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
 import { View } from 'react-native';
 
-import { BusinessOverview, BusinessSkeleton } from './BusinessOverview';
-import { useBusiness } from './queries';
-import { useChild } from './useChild';
-
-import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
 import { EmptyState, IconTiles } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
+
+import { BusinessOverview, BusinessSkeleton } from './BusinessOverview';
+import { useBusiness } from './queries';
+import { useChild } from './useChild';
 
 export function ChildBusinessScreen({ route }: ScreenProps<'ChildBusiness'>) {
   const child = useChild(route.params.childId);

@@ -3,9 +3,6 @@ import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 
-import { type InvoiceAction, useInvoiceAction } from './queries';
-import { useShareInvoice } from './sharing';
-
 import type { Schemas } from '@/api/types';
 import { useFamily } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
@@ -14,6 +11,9 @@ import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/Sheet';
+
+import { type InvoiceAction, useInvoiceAction } from './queries';
+import { useShareInvoice } from './sharing';
 
 interface InvoiceProps {
   invoice: Schemas['InvoiceResponse'];

@@ -1,9 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { InvoiceBuilderScreen } from './InvoiceBuilderScreen';
-
 import { BOOKING, INVOICE } from '@/testing/businessData';
 import { renderScreen } from '@/testing/renderScreen';
+
+import { InvoiceBuilderScreen } from './InvoiceBuilderScreen';
 
 function renderBuilder(draft?) {
   return renderScreen(InvoiceBuilderScreen, {

@@ -1,8 +1,21 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type Control, useFieldArray, useForm, useWatch } from 'react-hook-form';
 
+import { useRecordId } from '@/api/hooks';
+import { useFamily } from '@/auth/session';
+import { DiscardGuard } from '@/features/shared/DiscardGuard';
+import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { WriteButton } from '@/features/shared/WriteButton';
+import { formatAmount } from '@/i18n/numbers';
+import { translateMessage } from '@/i18n/translate';
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+
 import { DetailLine } from './DetailLine';
-import { InvoiceLineEditor } from './InvoiceLineEditor';
 import {
   BLANK_LINE,
   calculateTotal,
@@ -12,21 +25,8 @@ import {
   MAX_LINE_COUNT,
   validateLines,
 } from './invoiceForm';
+import { InvoiceLineEditor } from './InvoiceLineEditor';
 import { useCreateInvoice, useUpdateInvoice } from './queries';
-
-import { useRecordId } from '@/api/hooks';
-import { useFamily } from '@/auth/session';
-import { DiscardGuard } from '@/features/shared/DiscardGuard';
-import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import { WriteButton } from '@/features/shared/WriteButton';
-import type { ScreenProps } from '@/features/shared/featureDefinition';
-import { useFormSubmission } from '@/features/shared/useFormSubmission';
-import { formatAmount } from '@/i18n/numbers';
-import { translateMessage } from '@/i18n/translate';
-import { Button } from '@/ui/Button';
-import { Notice } from '@/ui/Notice';
-import { Screen } from '@/ui/Screen';
-import { Text } from '@/ui/Text';
 
 function RunningTotal({ control }: { control: Control<InvoiceFormValues> }) {
   const family = useFamily();

@@ -2,13 +2,6 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { type Control, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import {
-  calculateTotal,
-  type InvoiceFormValues,
-  type InvoiceLine,
-  validateQuantity,
-} from './invoiceForm';
-
 import { fieldLimits } from '@/api/fieldLimits';
 import { useFamily } from '@/auth/session';
 import { AmountField, FormField } from '@/features/shared/FormField';
@@ -18,6 +11,13 @@ import { translateMessage } from '@/i18n/translate';
 import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
+
+import {
+  calculateTotal,
+  type InvoiceFormValues,
+  type InvoiceLine,
+  validateQuantity,
+} from './invoiceForm';
 
 const validateDescription = createTextRule(fieldLimits.InvoiceItemRequest.description);
 

@@ -1,13 +1,13 @@
 import { Text as NativeText, View } from 'react-native';
 
-import { DetailLine } from './DetailLine';
-import { formatInvoiceContent } from './invoiceContent';
-
 import type { Schemas } from '@/api/types';
 import { useFamily } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
 import { cardColors } from '@/theme/cardColors';
 import { Text } from '@/ui/Text';
+
+import { DetailLine } from './DetailLine';
+import { formatInvoiceContent } from './invoiceContent';
 
 export function InvoicePreview({ invoice }: { invoice: Schemas['InvoiceResponse'] }) {
   const { details, items, total } = formatInvoiceContent(invoice, useFamily());

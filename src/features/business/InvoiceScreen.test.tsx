@@ -1,9 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { InvoiceScreen } from './InvoiceScreen';
-
 import { INVOICE } from '@/testing/businessData';
 import { renderScreen } from '@/testing/renderScreen';
+
+import { InvoiceScreen } from './InvoiceScreen';
 
 async function renderInvoice(role, overrides = {}) {
   const sharePdf = jest.fn();

@@ -1,17 +1,17 @@
-import { ChildInvoiceActions, ConfirmedActionButton, ParentInvoiceActions } from './InvoiceActions';
-import { InvoicePreview } from './InvoicePreview';
-import { ReviewNotice } from './ReviewNotice';
-import { getInvoiceStatus, INVOICE_STYLES } from './StatusBadges';
-import { useInvoice } from './queries';
-
 import type { Schemas } from '@/api/types';
 import { useProfile } from '@/auth/profileHooks';
-import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
+
+import { ChildInvoiceActions, ConfirmedActionButton, ParentInvoiceActions } from './InvoiceActions';
+import { InvoicePreview } from './InvoicePreview';
+import { useInvoice } from './queries';
+import { ReviewNotice } from './ReviewNotice';
+import { getInvoiceStatus, INVOICE_STYLES } from './StatusBadges';
 
 const NOTICE_VARIANTS = {
   draft: 'info',

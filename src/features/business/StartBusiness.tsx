@@ -7,9 +7,6 @@ import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import { ScrollView, View } from 'react-native';
 
-import { listBusinessIdeas } from './businessIdeas';
-import { CARD_ICONS, type CardDesign } from './cardDesign';
-
 import type { Schemas } from '@/api/types';
 import { useToday } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
@@ -18,6 +15,9 @@ import { EmptyState, IconTiles } from '@/ui/EmptyState';
 import { Icon, IconCircle } from '@/ui/Icon';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
+
+import { listBusinessIdeas } from './businessIdeas';
+import { CARD_ICONS, type CardDesign } from './cardDesign';
 
 const IDEA_TINTS = ['blue', 'green', 'orange', 'purple', 'yellow'] as const;
 const SAFETY_TIPS = [

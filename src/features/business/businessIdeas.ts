@@ -1,7 +1,7 @@
-import type { CardDesign } from './cardDesign';
-
 import { fieldLimits } from '@/api/fieldLimits';
 import { translateMessage } from '@/i18n/translate';
+
+import type { CardDesign } from './cardDesign';
 
 const IDEA_COUNT = 6;
 

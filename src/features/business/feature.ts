@@ -1,12 +1,12 @@
+import type { Schemas } from '@/api/types';
+import type { FeatureDefinition } from '@/features/shared/featureDefinition';
+
 import { BookingRequestScreen } from './BookingRequestScreen';
+import type { CardDesign } from './cardDesign';
 import { CardDesignerScreen } from './CardDesignerScreen';
 import { ChildBusinessScreen } from './ChildBusinessScreen';
 import { InvoiceBuilderScreen } from './InvoiceBuilderScreen';
 import { InvoiceScreen } from './InvoiceScreen';
-import type { CardDesign } from './cardDesign';
-
-import type { Schemas } from '@/api/types';
-import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {

@@ -1,7 +1,7 @@
-import { createInvoiceDocument } from './invoiceDocument';
-
 import { BOOKING, INVOICE } from '@/testing/businessData';
 import { FAMILY } from '@/testing/renderScreen';
+
+import { createInvoiceDocument } from './invoiceDocument';
 
 const MARKUP = '<u>Wax</u>';
 

@@ -1,11 +1,11 @@
-import { formatInvoiceContent } from './invoiceContent';
-
 import type { Schemas } from '@/api/types';
 import type { Family } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
 import type { PrintedDocument } from '@/services/printing';
 import { cardColors } from '@/theme/cardColors';
 import { themeColors } from '@/theme/colors';
+
+import { formatInvoiceContent } from './invoiceContent';
 
 const A4_PAGE = { width: 595, height: 842, margin: 40 };
 const LETTER_PAGE = { width: 612, height: 792, margin: 40 };

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { createInvoiceDocument } from './invoiceDocument';
-
 import { useApiMutation } from '@/api/hooks';
 import type { Schemas } from '@/api/types';
 import { useFamily } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
 import { useServices } from '@/services/appServices';
+
+import { createInvoiceDocument } from './invoiceDocument';
 
 /** Shares the stored image, which is the one that the parent approved. */
 export function useShareCard(photoId: string) {
