@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
-import { type KeyframeAnimation, KeyframeView } from './KeyframeView';
-import { FlameIllustration } from './illustrations/FlameIllustration';
-
 import { accentColors } from '@/theme/colors';
+
+import { FlameIllustration } from './illustrations/FlameIllustration';
+import { type KeyframeAnimation, KeyframeView } from './KeyframeView';
+
 
 const MIN_SCALE = 0.76;
 const SCALE_PER_LEVEL = 0.05;

@@ -12,17 +12,18 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
-import { FADE_UP } from './animations';
-import { SCENES } from './scenes';
-import { useCelebrationFeedback } from './useCelebrationFeedback';
 
 import type { Schemas } from '@/api/types';
 import { translateMessage } from '@/i18n/translate';
 import { ThemeScope, useThemeName } from '@/theme/ThemeScope';
 import { Button, IconButton } from '@/ui/Button';
+import { Sunburst } from '@/ui/illustrations/Sunburst';
 import { KeyframeView } from '@/ui/KeyframeView';
 import { Text } from '@/ui/Text';
-import { Sunburst } from '@/ui/illustrations/Sunburst';
+
+import { FADE_UP } from './animations';
+import { SCENES } from './scenes';
+import { useCelebrationFeedback } from './useCelebrationFeedback';
 
 const SHORT_WINDOW_HEIGHT = 700;
 /** Puts the scene on the centre of the Sunburst. */

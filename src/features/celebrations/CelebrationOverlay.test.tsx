@@ -2,11 +2,12 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
+import { usePreferences } from '@/services/preferences';
+import { renderScreen } from '@/testing/renderScreen';
+
 import { CelebrationOverlay } from './CelebrationOverlay';
 import { playCelebration } from './localCelebrations';
 
-import { usePreferences } from '@/services/preferences';
-import { renderScreen } from '@/testing/renderScreen';
 
 const EMPTY_FIELDS = {
   title: null,

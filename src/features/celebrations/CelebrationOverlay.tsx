@@ -2,10 +2,10 @@ import { NavigationContainerRefContext, useNavigation } from '@react-navigation/
 import { use, useEffect, useState } from 'react';
 
 import { ChoreDoneCelebration } from './ChoreDoneCelebration';
-import { MergedCelebration } from './MergedCelebration';
-import { SingleCelebration } from './SingleCelebration';
 import { stopCelebration, useLocalCelebration } from './localCelebrations';
+import { MergedCelebration } from './MergedCelebration';
 import { useNextCelebrations } from './queries';
+import { SingleCelebration } from './SingleCelebration';
 
 /** A child on these screens may be upset, so stored celebrations wait until the child leaves. */
 const UNINTERRUPTED_ROUTE_NAMES = ['Compass', 'Help'];

@@ -2,15 +2,16 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ParticleBurst } from './ParticleBurst';
-import { POP, SPIN_IN } from './animations';
-import { useCelebrationFeedback } from './useCelebrationFeedback';
-
 import { translateMessage } from '@/i18n/translate';
+import { CheckSealIllustration } from '@/ui/illustrations/ReceiptIllustration';
 import { KeyframeView } from '@/ui/KeyframeView';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
-import { CheckSealIllustration } from '@/ui/illustrations/ReceiptIllustration';
+
+import { POP, SPIN_IN } from './animations';
+import { ParticleBurst } from './ParticleBurst';
+import { useCelebrationFeedback } from './useCelebrationFeedback';
+
 
 const DURATION_MILLISECONDS = 2500;
 

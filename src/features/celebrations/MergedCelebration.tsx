@@ -7,15 +7,16 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { View } from 'react-native';
 
-import { CelebrationFigure } from './CelebrationFigure';
-import { CelebrationFrame } from './CelebrationFrame';
-import { type Celebration, formatTokenGain, getCaption, getFigure } from './celebrationText';
 
 import { useFamily } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
 import { IconCircle } from '@/ui/Icon';
 import { Row, RowGroup } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+
+import { CelebrationFigure } from './CelebrationFigure';
+import { CelebrationFrame } from './CelebrationFrame';
+import { type Celebration, formatTokenGain, getCaption, getFigure } from './celebrationText';
 
 const ICONS = {
   approval: { icon: Check, tint: 'green' },

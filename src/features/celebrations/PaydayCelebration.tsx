@@ -2,8 +2,6 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { View } from 'react-native';
 
-import { CelebrationFigure } from './CelebrationFigure';
-import { CelebrationFrame } from './CelebrationFrame';
 
 import { useFamily } from '@/auth/session';
 import { formatAmount, formatSignedAmount } from '@/i18n/numbers';
@@ -12,6 +10,9 @@ import { Avatar, type AvatarName } from '@/ui/Avatar';
 import { IconCircle } from '@/ui/Icon';
 import { Row, RowGroup } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+
+import { CelebrationFigure } from './CelebrationFigure';
+import { CelebrationFrame } from './CelebrationFrame';
 
 interface Payout {
   tokenCount: number;

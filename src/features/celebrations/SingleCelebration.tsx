@@ -1,9 +1,5 @@
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
 
-import { CelebrationFigure } from './CelebrationFigure';
-import { CelebrationFrame } from './CelebrationFrame';
-import { ChildPaydayCelebration } from './PaydayCelebration';
-import { type Celebration, getCaption, getFigure } from './celebrationText';
 
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
@@ -12,6 +8,11 @@ import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+
+import { CelebrationFigure } from './CelebrationFigure';
+import { CelebrationFrame } from './CelebrationFrame';
+import { type Celebration, getCaption, getFigure } from './celebrationText';
+import { ChildPaydayCelebration } from './PaydayCelebration';
 
 interface SingleCelebrationProps {
   celebration: Celebration;

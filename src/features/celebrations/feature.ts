@@ -1,5 +1,6 @@
+import type { FeatureDefinition } from '@/features/shared/featureDefinition';
+
 import { CelebrationOverlay } from './CelebrationOverlay';
 
-import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 export const celebrationsFeature: FeatureDefinition = { child: { Overlay: CelebrationOverlay } };

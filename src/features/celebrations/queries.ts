@@ -1,8 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { useApiMutation, useApiQuery } from '@/api/hooks';
+
 import type { Celebration } from './celebrationText';
 
-import { useApiMutation, useApiQuery } from '@/api/hooks';
 
 /** Returns the group of celebrations to play now, which is empty if there is none. */
 export function useNextCelebrations(): {

@@ -1,12 +1,9 @@
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
 
-import { ParticleBurst } from './ParticleBurst';
-import * as animations from './animations';
 
 import type { Schemas } from '@/api/types';
 import { Flame, MAX_FLAME_LEVEL } from '@/ui/Flame';
-import { KeyframeView } from '@/ui/KeyframeView';
 import { FlameIllustration } from '@/ui/illustrations/FlameIllustration';
 import { GiftBoxIllustration, GiftLidIllustration } from '@/ui/illustrations/GiftIllustration';
 import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
@@ -14,6 +11,10 @@ import { CheckSealIllustration, ReceiptIllustration } from '@/ui/illustrations/R
 import { StarIllustration } from '@/ui/illustrations/StarIllustration';
 import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
 import { TrophyIllustration } from '@/ui/illustrations/TrophyIllustration';
+import { KeyframeView } from '@/ui/KeyframeView';
+
+import * as animations from './animations';
+import { ParticleBurst } from './ParticleBurst';
 
 const PAYDAY_COIN_DELAYS_MILLISECONDS = [0, 140, 280, 420];
 

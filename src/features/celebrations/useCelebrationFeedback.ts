@@ -2,6 +2,9 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect } from 'react';
 
+import type { Schemas } from '@/api/types';
+import { usePreferences } from '@/services/preferences';
+
 import approvalSound from '../../../assets/sounds/approval.wav';
 import bonusSound from '../../../assets/sounds/bonus.wav';
 import choreDoneSound from '../../../assets/sounds/choreDone.wav';
@@ -11,8 +14,6 @@ import milestoneSound from '../../../assets/sounds/milestone.wav';
 import paidJobSound from '../../../assets/sounds/paidJob.wav';
 import paydaySound from '../../../assets/sounds/payday.wav';
 
-import type { Schemas } from '@/api/types';
-import { usePreferences } from '@/services/preferences';
 
 type FeedbackKind = Schemas['CelebrationKind'] | 'choreDone';
 

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 
+import { useServices } from '@/services/appServices';
+
 import { useReminderPermission, useReminderRecipient } from './queries';
 import { applyReminderSettings, loadReminderSettings } from './reminderSettings';
 
-import { useServices } from '@/services/appServices';
 
 /** Reschedules the reminder when Payday, the name, the subscription or the permission changes. */
 export function ReminderSynchronizer() {

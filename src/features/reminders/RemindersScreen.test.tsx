@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { ReminderSynchronizer } from './ReminderSynchronizer';
-import { RemindersScreen } from './RemindersScreen';
-import { registerReminderCleanup, saveReminderSettings } from './reminderSettings';
-
 import { ADA, MAYA, renderScreen } from '@/testing/renderScreen';
+
+import { registerReminderCleanup, saveReminderSettings } from './reminderSettings';
+import { RemindersScreen } from './RemindersScreen';
+import { ReminderSynchronizer } from './ReminderSynchronizer';
+
 
 const ENABLED_SETTINGS = { isEnabled: true, minuteOfDay: 450 };
 

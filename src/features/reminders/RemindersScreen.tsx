@@ -3,13 +3,6 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 
-import {
-  useReminderPermission,
-  useReminderRecipient,
-  useReminderSettings,
-  useSaveReminderSettings,
-} from './queries';
-import { PRESET_MINUTES, type ReminderSettings } from './reminderSettings';
 
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { formatTime, formatWeekday } from '@/i18n/dates';
@@ -24,6 +17,14 @@ import { SwitchRow } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
 import { Stepper } from '@/ui/Stepper';
+
+import {
+  useReminderPermission,
+  useReminderRecipient,
+  useReminderSettings,
+  useSaveReminderSettings,
+} from './queries';
+import { PRESET_MINUTES, type ReminderSettings } from './reminderSettings';
 
 const MINUTE_OF_DAY_RANGE = { minimum: 6 * 60, maximum: 21 * 60, step: 15 };
 const PRESET_NAMES = ['morning', 'afternoon', 'evening'] as const;

@@ -1,7 +1,8 @@
-import { ReminderSynchronizer } from './ReminderSynchronizer';
-import { RemindersScreen } from './RemindersScreen';
-
 import type { FeatureDefinition, RoleDefinition } from '@/features/shared/featureDefinition';
+
+import { RemindersScreen } from './RemindersScreen';
+import { ReminderSynchronizer } from './ReminderSynchronizer';
+
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {

@@ -1,6 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+
+import { useProfile } from '@/auth/profileHooks';
+import { useFamily } from '@/auth/session';
+import { useServices } from '@/services/appServices';
+
 import {
   applyReminderSettings,
   loadReminderSettings,
@@ -8,10 +13,6 @@ import {
   type ReminderSettings,
   saveReminderSettings,
 } from './reminderSettings';
-
-import { useProfile } from '@/auth/profileHooks';
-import { useFamily } from '@/auth/session';
-import { useServices } from '@/services/appServices';
 
 const SETTINGS_KEY = ['reminders', 'settings'];
 const PERMISSION_KEY = ['reminders', 'permission'];

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { ProfileStore } from '@/auth/profileStore';
 import { getProfileStorageKey, type Profile } from '@/auth/profiles';
+import type { ProfileStore } from '@/auth/profileStore';
 import { translateMessage } from '@/i18n/translate';
 import type { Reminders } from '@/services/reminders';
 

@@ -1,11 +1,12 @@
 import Users from 'lucide-react-native/icons/users';
 
-import { StreakBadge } from './StreakBadge';
 
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
+
+import { StreakBadge } from './StreakBadge';
 
 export function FamilyStreakCard({ length }: { length: number }) {
   return (

@@ -2,8 +2,6 @@ import Moon from 'lucide-react-native/icons/moon';
 import Pause from 'lucide-react-native/icons/pause';
 import { useState } from 'react';
 
-import { PauseSheet } from './PauseSheet';
-import { useEndPause } from './queries';
 
 import type { Schemas } from '@/api/types';
 import { useProfile } from '@/auth/profileHooks';
@@ -17,6 +15,9 @@ import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { ConfirmSheet } from '@/ui/Sheet';
+
+import { PauseSheet } from './PauseSheet';
+import { useEndPause } from './queries';
 
 type StreakPause = Schemas['StreakPauseResponse'];
 

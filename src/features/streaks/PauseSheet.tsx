@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { useCreatePause } from './queries';
 
 import { fieldLimits } from '@/api/fieldLimits';
 import { useRecordId } from '@/api/hooks';
+import type { Schemas } from '@/api/types';
 import { useToday } from '@/auth/session';
 import { DateField } from '@/features/shared/DateField';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
@@ -14,7 +14,7 @@ import { Sheet } from '@/ui/Sheet';
 import { Stepper } from '@/ui/Stepper';
 import { showToast } from '@/ui/Toast';
 
-import type { Schemas } from '@/api/types';
+import { useCreatePause } from './queries';
 
 const DEFAULT_DAY_COUNT = 7;
 

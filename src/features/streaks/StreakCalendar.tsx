@@ -3,15 +3,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { DayMarker, type DayStatus, getDayLabel } from './DayMarker';
-import {
-  getMonth,
-  getNextMonth,
-  getPreviousMonth,
-  type IsoMonth,
-  listMonthWeeks,
-} from './calendarMonths';
-import { useStreakDetails } from './queries';
 
 import type { Schemas } from '@/api/types';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
@@ -21,6 +12,16 @@ import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
+
+import {
+  getMonth,
+  getNextMonth,
+  getPreviousMonth,
+  type IsoMonth,
+  listMonthWeeks,
+} from './calendarMonths';
+import { DayMarker, type DayStatus, getDayLabel } from './DayMarker';
+import { useStreakDetails } from './queries';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const LEGEND_STATUSES = ['active', 'shielded', 'exempt', 'pending', 'missed'] as const;

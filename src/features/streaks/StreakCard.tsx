@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
 
-import { DayMarker, getDayLabel } from './DayMarker';
-import { StreakNotice } from './StreakNotice';
-import { getStreakHint, getStreakTitle, type StreakSummary } from './streakText';
 
 import { useProfile } from '@/auth/profileHooks';
 import { formatDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { Flame } from '@/ui/Flame';
-import { Text } from '@/ui/Text';
 import { ShieldIllustration } from '@/ui/illustrations/ShieldIllustration';
+import { Text } from '@/ui/Text';
+
+import { DayMarker, getDayLabel } from './DayMarker';
+import { StreakNotice } from './StreakNotice';
+import { getStreakHint, getStreakTitle, type StreakSummary } from './streakText';
 
 const NARROW_WINDOW_WIDTH = 360;
 

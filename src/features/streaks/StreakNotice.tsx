@@ -1,12 +1,13 @@
 import Heart from 'lucide-react-native/icons/heart';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-import type { StreakSummary } from './streakText';
 
 import { useProfile } from '@/auth/profileHooks';
 import { formatDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Notice } from '@/ui/Notice';
+
+import type { StreakSummary } from './streakText';
 
 /** Explains a used shield or a reset. Renders nothing without one. */
 export function StreakNotice({ notice }: Pick<StreakSummary, 'notice'>) {

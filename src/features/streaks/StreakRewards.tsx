@@ -2,15 +2,16 @@ import Lock from 'lucide-react-native/icons/lock';
 import Shield from 'lucide-react-native/icons/shield';
 import { View } from 'react-native';
 
-import type { StreakSummary } from './streakText';
 
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
-import { ProgressBar } from '@/ui/ProgressBar';
-import { Text } from '@/ui/Text';
 import { FlameIllustration } from '@/ui/illustrations/FlameIllustration';
 import { ShieldIllustration } from '@/ui/illustrations/ShieldIllustration';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Text } from '@/ui/Text';
+
+import type { StreakSummary } from './streakText';
 
 export function ShieldsCard({ count, maximum }: { count: number; maximum: number }) {
   return (

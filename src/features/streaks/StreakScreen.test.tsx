@@ -1,9 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { StreakScreen } from './StreakScreen';
 
 import { createErrorResponse } from '@/testing/fakeServer';
 import { MAYA, renderScreen, TODAY } from '@/testing/renderScreen';
+
+import { StreakScreen } from './StreakScreen';
 
 const PAUSE_ROUTE = `POST /children/${MAYA.id}/streak-pauses`;
 

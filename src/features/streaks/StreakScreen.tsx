@@ -1,17 +1,10 @@
 import { View } from 'react-native';
 
-import { FamilyStreakCard } from './FamilyStreakCard';
-import { PauseSection } from './PauseSection';
-import { StreakCalendar } from './StreakCalendar';
-import { StreakNotice } from './StreakNotice';
-import { MilestonesCard, ShieldsCard } from './StreakRewards';
-import { useStreakDetails } from './queries';
-import { getStreakHint, getStreakTitle, type StreakSummary } from './streakText';
 
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
-import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
@@ -20,6 +13,14 @@ import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
+
+import { FamilyStreakCard } from './FamilyStreakCard';
+import { PauseSection } from './PauseSection';
+import { useStreakDetails } from './queries';
+import { StreakCalendar } from './StreakCalendar';
+import { StreakNotice } from './StreakNotice';
+import { MilestonesCard, ShieldsCard } from './StreakRewards';
+import { getStreakHint, getStreakTitle, type StreakSummary } from './streakText';
 
 export function StreakScreen({ route }: ScreenProps<'Streak'>) {
   const { childId } = route.params;

@@ -1,6 +1,7 @@
+import type { FeatureDefinition } from '@/features/shared/featureDefinition';
+
 import { StreakScreen } from './StreakScreen';
 
-import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {

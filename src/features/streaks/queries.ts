@@ -1,7 +1,8 @@
-import type { IsoMonth } from './calendarMonths';
 
 import { useApiMutation, useApiQuery } from '@/api/hooks';
 import type { Schemas } from '@/api/types';
+
+import type { IsoMonth } from './calendarMonths';
 
 /** Without `month`, the response has the current month's days and is stored on the device. */
 export function useStreakDetails(childId: string, month?: IsoMonth) {
