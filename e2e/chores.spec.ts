@@ -75,6 +75,7 @@ test('a child withdraws a completion', async ({ family, openChildDevice }) => {
   await expect(getText(page, 'Waiting for approval')).toBeVisible();
 
   await getButton(page, 'I haven’t finished yet').click();
+  await getButton(page, 'Take it back').click();
 
   await expect(getButton(page, 'Done')).toBeVisible();
   expect((await family.api.get('/approvals')).completions).toEqual([]);

@@ -128,6 +128,9 @@ test('a child works through the day', async ({ openChildDevice }) => {
   await expect(getText(page, /^Waiting for approval/)).toBeVisible();
   await expect(page.getByTestId('chore-done-celebration')).toBeHidden();
   await captureScreen(page, 'chores/detail-photo-pending');
+  await getButton(page, 'I haven’t finished yet').click();
+  await captureScreen(page, 'chores/detail-withdraw');
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Back').click();
 
   await page.context().setOffline(true);

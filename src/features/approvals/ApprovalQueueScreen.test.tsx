@@ -1,10 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { ApprovalQueueScreen } from './ApprovalQueueScreen';
-
 import { createErrorResponse } from '@/testing/fakeServer';
 import { MAYA, renderScreen, TODAY } from '@/testing/renderScreen';
 import { ToastHost } from '@/ui/Toast';
+
+import { ApprovalQueueScreen } from './ApprovalQueueScreen';
 
 function createCompletion(id, overrides = {}) {
   const createdAt = `${TODAY}T07:42:00Z`;
@@ -47,6 +47,17 @@ test('a failed rejection keeps the note', async () => {
   await userEvent.press(screen.getByLabelText('Reject'));
 
   await screen.findByText(/can’t reach Pennyglow/);
+  expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Bed not made');
+});
+
+test('a note survives closing its sheet', async () => {
+  await renderQueue([createCompletion('bed')]);
+  await pressButton('Reject: bed');
+  await userEvent.paste(screen.getByLabelText('Note (optional)'), 'Bed not made');
+  await pressButton('Close');
+
+  await pressButton('Reject: bed');
+
   expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Bed not made');
 });
 

@@ -6,10 +6,6 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ApproveAllButton } from './ApproveAllButton';
-import { ChoreApprovalCard } from './ChoreApprovalCard';
-import { useApprovalQueue } from './queries';
-
 import type { Schemas } from '@/api/types';
 import { BusinessApprovalCard } from '@/features/business/BusinessApprovalCard';
 import { PhotoApprovalCard } from '@/features/memories/PhotoApprovalCard';
@@ -21,6 +17,10 @@ import { EmptyState, IconTiles } from '@/ui/EmptyState';
 import { Notice } from '@/ui/Notice';
 import { LIST_CONTENT_STYLE, Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
+
+import { ApproveAllButton } from './ApproveAllButton';
+import { ChoreApprovalCard } from './ChoreApprovalCard';
+import { useApprovalQueue } from './queries';
 
 type Queue = Schemas['ApprovalQueueResponse'];
 
@@ -79,7 +79,7 @@ function ApprovalList({ queue }: { queue: Queue }) {
   );
 }
 
-/** Each card has a key, so that a recycled cell never carries one item's note or error to another. */
+/** The keys stop a recycled cell from carrying one item's note or error to another. */
 function listCards({ completions, photos, businessItems }: Queue): ReactElement[] {
   return [
     ...completions.map((item) => <ChoreApprovalCard key={item.id} completion={item} />),

@@ -1,14 +1,14 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { View } from 'react-native';
 
-import { useApproveCompletions } from './queries';
-
 import type { Schemas } from '@/api/types';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
+
+import { useApproveCompletions } from './queries';
 
 /** Approves the listed completions that have no photo. It appears from two of them. */
 export function ApproveAllButton({

@@ -1,4 +1,4 @@
-import { useDecideCompletion } from './queries';
+import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useFamily, useToday } from '@/auth/session';
@@ -7,7 +7,8 @@ import { ApprovalCard } from '@/features/shared/ApprovalCard';
 import { formatRelativeDate, formatTime } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { TokenCount } from '@/ui/Badge';
-import { View } from 'react-native';
+
+import { useDecideCompletion } from './queries';
 
 export function ChoreApprovalCard({ completion }: { completion: Schemas['CompletionResponse'] }) {
   const { id, title, date, photoId } = completion;

@@ -3,8 +3,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
-import { useRecentDecisions, useUndoDecision } from './queries';
-
 import type { Schemas } from '@/api/types';
 import { useSession, useToday } from '@/auth/session';
 import { getChildName } from '@/features/chores/choreText';
@@ -24,6 +22,8 @@ import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
+
+import { useRecentDecisions, useUndoDecision } from './queries';
 
 type Decision = Schemas['CompletionResponse'];
 

@@ -1,6 +1,6 @@
-import { RecentDecisionsScreen } from './RecentDecisionsScreen';
-
 import type { FeatureDefinition } from '@/features/shared/featureDefinition';
+
+import { RecentDecisionsScreen } from './RecentDecisionsScreen';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {

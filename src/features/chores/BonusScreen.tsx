@@ -1,25 +1,25 @@
 import { Controller, useForm } from 'react-hook-form';
 
-import { TokenField, validateTokens } from './TokenField';
-import { getChildName } from './choreText';
-import { useAwardBonus } from './queries';
-
 import { fieldLimits } from '@/api/fieldLimits';
 import { useRecordId } from '@/api/hooks';
 import { useFamily } from '@/auth/session';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import { FormField } from '@/features/shared/FormField';
-import { WriteButton } from '@/features/shared/WriteButton';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { FormField } from '@/features/shared/FormField';
 import { createTextRule } from '@/features/shared/formRules';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
+import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/Toast';
-import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
+
+import { getChildName } from './choreText';
+import { useAwardBonus } from './queries';
+import { TokenField, validateTokens } from './TokenField';
 
 export function BonusScreen({ route, navigation }: ScreenProps<'Bonus'>) {
   const { childId } = route.params;

@@ -3,31 +3,31 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ChoreIcon, ChoresIllustration } from './ChoreIcon';
-import { ChoreStatusCard } from './ChoreStatusCard';
-import { WithdrawButton } from './WithdrawButton';
-import { canSubmit, type ChoreItem, findChoreItem } from './choreItems';
-import { useChoreAgenda } from './queries';
-import { useChoreItems, useSubmitCompletion } from './useChoreItems';
-
 import type { Schemas } from '@/api/types';
 import { useToday } from '@/auth/session';
 import { PhotoCapture } from '@/features/media/PhotoCapture';
 import { RemotePhoto } from '@/features/media/RemotePhoto';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { WriteButton } from '@/features/shared/WriteButton';
-import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { formatRelativeDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
+import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
+
+import { ChoreIcon, ChoresIllustration } from './ChoreIcon';
+import { canSubmit, type ChoreItem, findChoreItem } from './choreItems';
+import { ChoreStatusCard } from './ChoreStatusCard';
+import { useChoreAgenda } from './queries';
+import { useChoreItems, useSubmitCompletion } from './useChoreItems';
+import { WithdrawButton } from './WithdrawButton';
 
 type DetailProps = ScreenProps<'ChoreDetail'>;
 
@@ -105,8 +105,8 @@ function ChoreDetail({ item }: { item: ChoreItem }) {
 
 function ChoreHero({ chore }: { chore: ChoreItem['chore'] }) {
   return (
-    <Card className="items-center py-6">
-      <ChoreIcon name={chore.icon} size={96} />
+    <Card className="grow items-center justify-center py-6">
+      <ChoreIcon name={chore.icon} size={120} />
       <Text variant="title" role="heading" className="text-center">
         {chore.title}
       </Text>

@@ -3,10 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 
-import { ChoreIcon, ChoresIllustration } from './ChoreIcon';
-import { formatAssignees, formatSchedule } from './choreText';
-import { useChores } from './queries';
-
 import type { Schemas } from '@/api/types';
 import { useFamily, useToday } from '@/auth/session';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
@@ -21,6 +17,10 @@ import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
+
+import { ChoreIcon, ChoresIllustration } from './ChoreIcon';
+import { formatAssignees, formatSchedule } from './choreText';
+import { useChores } from './queries';
 
 type Chore = Schemas['ChoreResponse'];
 

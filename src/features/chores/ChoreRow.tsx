@@ -2,14 +2,6 @@ import Camera from 'lucide-react-native/icons/camera';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { View } from 'react-native';
 
-import { ChoreRowIcon } from './ChoreIcon';
-import { ChoreStateBadge } from './ChoreStateBadge';
-import { ParentNote } from './ParentNote';
-import { RefusalNotice } from './RefusalNotice';
-import { canSubmit, type ChoreItem } from './choreItems';
-import { getChildName } from './choreText';
-import { useSubmitCompletion } from './useChoreItems';
-
 import { useFamily, useToday } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useWriteRestriction } from '@/features/shared/WriteButton';
@@ -20,6 +12,14 @@ import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+
+import { ChoreRowIcon } from './ChoreIcon';
+import { canSubmit, type ChoreItem } from './choreItems';
+import { ChoreStateBadge } from './ChoreStateBadge';
+import { getChildName } from './choreText';
+import { ParentNote } from './ParentNote';
+import { RefusalNotice } from './RefusalNotice';
+import { useSubmitCompletion } from './useChoreItems';
 
 export function ChoreRow({ item, onOpen }: { item: ChoreItem; onOpen: () => void }) {
   const { title, icon, isPhotoRequired } = item.chore;

@@ -3,12 +3,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { View } from 'react-native';
 
-import type { ChoreItem } from './choreItems';
-
 import { useIsOnline } from '@/api/network';
 import { translateMessage } from '@/i18n/translate';
 import { Badge } from '@/ui/Badge';
 import { IconCircle } from '@/ui/Icon';
+
+import type { ChoreItem } from './choreItems';
 
 export function ChoreStateBadge({ state }: { state: Exclude<ChoreItem['state'], 'open'> }) {
   const isOnline = useIsOnline();

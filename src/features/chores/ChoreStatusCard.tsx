@@ -5,17 +5,17 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 
-import { ParentNote } from './ParentNote';
-import { RefusalNotice } from './RefusalNotice';
-import type { ChoreItem } from './choreItems';
-import { getChildName } from './choreText';
-
 import { type Family, useFamily } from '@/auth/session';
 import { convertToLocalDate, formatDate, formatTime } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
+
+import type { ChoreItem } from './choreItems';
+import { getChildName } from './choreText';
+import { ParentNote } from './ParentNote';
+import { RefusalNotice } from './RefusalNotice';
 
 const STATE_STYLES = {
   open: { icon: Sparkles, tint: 'blue' },

@@ -2,17 +2,12 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { ChoreRowIcon, ChoresIllustration } from './ChoreIcon';
-import { ChoreStateBadge } from './ChoreStateBadge';
-import { getChildName } from './choreText';
-import { useMarkableOccurrences, useMarkChoreDone } from './queries';
-
 import type { Schemas } from '@/api/types';
 import { useFamily, useToday } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { useWriteRestriction } from '@/features/shared/WriteButton';
-import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { addDays, formatRelativeDate, type IsoDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { TokenCount } from '@/ui/Badge';
@@ -24,6 +19,11 @@ import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
+
+import { ChoreRowIcon, ChoresIllustration } from './ChoreIcon';
+import { ChoreStateBadge } from './ChoreStateBadge';
+import { getChildName } from './choreText';
+import { useMarkableOccurrences, useMarkChoreDone } from './queries';
 
 const PAST_DAY_COUNT = 7;
 

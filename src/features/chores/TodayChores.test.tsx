@@ -1,12 +1,12 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { ChoreDetailScreen } from './ChoreDetailScreen';
-import { TodayChores } from './TodayChores';
-
 import { OfflineQueueProvider } from '@/offline/OfflineQueueProvider';
 import { createChoreSummary, createOccurrence } from '@/testing/choreData';
 import { createErrorResponse } from '@/testing/fakeServer';
 import { renderScreen, TODAY } from '@/testing/renderScreen';
+
+import { ChoreDetailScreen } from './ChoreDetailScreen';
+import { TodayChores } from './TodayChores';
 
 const CHILD_OPTIONS = { role: 'child', Provider: OfflineQueueProvider };
 
@@ -22,7 +22,6 @@ function renderDetail(occurrence, routes = {}) {
     routes: { 'GET /agenda': { occurrences: [occurrence], upcoming: [] }, ...routes },
   });
 }
-
 
 test('Done sends a completion with the date of the occurrence', async () => {
   const { requests } = await renderList([createOccurrence()], {
@@ -76,6 +75,7 @@ test('the detail withdraws a pending completion', async () => {
   const { requests } = await renderDetail(occurrence, { [route]: undefined });
 
   await userEvent.press(await screen.findByRole('button', { name: 'I haven’t finished yet' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Take it back' }));
 
   await waitFor(() => expect(requests.at(-1)?.route).toBe(route));
 });

@@ -8,13 +8,6 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ChoresIllustration } from './ChoreIcon';
-import { ChoreRow } from './ChoreRow';
-import { type ChoreItem, isDone } from './choreItems';
-import { TIMES_OF_DAY } from './choreText';
-import { useSeedChoreAgenda } from './queries';
-import { useChoreItems } from './useChoreItems';
-
 import type { Schemas } from '@/api/types';
 import { useToday } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
@@ -24,6 +17,13 @@ import { Icon } from '@/ui/Icon';
 import { RowGroup } from '@/ui/Row';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
+
+import { ChoresIllustration } from './ChoreIcon';
+import { type ChoreItem, isDone } from './choreItems';
+import { ChoreRow } from './ChoreRow';
+import { TIMES_OF_DAY } from './choreText';
+import { useSeedChoreAgenda } from './queries';
+import { useChoreItems } from './useChoreItems';
 
 const TIME_ICONS = { morning: Sunrise, afternoon: Sun, evening: Moon, any_time: Clock };
 
@@ -104,6 +104,7 @@ function EarlierChores({ items, onOpen }: ItemListProps) {
         <Button
           variant="link"
           size="medium"
+          icon={Clock}
           label={translateMessage('chores.today.earlierPending', { count: hiddenCount })}
           onPress={() => setIsExpanded(true)}
         />

@@ -1,6 +1,6 @@
-import { buildChoreItems } from './choreItems';
-
 import { createChoreSummary, createOccurrence } from '@/testing/choreData';
+
+import { buildChoreItems } from './choreItems';
 
 const MONDAY = '2027-01-11';
 const TUESDAY = '2027-01-12';

@@ -1,10 +1,10 @@
-import { BonusScreen } from './BonusScreen';
-import { ChoreDetailScreen } from './ChoreDetailScreen';
-import { MarkDoneScreen } from './MarkDoneScreen';
-import { ChoreEditorScreen } from './editor/ChoreEditorScreen';
-
 import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 import type { IsoDate } from '@/i18n/dates';
+
+import { BonusScreen } from './BonusScreen';
+import { ChoreDetailScreen } from './ChoreDetailScreen';
+import { ChoreEditorScreen } from './editor/ChoreEditorScreen';
+import { MarkDoneScreen } from './MarkDoneScreen';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { buildChoreItems, type ChoreItem } from './choreItems';
-
 import type { Schemas } from '@/api/types';
 import { useCurrentTime, useToday } from '@/auth/session';
 import { playCelebration } from '@/features/celebrations/localCelebrations';
 import { useOfflineQueue } from '@/offline/OfflineQueueProvider';
+
+import { buildChoreItems, type ChoreItem } from './choreItems';
 
 export function useChoreItems(agenda: Schemas['ChoreAgenda']): ChoreItem[] {
   const queuedCompletions = useOfflineQueue().items.filter((item) => item.kind === 'completion');

@@ -3,10 +3,6 @@ import MessageSquareHeart from 'lucide-react-native/icons/message-square-heart';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { DecisionNoteSheet } from './DecisionNoteSheet';
-import { ErrorNotice, translateError } from './ErrorNotice';
-import { useWriteRestriction } from './WriteButton';
-
 import { hasErrorCode } from '@/api/errors';
 import { useFamily } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
@@ -15,6 +11,10 @@ import { Button, IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Row';
 import { showToast } from '@/ui/Toast';
+
+import { DecisionNoteSheet } from './DecisionNoteSheet';
+import { ErrorNotice, translateError } from './ErrorNotice';
+import { useWriteRestriction } from './WriteButton';
 
 type DecisionHandler = (note: string | undefined) => Promise<unknown>;
 
@@ -38,6 +38,7 @@ export function ApprovalCard({ childId, title, children, ...props }: ApprovalCar
   const child = useFamily().children.find(({ id }) => id === childId);
   const isRestricted = useWriteRestriction() !== null;
   const [noteDecision, setNoteDecision] = useState<'approve' | 'reject' | null>(null);
+  const [draftNotes, setDraftNotes] = useState({ approve: '', reject: '' });
   const [isApproving, setIsApproving] = useState(false);
   const [error, setError] = useState<unknown>(null);
 
@@ -105,7 +106,11 @@ export function ApprovalCard({ childId, title, children, ...props }: ApprovalCar
           title={title}
           hint={noteDecision === 'reject' ? props.rejectionHint : undefined}
           onSubmit={(note) => submitDecision(noteDecision, note)}
-          onClose={() => setNoteDecision(null)}
+          defaultNote={draftNotes[noteDecision]}
+          onClose={(draftNote) => {
+            setDraftNotes({ ...draftNotes, [noteDecision]: draftNote });
+            setNoteDecision(null);
+          }}
         />
       )}
     </Card>

@@ -1,36 +1,39 @@
 import { useForm } from 'react-hook-form';
 
-import { ErrorNotice } from './ErrorNotice';
-import { FormField } from './FormField';
-import { WriteButton } from './WriteButton';
-import { createTextRule } from './formRules';
-import { useFormSubmission } from './useFormSubmission';
-
 import { fieldLimits } from '@/api/fieldLimits';
 import { translateMessage } from '@/i18n/translate';
 import { Sheet } from '@/ui/Sheet';
+
+import { ErrorNotice } from './ErrorNotice';
+import { FormField } from './FormField';
+import { createTextRule } from './formRules';
+import { useFormSubmission } from './useFormSubmission';
+import { WriteButton } from './WriteButton';
 
 interface DecisionNoteSheetProps {
   decision: 'approve' | 'reject';
   title: string;
   hint?: string;
+  defaultNote: string;
   onSubmit: (note: string | undefined) => Promise<unknown>;
-  onClose: () => void;
+  /** Receives the typed text, to pass as `defaultNote` when the sheet reopens. */
+  onClose: (draftNote: string) => void;
 }
 
 export function DecisionNoteSheet({
   decision,
   title,
   hint,
+  defaultNote,
   onSubmit,
   onClose,
 }: DecisionNoteSheetProps) {
-  const form = useForm({ defaultValues: { note: '' } });
+  const form = useForm({ defaultValues: { note: defaultNote } });
   const { submitForm, isSubmitting, error } = useFormSubmission(form, ({ note }) =>
     onSubmit(note.trim() || undefined),
   );
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={() => onClose(form.getValues('note'))}>
       <FormField
         control={form.control}
         name="note"

@@ -13,7 +13,7 @@ export const approvalsMessages = {
   'approvals.photoLabel': 'Photo of {title}',
   'approvals.todayAt': 'today, {time}',
   'approvals.approveAll': { one: 'Approve {count} chore', other: 'Approve all {count} chores' },
-  'approvals.approveAllHint': 'Chores with a photo are left for you to look at.',
+  'approvals.approveAllHint': 'Chores with a photo are not included.',
   'approvals.approvedAll': { one: '{count} chore approved', other: '{count} chores approved' },
   'approvals.emptyTitle': 'All caught up',
   'approvals.emptyMessage': 'Finished chores, photos and bookings will wait for you here.',

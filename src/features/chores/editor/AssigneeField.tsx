@@ -1,13 +1,13 @@
 import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { type ChoreFormValues, toggleValue } from './choreForm';
-
 import { useFamily } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
 import { Avatar } from '@/ui/Avatar';
 import { Chip } from '@/ui/Chip';
 import { FieldFrame } from '@/ui/FieldFrame';
+
+import { type ChoreFormValues, toggleValue } from './choreForm';
 
 export function AssigneeField({ control }: { control: Control<ChoreFormValues> }) {
   const { children } = useFamily();

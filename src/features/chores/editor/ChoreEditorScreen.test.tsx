@@ -1,9 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { ChoreEditorScreen } from './ChoreEditorScreen';
-
 import { createErrorResponse } from '@/testing/fakeServer';
 import { MAYA, renderScreen } from '@/testing/renderScreen';
+
+import { ChoreEditorScreen } from './ChoreEditorScreen';
 
 function renderEditor(response = {}, children = [MAYA]) {
   return renderScreen(ChoreEditorScreen, {

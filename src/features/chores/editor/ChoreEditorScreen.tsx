@@ -1,14 +1,16 @@
-import { ChoreForm } from './ChoreForm';
-import { convertToFormValues, createDefaultValues } from './choreForm';
-import { useChores } from '../queries';
+import { useState } from 'react';
 
 import { useFamily, useToday } from '@/auth/session';
-import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
-import { useState } from 'react';
+
+import { useChores } from '../queries';
+
+import { convertToFormValues, createDefaultValues } from './choreForm';
+import { ChoreForm } from './ChoreForm';
 
 export function ChoreEditorScreen({ route }: ScreenProps<'ChoreEditor'>) {
   const { choreId, childId } = route.params ?? {};

@@ -4,23 +4,14 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { AssigneeField } from './AssigneeField';
-import { DeleteChoreButton } from './DeleteChoreButton';
-import { ExtraFields } from './ExtraFields';
-import { IdeaPicker } from './IdeaPicker';
-import { RecurrenceFields } from './RecurrenceFields';
-import { type ChoreFormValues, convertToRequest, hasExtraOptions } from './choreForm';
-import { TokenField, validateTokens } from '../TokenField';
-import { useCreateChore, useUpdateChore } from '../queries';
-
 import { fieldLimits } from '@/api/fieldLimits';
 import { useRecordId } from '@/api/hooks';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { FormField } from '@/features/shared/FormField';
-import { WriteButton } from '@/features/shared/WriteButton';
 import { createTextRule } from '@/features/shared/formRules';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -28,6 +19,16 @@ import { IconCircle } from '@/ui/Icon';
 import { SwitchRow } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/Toast';
+
+import { useCreateChore, useUpdateChore } from '../queries';
+import { TokenField, validateTokens } from '../TokenField';
+
+import { AssigneeField } from './AssigneeField';
+import { type ChoreFormValues, convertToRequest, hasExtraOptions } from './choreForm';
+import { DeleteChoreButton } from './DeleteChoreButton';
+import { ExtraFields } from './ExtraFields';
+import { IdeaPicker } from './IdeaPicker';
+import { RecurrenceFields } from './RecurrenceFields';
 
 interface ChoreFormProps {
   /** Absent for a new chore. */

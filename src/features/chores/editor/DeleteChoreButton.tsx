@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { useArchiveChore } from '../queries';
-
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useWriteRestriction } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { IconButton } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/Sheet';
+
+import { useArchiveChore } from '../queries';
 
 interface DeleteChoreButtonProps {
   choreId: string;

@@ -1,20 +1,21 @@
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useFamily } from '@/auth/session';
+import { translateMessage } from '@/i18n/translate';
+import { ChipGroup } from '@/ui/Chip';
+import { FieldFrame } from '@/ui/FieldFrame';
+import { Touchable } from '@/ui/Touchable';
+
+import { CHORE_ICON_NAMES, ChoreIcon } from '../ChoreIcon';
+import { getChildName, TIMES_OF_DAY } from '../choreText';
+
 import {
   type ChoreFormValues,
   getEffectiveSharing,
   listSharingOptions,
   suggestIcon,
 } from './choreForm';
-import { CHORE_ICON_NAMES, ChoreIcon } from '../ChoreIcon';
-import { getChildName, TIMES_OF_DAY } from '../choreText';
-
-import { useFamily } from '@/auth/session';
-import { translateMessage } from '@/i18n/translate';
-import { ChipGroup } from '@/ui/Chip';
-import { FieldFrame } from '@/ui/FieldFrame';
-import { Touchable } from '@/ui/Touchable';
 
 interface FieldProps {
   control: Control<ChoreFormValues>;

@@ -1,15 +1,16 @@
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { ScrollView, View } from 'react-native';
 
-import type { ChoreFormValues } from './choreForm';
-import { type ChoreIdea, listChoreIdeas } from './choreIdeas';
-import { ChoreIcon } from '../ChoreIcon';
-
 import { useFamily, useToday } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
 import { FieldFrame } from '@/ui/FieldFrame';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+
+import { ChoreIcon } from '../ChoreIcon';
+
+import { type ChoreFormValues, suggestIcon } from './choreForm';
+import { type ChoreIdea, listChoreIdeas } from './choreIdeas';
 
 /** Ideas that suit the youngest assigned child. Picking one fills in the form. */
 export function IdeaPicker({ form }: { form: UseFormReturn<ChoreFormValues> }) {
@@ -26,7 +27,6 @@ export function IdeaPicker({ form }: { form: UseFormReturn<ChoreFormValues> }) {
     const options = { shouldDirty: true, shouldValidate: true };
     form.setValue('title', idea.title, options);
     form.setValue('tokens', String(idea.tokens), options);
-    form.setValue('icon', idea.icon, options);
     form.setValue('recurrence', idea.recurrence, options);
   }
 
@@ -45,7 +45,7 @@ export function IdeaPicker({ form }: { form: UseFormReturn<ChoreFormValues> }) {
               className={`w-28 items-center gap-1.5 rounded-field border-2 bg-surface px-2 py-2.5 ${idea.title === title ? 'border-primary' : 'border-border'}`}
               onPress={() => applyIdea(idea)}
             >
-              <ChoreIcon name={idea.icon} size={40} />
+              <ChoreIcon name={suggestIcon(idea.title)} size={40} />
               <Text variant="secondaryStrong" maxFontSizeMultiplier={1.3} className="text-center">
                 {idea.title}
               </Text>

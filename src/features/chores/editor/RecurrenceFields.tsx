@@ -1,15 +1,17 @@
 import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { type ChoreFormValues, listCycleStartDates, toggleValue } from './choreForm';
-
 import { fieldLimits } from '@/api/fieldLimits';
 import { useToday } from '@/auth/session';
 import { formatDate, formatWeekday } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
-import { Chip, ChipGroup } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/Chip';
 import { FieldFrame } from '@/ui/FieldFrame';
 import { SelectField } from '@/ui/SelectField';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+import { type ChoreFormValues, listCycleStartDates, toggleValue } from './choreForm';
 
 interface FieldProps {
   control: Control<ChoreFormValues>;
@@ -63,19 +65,46 @@ function WeekdayField({ control }: FieldProps) {
       label={translateMessage('chores.editor.weekdays')}
       error={fieldState.error?.message}
     >
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap">
         {WEEKDAYS.map((weekday) => (
-          <Chip
+          <WeekdayToggle
             key={weekday}
-            role="checkbox"
-            label={formatWeekday(weekday, 'weekdayShort')}
-            accessibilityLabel={formatWeekday(weekday)}
+            weekday={weekday}
             isSelected={weekdays.includes(weekday)}
             onPress={() => onChange(toggleValue(weekdays, weekday))}
           />
         ))}
       </View>
     </FieldFrame>
+  );
+}
+
+interface WeekdayToggleProps {
+  weekday: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function WeekdayToggle({ weekday, isSelected, onPress }: WeekdayToggleProps) {
+  const ground = isSelected ? 'border-primary bg-primary' : 'border-input-border bg-surface';
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={formatWeekday(weekday)}
+      className="h-[50px] w-[50px] p-0.5"
+      onPress={onPress}
+    >
+      <View className={`flex-1 items-center justify-center rounded-full border ${ground}`}>
+        <Text
+          variant="secondaryStrong"
+          tone={isSelected ? 'onPrimary' : 'default'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {formatWeekday(weekday, 'weekdayShort')}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
 

@@ -1,6 +1,7 @@
-import { convertToFormValues } from './choreForm';
-
 import { createChoreSummary } from '@/testing/choreData';
+
+import { convertToFormValues, suggestIcon } from './choreForm';
+import { listChoreIdeas } from './choreIdeas';
 
 test.each([
   ['2026-11-20', '2027-01-15'],
@@ -10,4 +11,11 @@ test.each([
   const chore = { ...createChoreSummary(), cycleStartDate };
 
   expect(convertToFormValues(chore, '2027-01-11').cycleStartDate).toBe(expectedDate);
+});
+
+test.each([7, 10, 13, 16])('every idea for age %i has an icon of its own', (age) => {
+  const icons = listChoreIdeas(age).map(({ title }) => suggestIcon(title));
+
+  expect(icons.length).toBeGreaterThanOrEqual(6);
+  expect(icons).not.toContain('star');
 });

@@ -1,8 +1,8 @@
-import { CHORE_ICON_NAMES, type ChoreIconName } from '../ChoreIcon';
-
 import type { Schemas } from '@/api/types';
 import { addDays, countDaysBetween, getWeekday, type IsoDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
+
+import { CHORE_ICON_NAMES, type ChoreIconName } from '../ChoreIcon';
 
 type Chore = Schemas['ChoreResponse'];
 
