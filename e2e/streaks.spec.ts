@@ -1,4 +1,4 @@
-import { dismissCelebration, getCelebration } from './support/celebrations';
+import { dismissCelebration, getCelebration, serveSoundsFromDisk } from './support/celebrations';
 import { approveCompletion, createChore, earnTokens, submitCompletion } from './support/chores';
 import { getDate, PIN } from './support/family';
 import { expect, getButton, getText, openTab, test, typeDigits } from './support/fixtures';
@@ -63,8 +63,9 @@ test('a celebration closed offline is reported on reconnecting', async ({
   openChildDevice,
 }) => {
   const [child] = family.children;
-  await earnTokens(family, child, 5);
   const page = await openChildDevice(family);
+  await serveSoundsFromDisk(page.context());
+  await earnTokens(family, child, 5);
   await expect(getCelebration(page)).toBeVisible();
   await page.context().setOffline(true);
   await dismissCelebration(page);

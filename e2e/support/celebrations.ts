@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { expect } from '@playwright/test';
 
 /** The full-screen celebration. The "chore done" banner closes by itself and is not one. */
@@ -25,4 +27,11 @@ export async function markCelebrationsSeen(child) {
   const { groups } = await child.api.get('/celebrations');
   const celebrationIds = groups.flatMap(({ celebrations }) => celebrations.map(({ id }) => id));
   if (celebrationIds.length > 0) await child.api.post('/celebrations/seen', { celebrationIds });
+}
+
+/** A phone has the sounds in its bundle. This makes them load in an offline browser too. */
+export function serveSoundsFromDisk(context) {
+  return context.route('**/*.wav', (route) =>
+    route.fulfill({ path: path.join('dev/dist', new URL(route.request().url()).pathname) }),
+  );
 }

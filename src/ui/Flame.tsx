@@ -5,7 +5,6 @@ import { accentColors } from '@/theme/colors';
 import { FlameIllustration } from './illustrations/FlameIllustration';
 import { type KeyframeAnimation, KeyframeView } from './KeyframeView';
 
-
 const MIN_SCALE = 0.76;
 const SCALE_PER_LEVEL = 0.05;
 /** The left and top of each spark as fractions of the size. Each level adds one. */

@@ -12,7 +12,6 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
-
 import type { Schemas } from '@/api/types';
 import { translateMessage } from '@/i18n/translate';
 import { ThemeScope, useThemeName } from '@/theme/ThemeScope';

@@ -8,7 +8,6 @@ import { renderScreen } from '@/testing/renderScreen';
 import { CelebrationOverlay } from './CelebrationOverlay';
 import { playCelebration } from './localCelebrations';
 
-
 const EMPTY_FIELDS = {
   title: null,
   note: null,

@@ -12,7 +12,6 @@ import { POP, SPIN_IN } from './animations';
 import { ParticleBurst } from './ParticleBurst';
 import { useCelebrationFeedback } from './useCelebrationFeedback';
 
-
 const DURATION_MILLISECONDS = 2500;
 
 /** A banner that leaves the chore list usable and closes by itself or on a press. */

@@ -7,7 +7,6 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { View } from 'react-native';
 
-
 import { useFamily } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
 import { IconCircle } from '@/ui/Icon';

@@ -2,7 +2,6 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { View } from 'react-native';
 
-
 import { useFamily } from '@/auth/session';
 import { formatAmount, formatSignedAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';

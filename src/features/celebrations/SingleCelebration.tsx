@@ -1,6 +1,5 @@
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
 
-
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';

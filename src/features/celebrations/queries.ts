@@ -4,7 +4,6 @@ import { useApiMutation, useApiQuery } from '@/api/hooks';
 
 import type { Celebration } from './celebrationText';
 
-
 /** Returns the group of celebrations to play now, which is empty if there is none. */
 export function useNextCelebrations(): {
   celebrations: Celebration[];

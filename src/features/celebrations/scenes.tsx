@@ -1,7 +1,6 @@
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
 
-
 import type { Schemas } from '@/api/types';
 import { Flame, MAX_FLAME_LEVEL } from '@/ui/Flame';
 import { FlameIllustration } from '@/ui/illustrations/FlameIllustration';

@@ -14,7 +14,6 @@ import milestoneSound from '../../../assets/sounds/milestone.wav';
 import paidJobSound from '../../../assets/sounds/paidJob.wav';
 import paydaySound from '../../../assets/sounds/payday.wav';
 
-
 type FeedbackKind = Schemas['CelebrationKind'] | 'choreDone';
 
 const PLAYER_LIFETIME_MILLISECONDS = 4000;

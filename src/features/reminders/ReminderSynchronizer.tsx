@@ -5,7 +5,6 @@ import { useServices } from '@/services/appServices';
 import { useReminderPermission, useReminderRecipient } from './queries';
 import { applyReminderSettings, loadReminderSettings } from './reminderSettings';
 
-
 /** Reschedules the reminder when Payday, the name, the subscription or the permission changes. */
 export function ReminderSynchronizer() {
   const { reminders } = useServices();

@@ -6,7 +6,6 @@ import { registerReminderCleanup, saveReminderSettings } from './reminderSetting
 import { RemindersScreen } from './RemindersScreen';
 import { ReminderSynchronizer } from './ReminderSynchronizer';
 
-
 const ENABLED_SETTINGS = { isEnabled: true, minuteOfDay: 450 };
 
 function createReminders(hasPermission = true) {

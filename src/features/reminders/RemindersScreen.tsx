@@ -3,7 +3,6 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 
-
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { formatTime, formatWeekday } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';

@@ -3,7 +3,6 @@ import type { FeatureDefinition, RoleDefinition } from '@/features/shared/featur
 import { RemindersScreen } from './RemindersScreen';
 import { ReminderSynchronizer } from './ReminderSynchronizer';
 
-
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
     Reminders: undefined;

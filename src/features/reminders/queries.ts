@@ -1,7 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
 import { useServices } from '@/services/appServices';

@@ -1,6 +1,5 @@
 import Users from 'lucide-react-native/icons/users';
 
-
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';

@@ -2,7 +2,6 @@ import Moon from 'lucide-react-native/icons/moon';
 import Pause from 'lucide-react-native/icons/pause';
 import { useState } from 'react';
 
-
 import type { Schemas } from '@/api/types';
 import { useProfile } from '@/auth/profileHooks';
 import { useToday } from '@/auth/session';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { fieldLimits } from '@/api/fieldLimits';
 import { useRecordId } from '@/api/hooks';
 import type { Schemas } from '@/api/types';

@@ -3,7 +3,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-
 import type { Schemas } from '@/api/types';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { formatDate, formatWeekday, type IsoDate } from '@/i18n/dates';

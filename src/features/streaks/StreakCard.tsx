@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
 
-
 import { useProfile } from '@/auth/profileHooks';
 import { formatDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';

@@ -1,7 +1,6 @@
 import Heart from 'lucide-react-native/icons/heart';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-
 import { useProfile } from '@/auth/profileHooks';
 import { formatDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';

@@ -2,7 +2,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Shield from 'lucide-react-native/icons/shield';
 import { View } from 'react-native';
 
-
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';

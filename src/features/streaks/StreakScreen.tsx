@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
 import type { ScreenProps } from '@/features/shared/featureDefinition';

@@ -2,7 +2,6 @@ import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 import { StreakScreen } from './StreakScreen';
 
-
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
     Streak: { childId: string };

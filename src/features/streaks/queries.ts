@@ -1,4 +1,3 @@
-
 import { useApiMutation, useApiQuery } from '@/api/hooks';
 import type { Schemas } from '@/api/types';
 
