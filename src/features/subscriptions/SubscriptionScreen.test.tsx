@@ -80,7 +80,8 @@ test('a lapsed family sees its deletion date', async () => {
     subscription: { status: 'lapsed', deletionScheduledAt: '2027-04-11T12:00:00Z' },
   });
 
-  expect(await screen.findByText(/Subscribe by 11 April 2027/)).toBeOnTheScreen();
+  await screen.findByText('£4.99');
+  expect(screen.getByText(/Subscribe by 11 April 2027/)).toBeOnTheScreen();
 });
 
 test('a subscription from the other store is managed there', async () => {
