@@ -68,17 +68,18 @@ test('Compass is unavailable', async ({ family, openChildDevice }) => {
   await getButton(page, 'Tell Ada').click();
   await expect(getText(page, /Can you listen/)).toBeVisible();
   await captureScreen(page, 'compass/help-offline');
-  await page.context().setOffline(false);
+});
 
+test('a device lacks the family key', async ({ family, openChildDevice }) => {
   await runSql(
     "UPDATE family SET private_mode = true, private_key_id = '0a1b2c3d' WHERE id = :id",
     {
       id: family.id,
     },
   );
-  await reopenProfile(page);
+  const page = await openChildDevice(family);
   await getButton(page, 'Not now').click();
-  await openTab(page, 'Compass');
+  await openCompass(page);
   await expect(getText(page, /no family key/)).toBeVisible();
   await captureScreen(page, 'compass/chat-keyless');
 });

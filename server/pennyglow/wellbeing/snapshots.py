@@ -44,7 +44,8 @@ def store_snapshots(facts_by_child_id: Mapping[uuid.UUID, WeekFacts]) -> None:
         | asdict(generator.generate_snapshot(facts))
         for child_id, facts in facts_by_child_id.items()
     ]
-    db.session.execute(insert(Snapshot).on_conflict_do_nothing().values(rows))
+    statement = insert(Snapshot).on_conflict_do_nothing().execution_options(render_nulls=True)
+    db.session.execute(statement, rows)
 
 
 def list_snapshots(child: Child) -> list[Snapshot]:

@@ -70,7 +70,7 @@ export function MessageBubble({ message, isDelayed, onRetry, onReport }: Message
           <Icon icon={Flag} size={15} color="textSecondary" />
         </Touchable>
       </View>
-      {message.riskLevel === 'urgent' && <HelpCard />}
+      {message.riskLevel === 'urgent' && <HelpCard isCompact />}
       {message.isBreakSuggested && (
         <Notice variant="success" icon={Coffee} message={translateMessage('compass.break')} />
       )}

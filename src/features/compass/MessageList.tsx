@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { FlatList, ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { FlatList, Keyboard, ScrollView, View } from 'react-native';
 
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily, useToday } from '@/auth/session';
@@ -16,6 +16,8 @@ import type { useCompassHistory } from './queries';
 import { ReportSheet } from './ReportSheet';
 import type { useConversation } from './useConversation';
 
+const LAYOUT_DELAY_MILLISECONDS = 300;
+
 interface MessageListProps extends ReturnType<typeof useConversation> {
   query: ReturnType<typeof useCompassHistory>;
   canSend: boolean;
@@ -30,7 +32,17 @@ export function MessageList({ query, canSend, ...conversation }: MessageListProp
   const [reportedReplyId, setReportedReplyId] = useState<string | null>(null);
   const newestFirst = [...messages].reverse();
   const latestMessage = newestFirst[0];
-  const scrolledMessageId = useRef(latestMessage?.id);
+  const isLatestUrgent = latestMessage?.riskLevel === 'urgent';
+
+  // A reply taller than the list must be read from its first line.
+  useEffect(() => {
+    if (isLatestUrgent) Keyboard.dismiss();
+    const timer = setTimeout(
+      () => listRef.current?.scrollToIndex({ index: 0, viewPosition: 1 }),
+      LAYOUT_DELAY_MILLISECONDS,
+    );
+    return () => clearTimeout(timer);
+  }, [latestMessage?.id, isLatestUrgent]);
 
   function renderQuickReplies(texts: string[]) {
     return texts.map((text) => (
@@ -44,12 +56,6 @@ export function MessageList({ query, canSend, ...conversation }: MessageListProp
         onPress={() => sendMessage(text)}
       />
     ));
-  }
-
-  function scrollToNewMessage(): void {
-    if (scrolledMessageId.current !== latestMessage?.id)
-      listRef.current?.scrollToOffset({ offset: 0 });
-    scrolledMessageId.current = latestMessage?.id;
   }
 
   if (!latestMessage) {
@@ -75,7 +81,7 @@ export function MessageList({ query, canSend, ...conversation }: MessageListProp
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow justify-end px-5"
-        onContentSizeChange={scrollToNewMessage}
+        onScrollToIndexFailed={() => listRef.current?.scrollToOffset({ offset: 0 })}
         onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
         renderItem={({ item, index }) => {
           const date = convertToLocalDate(item.createdAt, timeZone);

@@ -23,10 +23,9 @@ export function useAlertTimeFormatter() {
 interface AlertHeadingProps {
   alert: Schemas['AlertSummary'];
   trailing?: ReactNode;
-  onPress?: () => void;
 }
 
-export function AlertHeading({ alert, ...rowProps }: AlertHeadingProps) {
+export function AlertHeading({ alert, trailing }: AlertHeadingProps) {
   const child = useFamilyChild(alert.childId);
   const formatAlertTime = useAlertTimeFormatter();
   if (!child) return null;
@@ -35,7 +34,7 @@ export function AlertHeading({ alert, ...rowProps }: AlertHeadingProps) {
       leading={<Avatar name={child.avatar} />}
       title={translateMessage(`alerts.title.${alert.kind}`, { name: child.name })}
       subtitle={formatAlertTime(alert.createdAt)}
-      {...rowProps}
+      trailing={trailing}
     />
   );
 }

@@ -1,4 +1,6 @@
+import Bell from 'lucide-react-native/icons/bell';
 import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
 
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { PagedList } from '@/features/shared/PagedList';
@@ -28,16 +30,14 @@ export function AlertHistoryScreen({ navigation }: ScreenProps<'AlertHistory'>) 
                 tint={alert.handledAt ? 'surface' : 'alert'}
                 onPress={() => navigation.navigate('Alert', { alertId: alert.id })}
               >
-                <AlertHeading
-                  alert={alert}
-                  trailing={
-                    alert.handledAt ? (
-                      <Badge tint="green" icon={Check} label={translateMessage('alerts.handled')} />
-                    ) : (
-                      <Badge tint="orange" label={translateMessage('alerts.open')} />
-                    )
-                  }
-                />
+                <AlertHeading alert={alert} />
+                <View className="flex-row pl-14">
+                  {alert.handledAt ? (
+                    <Badge tint="green" icon={Check} label={translateMessage('alerts.handled')} />
+                  ) : (
+                    <Badge tint="orange" icon={Bell} label={translateMessage('alerts.open')} />
+                  )}
+                </View>
               </Card>
             )}
             emptyState={

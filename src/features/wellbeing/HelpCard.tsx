@@ -12,8 +12,9 @@ import { Touchable } from '@/ui/Touchable';
 import { getHelpContacts } from './helplines';
 
 const MAX_FONT_SCALE = 1.4;
+const NO_BREAK_SPACE = '\u00a0';
 
-/** Opens the Help screen. `isCompact` drops the second line, to leave room for the keyboard. */
+/** Opens the Help screen. `isCompact` drops the second line. */
 export function HelpCard({ isCompact }: { isCompact?: boolean }) {
   const navigation = useNavigation();
   const { country } = useFamily();
@@ -31,7 +32,10 @@ export function HelpCard({ isCompact }: { isCompact?: boolean }) {
         {!isCompact && (
           <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {helpline
-              ? translateMessage('help.cardHelpline', helpline)
+              ? translateMessage('help.cardHelpline', {
+                  name: helpline.name,
+                  number: helpline.number.replace(/ /g, NO_BREAK_SPACE),
+                })
               : translateMessage('help.cardFallback')}
           </Text>
         )}

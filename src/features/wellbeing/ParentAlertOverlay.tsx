@@ -54,8 +54,9 @@ function AlertBanner({ alertId, childId, onClose }: AlertCreatedEvent & { onClos
       className="absolute w-full max-w-content self-center px-3"
       style={{ top: top + 4 }}
     >
-      <Card tint="alert">
+      <Card tint="primary">
         <Row
+          tone="onPrimary"
           leading={<Avatar name={child.avatar} />}
           title={translateMessage('alerts.title.urgent_message', { name: child.name })}
           subtitle={translateMessage('alerts.bannerHint')}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { addDays, formatDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
@@ -26,19 +27,21 @@ export function SnapshotCard({ snapshot, moodTrend, action }: SnapshotCardProps)
   if (!child) return null;
   return (
     <Card>
-      <Row
-        leading={<Avatar name={child.avatar} />}
-        title={child.name}
-        subtitle={translateMessage('snapshots.week', {
-          start: formatDate(weekOf, 'dayMonthShort'),
-          end: formatDate(addDays(weekOf, 6), 'dayMonthShort'),
-        })}
-        trailing={
-          mood && (
-            <Badge tint={MOOD_TINTS[mood]} label={translateMessage(`snapshots.mood.${mood}`)} />
-          )
-        }
-      />
+      <View className="flex-row flex-wrap items-center gap-2">
+        <View className="min-w-44 flex-1">
+          <Row
+            leading={<Avatar name={child.avatar} />}
+            title={child.name}
+            subtitle={translateMessage('snapshots.week', {
+              start: formatDate(weekOf, 'dayMonthShort'),
+              end: formatDate(addDays(weekOf, 6), 'dayMonthShort'),
+            })}
+          />
+        </View>
+        {mood && (
+          <Badge tint={MOOD_TINTS[mood]} label={translateMessage(`snapshots.mood.${mood}`)} />
+        )}
+      </View>
       <Text>{summary}</Text>
       {moodTrend?.some(Boolean) && <MoodTrend moods={moodTrend} />}
       <Prompt label={translateMessage('snapshots.tryAsking')} text={conversationStarter} />

@@ -105,7 +105,7 @@ export const wellbeingMessages = {
   'help.call': 'Call {number}',
   'help.text': 'Text {number}',
   'help.callHelpline': 'Call {name}',
-  'help.helplineHint': '{number} · Free, day and night',
+  'help.helplineHint': '{number} · Free',
   'help.cannotCall': 'This device can’t do that. Use any phone: {number}',
   'help.trustedTitle': 'Talk to a grown-up you trust',
   'help.trustedMessage':
