@@ -11,6 +11,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset colours placeholders with gray.400.
+      gray: { 400: 'var(--color-text-secondary)' },
       scrim: 'rgba(25, 21, 18, 0.55)',
       ...Object.fromEntries(colorNames.map((name) => [name, `var(--color-${name})`])),
     },
