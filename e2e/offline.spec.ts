@@ -6,12 +6,17 @@ import {
   submitCompletion,
 } from './support/chores';
 import { openCompass } from './support/compass';
-import { API_PORT, API_URL } from './support/environment';
 import { createFamily, getDate, getWeekday } from './support/family';
 import { expect, getButton, getField, getText, openTab, test } from './support/fixtures';
 import { listMediaFiles } from './support/media';
 import { addMemory, createMemory, listMemories } from './support/memories';
-import { countQueuedData, readDeviceStorage, restartApp } from './support/offline';
+import {
+  countQueuedData,
+  disconnectNetwork,
+  matchApiPath,
+  readDeviceStorage,
+  restartApp,
+} from './support/offline';
 
 const TITLE = 'Make your bed';
 const EMPTY_QUEUE = { itemCount: 0, photoCount: 0 };
@@ -20,26 +25,23 @@ async function listPendingCompletions(family) {
   return (await family.api.get('/approvals')).completions;
 }
 
-async function disconnectDevice(page, cachedText = TITLE) {
+async function disconnectAfterCaching(page, cachedText = TITLE) {
   await expect.poll(() => readDeviceStorage(page)).toContain(cachedText);
-  await page.context().setOffline(true);
-  await expect(getText(page, 'Offline – changes will sync')).toBeVisible();
+  await disconnectNetwork(page);
+  await expect(getText(page, 'Offline – changes will sync').last()).toBeVisible();
 }
 
 /** Gives the device yesterday evening's clock, and the chores that it would have fetched then. */
 async function setDeviceToYesterday(page, child) {
   await page.clock.setSystemTime(`${getDate(-1)}T21:00:00Z`);
-  await page.route(
-    (url) => url.port === String(API_PORT),
-    async (route) => {
-      if (route.request().method() !== 'GET') return route.fallback();
-      const response = await route.fetch();
-      const body = (await response.text()).replaceAll(`"${getDate()}"`, `"${getDate(-1)}"`);
-      await route.fulfill({ response, body });
-    },
-  );
+  await page.route(matchApiPath(), async (route) => {
+    if (route.request().method() !== 'GET') return route.fallback();
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll(`"${getDate()}"`, `"${getDate(-1)}"`);
+    await route.fulfill({ response, body });
+  });
   await restartApp(page, child);
-  await expect.poll(() => readDeviceStorage(page)).toContain(`date\\":\\"${getDate(-1)}`);
+  await expect.poll(() => readDeviceStorage(page)).toContain(`"date":"${getDate(-1)}"`);
   await page.unrouteAll({ behavior: 'wait' });
 }
 
@@ -49,7 +51,7 @@ test('a chore done offline becomes pending after reconnecting', async ({
 }) => {
   await createChore(family);
   const page = await openChildDevice(family);
-  await disconnectDevice(page);
+  await disconnectAfterCaching(page);
   await getButton(page, `Done: ${TITLE}`).click();
   await expect(getChoreRow(page, TITLE)).toContainText('Saved');
   expect(await listPendingCompletions(family)).toEqual([]);
@@ -66,7 +68,7 @@ test('the app opens to cached screens without a network', async ({ family, openC
   await createMemory(child, 'My warm bed');
   const page = await openChildDevice(family);
   await openTab(page, 'Jar');
-  await disconnectDevice(page, 'My warm bed');
+  await disconnectAfterCaching(page, 'My warm bed');
 
   await restartApp(page, child);
 
@@ -84,7 +86,7 @@ test('items queued yesterday survive a restart and keep their date', async ({
   await backdateChore(await createChore(family), 1);
   const page = await openChildDevice(family);
   await setDeviceToYesterday(page, child);
-  await disconnectDevice(page);
+  await disconnectAfterCaching(page);
   await getButton(page, `Done: ${TITLE}`).click();
   await addMemory(page, 'A bedtime story');
 
@@ -103,13 +105,13 @@ test('a lost response and a restart leave one entry and one photo', async ({
 }) => {
   const [child] = family.children;
   const page = await openChildDevice(family);
-  await page.route(`${API_URL}/memories`, async (route) => {
+  await page.route(matchApiPath('/memories'), async (route) => {
     if (route.request().method() === 'POST') await route.fetch();
     await route.abort();
   });
   await addMemory(page, 'Biscuit in the snow', { hasPhoto: true });
   await expect.poll(() => listMemories(child)).toHaveLength(1);
-  await page.context().setOffline(true);
+  await disconnectNetwork(page);
   await page.unrouteAll({ behavior: 'wait' });
   await restartApp(page, child);
   expect(await countQueuedData(page)).toEqual({ itemCount: 1, photoCount: 1 });
@@ -127,7 +129,7 @@ test('a refused chore shows its reason and a later entry still syncs', async ({
 }) => {
   const chore = await createChore(family);
   const page = await openChildDevice(family);
-  await disconnectDevice(page);
+  await disconnectAfterCaching(page);
   await getButton(page, `Done: ${TITLE}`).click();
   await addMemory(page, 'Singing in the car');
   await family.api.delete(`/chores/${chore.id}`);
@@ -145,7 +147,7 @@ test('approvals are disabled offline, with the reason', async ({ family, openPar
   await openTab(page, 'Approvals');
   await expect(getButton(page, `Approve: ${TITLE}`)).toBeEnabled();
 
-  await page.context().setOffline(true);
+  await disconnectNetwork(page);
 
   await expect(getButton(page, `Approve: ${TITLE}`)).toBeDisabled();
   await expect(getText(page, 'You need to be online to do this.').first()).toBeVisible();
@@ -156,7 +158,7 @@ test('money actions are disabled offline, with the reason', async ({ family, ope
   await openTab(page, 'Bank');
   await expect(getButton(page, 'Move')).toBeEnabled();
 
-  await page.context().setOffline(true);
+  await disconnectNetwork(page);
 
   await expect(getButton(page, 'Move')).toBeDisabled();
   await expect(getText(page, 'You need to be online to do this.').first()).toBeVisible();
@@ -169,7 +171,7 @@ test('Payday is disabled offline, with the reason', async ({ openParentDevice })
   await getButton(page, 'Run Payday').click();
   await expect(getButton(page, 'Pay £10.00')).toBeEnabled();
 
-  await page.context().setOffline(true);
+  await disconnectNetwork(page);
 
   await expect(getButton(page, 'Pay £10.00')).toBeDisabled();
   await expect(getText(page, 'You need to be online to do this.').last()).toBeVisible();
@@ -181,7 +183,7 @@ test('Compass is disabled offline, with the reason', async ({ family, openChildD
   await getField(page, 'Message to Compass').fill('Hello');
   await expect(getButton(page, 'Send')).toBeEnabled();
 
-  await page.context().setOffline(true);
+  await disconnectNetwork(page);
 
   await expect(getText(page, 'Compass needs the internet.')).toBeVisible();
   await expect(getButton(page, 'Send')).toBeDisabled();

@@ -1,8 +1,7 @@
 import { createChore } from './support/chores';
-import { API_URL } from './support/environment';
 import { expect, getButton, getText, openTab, test } from './support/fixtures';
 import { denyCamera, expectLoadedImage, listMediaFiles, takePhoto } from './support/media';
-import { countQueuedData } from './support/offline';
+import { countQueuedData, matchApiPath } from './support/offline';
 
 const TITLE = 'Tidy your room';
 
@@ -46,7 +45,7 @@ test('a parent views a chore photo full screen, and approval shows it to the chi
 
 test('a retake replaces the photo', async ({ family, openChildDevice }) => {
   const page = await openPhotoChore(family, openChildDevice);
-  const preview = page.getByRole('img', { name: 'Your new photo' });
+  const preview = page.getByRole('img', { name: 'Your new photo' }).last();
   await takePhoto(page);
   const firstSource = await preview.getAttribute('src');
 
@@ -70,7 +69,7 @@ test('a denied camera blocks submission and says how to enable it', async ({
 
 test('a failed upload stays queued until it succeeds', async ({ family, openChildDevice }) => {
   const page = await openPhotoChore(family, openChildDevice);
-  await page.route(`${API_URL}/media`, (route) => route.abort());
+  await page.route(matchApiPath('/media'), (route) => route.abort());
   const failedRequest = page.waitForEvent('requestfailed', (request) =>
     request.url().endsWith('/media'),
   );

@@ -83,9 +83,11 @@ test('a pending photo is a placeholder without an image', async () => {
 });
 
 test('a random pick can be an entry that has not loaded', async () => {
-  await renderJar([RECORD], {
-    page: { nextCursor: 'next', totalCount: 40 },
-    routes: { 'GET /memories/random': { ...RECORD, id: 'old', text: 'First swim' } },
+  const listMemories = jest
+    .fn(() => createErrorResponse('invalid_request', 422))
+    .mockReturnValueOnce({ items: [RECORD], nextCursor: 'next', totalCount: 40 });
+  await renderJar([], {
+    routes: { 'GET /memories': listMemories, 'GET /memories/random': { ...RECORD, id: 'old', text: 'First swim' } },
   });
 
   await pressButton('Pick one for me');
