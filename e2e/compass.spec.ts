@@ -133,3 +133,18 @@ test('a tapped alert asks for the password while a child’s profile is open', a
   await expect(getText(page, 'What to do')).toBeVisible();
   await expect(getText(page, URGENT_TEXT)).toBeVisible();
 });
+
+test('an urgent reply opens at its first line on a small phone', async ({
+  family,
+  openChildDevice,
+}) => {
+  const viewport = { width: 320, height: 640 };
+  const page = await openChildDevice(family, family.children[0], { viewport });
+  await openCompass(page);
+
+  await sendCompassMessage(page, URGENT_TEXT);
+
+  const link = await getButton(page, 'What your grown-ups can see').boundingBox();
+  const getReplyTop = async () => Math.round((await getCompassReplies(page).boundingBox()).y);
+  await expect.poll(getReplyTop).toBeGreaterThanOrEqual(Math.floor(link.y + link.height) - 1);
+});
