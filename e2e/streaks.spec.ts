@@ -1,4 +1,4 @@
-import { dismissCelebration, getCelebration, serveSoundsFromDisk } from './support/celebrations';
+import { dismissCelebration, getCelebration } from './support/celebrations';
 import { approveCompletion, createChore, earnTokens, submitCompletion } from './support/chores';
 import { getDate, PIN } from './support/family';
 import { expect, getButton, getText, openTab, test, typeDigits } from './support/fixtures';
@@ -64,7 +64,6 @@ test('a celebration closed offline is reported on reconnecting', async ({
 }) => {
   const [child] = family.children;
   const page = await openChildDevice(family);
-  await serveSoundsFromDisk(page.context());
   await earnTokens(family, child, 5);
   await expect(getCelebration(page)).toBeVisible();
   await page.context().setOffline(true);

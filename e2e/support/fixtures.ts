@@ -1,5 +1,6 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+import { serveSoundsFromDisk } from './celebrations';
 import { createFamily, PASSWORD, PIN } from './family';
 
 export { expect };
@@ -51,6 +52,7 @@ export const test = baseTest.extend({
       const context = await browser.newContext({ reducedMotion: 'reduce', ...options });
       // NetInfo prefers this API where it exists, and it does not report emulated offline mode.
       await context.addInitScript(() => delete Navigator.prototype.connection);
+      await serveSoundsFromDisk(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => errors.push(error.stack));
       pages.push(page);
