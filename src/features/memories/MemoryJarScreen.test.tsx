@@ -87,7 +87,10 @@ test('a random pick can be an entry that has not loaded', async () => {
     .fn(() => createErrorResponse('invalid_request', 422))
     .mockReturnValueOnce({ items: [RECORD], nextCursor: 'next', totalCount: 40 });
   await renderJar([], {
-    routes: { 'GET /memories': listMemories, 'GET /memories/random': { ...RECORD, id: 'old', text: 'First swim' } },
+    routes: {
+      'GET /memories': listMemories,
+      'GET /memories/random': { ...RECORD, id: 'old', text: 'First swim' },
+    },
   });
 
   await pressButton('Pick one for me');
