@@ -1,6 +1,5 @@
 import { useForm } from 'react-hook-form';
 
-
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';

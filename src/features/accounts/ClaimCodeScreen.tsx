@@ -6,7 +6,6 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { IconTiles } from '@/ui/EmptyState';

@@ -4,7 +4,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 
-
 import { useSession } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { WriteButton } from '@/features/shared/WriteButton';

@@ -2,7 +2,6 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-
 import type { Schemas } from '@/api/types';
 import { useSession } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';

@@ -2,7 +2,6 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
 import { translateMessage } from '@/i18n/translate';

@@ -1,7 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { View } from 'react-native';
 
-
 import type { Schemas } from '@/api/types';
 import { useFamily } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';

@@ -1,6 +1,5 @@
 import { useForm } from 'react-hook-form';
 
-
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
 import { WriteButton } from '@/features/shared/WriteButton';

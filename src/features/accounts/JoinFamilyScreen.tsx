@@ -1,7 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 
-
 import { hasErrorCode } from '@/api/errors';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';

@@ -3,7 +3,6 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-
 import { useSocketEvent } from '@/api/connection';
 import type { Schemas } from '@/api/types';
 import { useCurrentTime, useFamily } from '@/auth/session';

@@ -1,6 +1,5 @@
 import { useForm } from 'react-hook-form';
 
-
 import { unlockParentProfile } from '@/auth/parentAccess';
 import { useProfileStore } from '@/auth/profileHooks';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';

@@ -1,6 +1,5 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 
-
 import { unlockChildProfile } from '@/auth/childAccess';
 import { useProfileStore } from '@/auth/profileHooks';
 import type { ScreenProps } from '@/features/shared/featureDefinition';

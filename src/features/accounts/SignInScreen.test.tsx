@@ -1,6 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-
 import { createErrorResponse } from '@/testing/fakeServer';
 import { ADA, renderScreen } from '@/testing/renderScreen';
 

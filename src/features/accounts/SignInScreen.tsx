@@ -1,6 +1,5 @@
 import { useForm } from 'react-hook-form';
 
-
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';

@@ -13,7 +13,6 @@ import { SignInScreen } from './SignInScreen';
 import { SignUpScreen } from './SignUpScreen';
 import { StartScreen } from './StartScreen';
 
-
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
     Start: undefined;

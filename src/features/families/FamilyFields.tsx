@@ -1,7 +1,6 @@
 import { type Control, Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-
 import { fieldLimits } from '@/api/fieldLimits';
 import { AmountField, FormField } from '@/features/shared/FormField';
 import { createIntegerRule, createTextRule } from '@/features/shared/formRules';

@@ -1,6 +1,5 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-
 import { useFamily } from '@/auth/session';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';

@@ -3,7 +3,6 @@ import { Fragment, useEffect, useState } from 'react';
 import { useFieldArray, useForm, type UseFormReturn } from 'react-hook-form';
 import { BackHandler } from 'react-native';
 
-
 import { fieldLimits } from '@/api/fieldLimits';
 import { useSignOut } from '@/features/accounts/queries';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';

@@ -4,7 +4,6 @@ import { AddChildScreen } from './AddChildScreen';
 import { FamilySettingsScreen } from './FamilySettingsScreen';
 import { FamilySetupScreen } from './FamilySetupScreen';
 
-
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
     FamilySetup: undefined;

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import { PasswordConfirmSheet } from '@/features/accounts/PasswordConfirmSheet';
 import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';

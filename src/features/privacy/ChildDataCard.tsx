@@ -2,7 +2,6 @@ import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-
 import type { Schemas } from '@/api/types';
 import { PasswordConfirmSheet } from '@/features/accounts/PasswordConfirmSheet';
 import { useWriteRestriction } from '@/features/shared/WriteButton';

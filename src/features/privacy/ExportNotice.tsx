@@ -2,7 +2,6 @@ import Download from 'lucide-react-native/icons/download';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-
 import { useFamily } from '@/auth/session';
 import { convertToLocalDate, formatDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';

@@ -6,7 +6,6 @@ import { ADA, MAYA, renderScreen } from '@/testing/renderScreen';
 import { ExportNotice } from './ExportNotice';
 import { PrivacyScreen } from './PrivacyScreen';
 
-
 async function confirmAction(actionName, confirmationName) {
   await userEvent.press(screen.getByRole('button', { name: actionName }));
   await userEvent.paste(screen.getByLabelText('Your password'), 'correct horse');

@@ -1,7 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Smile from 'lucide-react-native/icons/smile';
 
-
 import { useFamily } from '@/auth/session';
 import { useIsOwner } from '@/features/accounts/useIsOwner';
 import type { ScreenProps } from '@/features/shared/featureDefinition';

@@ -4,7 +4,6 @@ import { ExportNotice } from './ExportNotice';
 import { PrivacyNoticeScreen } from './PrivacyNoticeScreen';
 import { PrivacyScreen } from './PrivacyScreen';
 
-
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
     PrivacyNotice: { audience: 'parent' | 'child' };

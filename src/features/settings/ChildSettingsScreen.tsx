@@ -3,7 +3,6 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-
 import { useProfile, useProfileStore } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
 import type { ScreenProps } from '@/features/shared/featureDefinition';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
-
 import type { Schemas } from '@/api/types';
 import { useFamily } from '@/auth/session';
 import { ChildFields, type ChildrenFormValues } from '@/features/families/ChildFields';

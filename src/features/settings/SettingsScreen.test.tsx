@@ -10,7 +10,6 @@ import { EditChildScreen } from './EditChildScreen';
 import { ProfileSync } from './ProfileSync';
 import { SettingsScreen } from './SettingsScreen';
 
-
 test('the appearance choice is stored for the device', async () => {
   await renderScreen(ChildSettingsScreen, { role: 'child' });
 

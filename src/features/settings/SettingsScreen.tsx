@@ -3,7 +3,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-
 import { SubscriptionCard } from '@/features/subscriptions/SubscriptionCard';
 import { translateMessage } from '@/i18n/translate';
 import { IconCircle } from '@/ui/Icon';

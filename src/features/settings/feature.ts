@@ -4,7 +4,6 @@ import { ChildSettingsScreen } from './ChildSettingsScreen';
 import { EditChildScreen } from './EditChildScreen';
 import { ProfileSync } from './ProfileSync';
 
-
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
     EditChild: { childId: string };

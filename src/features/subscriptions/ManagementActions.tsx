@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-
 import type { Schemas } from '@/api/types';
 import { useFamily } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';

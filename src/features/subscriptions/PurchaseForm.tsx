@@ -3,7 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { WriteButton } from '@/features/shared/WriteButton';

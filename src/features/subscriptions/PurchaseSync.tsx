@@ -4,7 +4,6 @@ import { useIsInForeground, useIsOnline } from '@/api/network';
 
 import { useSyncPurchases } from './queries';
 
-
 /**
  * Submits the store account's purchases whenever the app opens or reconnects. That picks up an
  * interrupted or late payment, and a cancellation made in the store. A failure waits for next time.

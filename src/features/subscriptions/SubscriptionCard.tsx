@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-
 import { useFamily } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';

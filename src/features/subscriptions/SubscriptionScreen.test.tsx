@@ -6,7 +6,6 @@ import { renderScreen } from '@/testing/renderScreen';
 import { PurchaseSync } from './PurchaseSync';
 import { SubscriptionScreen } from './SubscriptionScreen';
 
-
 const SUBMISSION_ROUTE = 'POST /subscription/purchases';
 const TRIAL = {
   status: 'trial',

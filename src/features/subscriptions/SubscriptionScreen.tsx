@@ -2,7 +2,6 @@ import Compass from 'lucide-react-native/icons/compass';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Users from 'lucide-react-native/icons/users';
 
-
 import { useFamily } from '@/auth/session';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';

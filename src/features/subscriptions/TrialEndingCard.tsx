@@ -3,7 +3,6 @@ import { useCurrentTime, useFamily } from '@/auth/session';
 import { useSubscription } from './queries';
 import { SubscriptionCard } from './SubscriptionCard';
 
-
 const NOTICE_PERIOD_MILLISECONDS = 2 * 86_400_000;
 
 /** Appears in the last two days of the trial. At any other time it makes no request. */
