@@ -1,11 +1,5 @@
 import { dismissCelebration } from './support/celebrations';
-import {
-  createChore,
-  getChoreRow,
-  openChildAction,
-  serveSoundsOffline,
-  submitCompletion,
-} from './support/chores';
+import { createChore, getChoreRow, openChildAction, submitCompletion } from './support/chores';
 import { createFamily, getDate, MAYA, THEO } from './support/family';
 import { expect, getButton, getField, getText, openTab, test } from './support/fixtures';
 
@@ -90,7 +84,6 @@ test('an offline claim that comes second is answered kindly', async ({ openChild
   const chore = await createChore(family, { sharing: 'first_come', childIds: [maya.id, theo.id] });
   const page = await openChildDevice(family, theo);
   await expect(getChoreRow(page, chore.title)).toBeVisible();
-  await serveSoundsOffline(page);
   await page.context().setOffline(true);
   await getButton(page, `Done: ${chore.title}`).click();
   await expect(getChoreRow(page, chore.title)).toContainText('Saved');

@@ -63,10 +63,3 @@ export async function openChildAction(page, childName: string, label: string) {
   await getButton(page, new RegExp(`^${childName}`)).click();
   await getButton(page, new RegExp(`^${label}`)).click();
 }
-
-/** A phone bundles the sound of Done, but the browser fetches it, which would fail offline. */
-export function serveSoundsOffline(page) {
-  return page.route('**/*.wav', (route) =>
-    route.fulfill({ path: `dev/dist${new URL(route.request().url()).pathname}` }),
-  );
-}
