@@ -2,7 +2,7 @@
 
 import uuid
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import contains_eager
 
 from pennyglow.accounts.models import Parent
@@ -38,11 +38,6 @@ def list_pending_approvals(family: Family) -> list[PhotoApproval]:
         .limit(MAX_LISTED_APPROVAL_COUNT)
     )
     return [PhotoApproval.model_validate(entry) for entry in db.session.scalars(statement)]
-
-
-def count_pending_approvals(family: Family) -> int:
-    statement = select(func.count()).select_from(select_pending_entries(family).subquery())
-    return db.session.execute(statement).scalar_one()
 
 
 def decide_photo(

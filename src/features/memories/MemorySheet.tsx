@@ -10,7 +10,8 @@ import { translateMessage } from '@/i18n/translate';
 import { useOfflineQueue } from '@/offline/OfflineQueueProvider';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
-import { ConfirmSheet, Sheet } from '@/ui/Sheet';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
 
 import type { Memory } from './memory';
 import { MemoryCard } from './MemoryCard';
@@ -30,6 +31,18 @@ export function MemorySheet({ memory, onPickAnother, isPicking, onClose }: Memor
   const [isConfirming, setIsConfirming] = useState(false);
   const title = translateMessage(onPickAnother ? 'memories.picked' : 'memories.detail');
 
+  // The same Sheet stays mounted, since iOS drops a modal presented while another is closing.
+  if (isConfirming) {
+    return (
+      <Sheet title={translateMessage('memories.delete.title')} onClose={onClose}>
+        <DeleteConfirmation
+          memory={memory}
+          onDeleted={onClose}
+          onCancel={() => setIsConfirming(false)}
+        />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={title} onClose={onClose}>
       <MemoryCard memory={memory} />
@@ -55,21 +68,18 @@ export function MemorySheet({ memory, onPickAnother, isPicking, onClose }: Memor
         label={translateMessage('memories.delete.action')}
         onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && (
-        <DeleteSheet memory={memory} onDeleted={onClose} onClose={() => setIsConfirming(false)} />
-      )}
     </Sheet>
   );
 }
 
-function DeleteSheet({
+function DeleteConfirmation({
   memory,
   onDeleted,
-  onClose,
+  onCancel,
 }: {
   memory: Memory;
   onDeleted: () => void;
-  onClose: () => void;
+  onCancel: () => void;
 }) {
   const { discardItem } = useOfflineQueue();
   const deleteMutation = useDeleteMemory();
@@ -84,16 +94,22 @@ function DeleteSheet({
   }
 
   return (
-    <ConfirmSheet
-      title={translateMessage('memories.delete.title')}
-      message={translateMessage(`memories.delete.${memory.photo ? 'withPhoto' : 'message'}`)}
-      confirmLabel={translateMessage('common.delete')}
-      cancelLabel={translateMessage('memories.delete.cancel')}
-      isLoading={deleteMutation.isPending}
-      onConfirm={() => void deleteMemory()}
-      onClose={onClose}
-    >
+    <>
+      <Text tone="secondary">
+        {translateMessage(`memories.delete.${memory.photo ? 'withPhoto' : 'message'}`)}
+      </Text>
       <ErrorNotice error={deleteMutation.error} />
-    </ConfirmSheet>
+      <Button
+        variant="danger"
+        label={translateMessage('common.delete')}
+        isLoading={deleteMutation.isPending}
+        onPress={() => void deleteMemory()}
+      />
+      <Button
+        variant="outline"
+        label={translateMessage('memories.delete.cancel')}
+        onPress={onCancel}
+      />
+    </>
   );
 }
