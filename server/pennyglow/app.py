@@ -12,7 +12,7 @@ from redis import Redis
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from pennyglow.api.errors import register_error_handlers
-from pennyglow.api.rate_limits import limiter
+from pennyglow.api.rate_limits import DeviceRateLimiter, limiter
 from pennyglow.api.specification import finalize_specification
 from pennyglow.blueprints import BLUEPRINTS
 from pennyglow.database import db
@@ -22,12 +22,12 @@ from pennyglow.realtime.hub import SocketHub
 from pennyglow.realtime.routes import MAX_FRAME_BYTES, SUBPROTOCOL
 from pennyglow.request_logging import configure_logging
 from pennyglow.services import Services
-from pennyglow.settings import Settings
+from pennyglow.settings import REDIS_SOCKET_OPTIONS, Settings
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 MAX_BODY_BYTES = 262_144
-REDIS_TIMEOUT_SECONDS = 2
+REDIS_HEALTH_CHECK_INTERVAL_SECONDS = 25
 
 
 def create_app(settings: Settings, services: Services) -> APIFlask:
@@ -47,12 +47,17 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
 
-    redis = Redis.from_url(settings.redis_url, socket_timeout=REDIS_TIMEOUT_SECONDS)
+    redis = Redis.from_url(
+        settings.redis_url,
+        health_check_interval=REDIS_HEALTH_CHECK_INTERVAL_SECONDS,
+        **REDIS_SOCKET_OPTIONS,
+    )
     app.extensions["services"] = {
         Settings: settings,
         Redis: redis,
         Celery: create_celery(app, settings),
         SocketHub: SocketHub(redis, get_event_channel(settings)),
+        DeviceRateLimiter: DeviceRateLimiter(settings.device_requests_per_minute),
         **services,
     }
     return app
@@ -64,9 +69,15 @@ def _create_flask_config(settings: Settings) -> dict[str, object]:
         "SECURITY_SCHEMES": {"bearer": {"type": "http", "scheme": "bearer"}},
         "MAX_CONTENT_LENGTH": MAX_BODY_BYTES,
         "SQLALCHEMY_DATABASE_URI": settings.sqlalchemy_url,
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            # An outage is answered with 503 before the app's own timeout of 15 seconds.
+            "pool_timeout": 10,
+            "connect_args": {"connect_timeout": 5, "tcp_user_timeout": 10_000},
+        },
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "JWT_ACCESS_TOKEN_EXPIRES": ACCESS_TOKEN_LIFETIME,
         "RATELIMIT_STORAGE_URI": settings.redis_url,
+        "RATELIMIT_STORAGE_OPTIONS": REDIS_SOCKET_OPTIONS,
         "RATELIMIT_KEY_PREFIX": settings.redis_namespace,
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
         "MAIL_SERVER": settings.mail_server,

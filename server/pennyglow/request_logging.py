@@ -1,24 +1,34 @@
 """Structured logs with a request id. Bodies and query strings are never logged."""
 
+import logging
+import sys
 import time
 import uuid
 
 import structlog
 from flask import Flask, Response, g, request
+from structlog.typing import Processor
 
 logger = structlog.get_logger()
 
 
 def configure_logging(app: Flask) -> None:
-    structlog.configure(
-        processors=[
-            structlog.contextvars.merge_contextvars,
-            structlog.processors.add_log_level,
-            structlog.processors.TimeStamper(fmt="iso"),
-            structlog.processors.format_exc_info,
-            structlog.processors.JSONRenderer(),
-        ]
+    processors: list[Processor] = [
+        structlog.contextvars.merge_contextvars,
+        structlog.processors.add_log_level,
+        structlog.processors.TimeStamper(fmt="iso"),
+        structlog.processors.format_exc_info,
+    ]
+    renderer = structlog.processors.JSONRenderer()
+    structlog.configure(processors=[*processors, renderer])
+
+    # Flask reports an unhandled exception through the standard library's logging.
+    handler = logging.StreamHandler(sys.stdout)
+    handler.setFormatter(
+        structlog.stdlib.ProcessorFormatter(renderer, foreign_pre_chain=processors)
     )
+    app.logger.handlers = [handler]
+
     app.before_request(_start_request_log)
     app.after_request(_finish_request_log)
 

@@ -6,6 +6,8 @@ from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
+REDIS_SOCKET_OPTIONS = {"socket_timeout": 2, "socket_connect_timeout": 2}
+
 
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
@@ -23,8 +25,9 @@ class Settings(BaseSettings):
     mail_password: SecretStr | None = None
 
     trusted_proxy_count: int = Field(default=1, ge=0)
-    bcrypt_rounds: int = 12
+    bcrypt_rounds: int = Field(default=12, ge=4, le=31)
     authentication_rate_limit: str = "10/minute;60/hour"
+    device_requests_per_minute: int = Field(default=600, ge=1)
 
     @property
     def sqlalchemy_url(self) -> URL:

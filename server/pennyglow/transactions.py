@@ -1,5 +1,6 @@
 """Side effects that must happen only if the current database transaction commits."""
 
+import time
 from collections.abc import Callable
 
 import structlog
@@ -7,6 +8,8 @@ from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
 
 from pennyglow.database import db
+
+CALLBACK_TIMEOUT_SECONDS = 1
 
 logger = structlog.get_logger()
 
@@ -21,12 +24,16 @@ def run_after_commit(callback: Callable[[], object]) -> None:
 def _run_commit_callbacks(session: Session) -> None:
     if session.in_nested_transaction():
         return
+    deadline = time.monotonic() + CALLBACK_TIMEOUT_SECONDS
     for callback in session.info.pop("commit_callbacks", []):
         try:
             callback()
-        except Exception:
+        except Exception as error:
             # The write is durable, so the request must still succeed.
-            logger.exception("commit_callback_failed")
+            logger.error("commit_callback_failed", error=repr(error))
+            # While Redis is unresponsive, each further callback would wait for its own timeout.
+            if time.monotonic() > deadline:
+                return
 
 
 @event.listens_for(Session, "after_soft_rollback")

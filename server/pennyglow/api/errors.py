@@ -3,7 +3,10 @@
 from collections.abc import Iterator
 from typing import ClassVar
 
+import structlog
 from apiflask import APIFlask, HTTPError
+from redis import RedisError
+from sqlalchemy import exc
 
 from pennyglow.api.schemas import Schema
 
@@ -15,6 +18,11 @@ HTTP_ERROR_CODES = {
     422: "invalid_request",
     429: "rate_limited",
 }
+RETRY_AFTER_SECONDS = 2
+DEPENDENCY_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError, RedisError)
+"""A lost connection, an exhausted pool or a deadlock: the same request may succeed later."""
+
+logger = structlog.get_logger()
 
 
 class ErrorResponse(Schema):
@@ -63,6 +71,17 @@ class NotFoundError(ApiError):
     status = 404
 
 
+class RateLimitedError(ApiError):
+    code = "rate_limited"
+    status = 429
+
+
+class ServiceUnavailableError(ApiError):
+    """Has the code internal_error, which the app retries."""
+
+    status = 503
+
+
 class InvalidFieldError(ApiError):
     code = "invalid_request"
     status = 422
@@ -81,13 +100,25 @@ def _iterate_codes(error_class: type[ApiError]) -> Iterator[str]:
         yield from _iterate_codes(subclass)
 
 
+def convert_dependency_error(error: Exception) -> ServiceUnavailableError:
+    logger.error("dependency_unavailable", error=repr(error))
+    return ServiceUnavailableError("PostgreSQL or Redis is unavailable; repeat the request")
+
+
 def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, _render_api_error)
+    for error_class in DEPENDENCY_ERRORS:
+        app.register_error_handler(error_class, _render_dependency_error)
     app.error_processor(_render_http_error)
 
 
 def _render_api_error(error: ApiError) -> tuple[dict[str, object], int]:
     return error.response.model_dump(), error.status
+
+
+def _render_dependency_error(error: Exception) -> tuple[dict[str, object], int, dict[str, str]]:
+    body, status = _render_api_error(convert_dependency_error(error))
+    return body, status, {"Retry-After": str(RETRY_AFTER_SECONDS)}
 
 
 def _render_http_error(error: HTTPError) -> tuple[dict[str, object], int]:

@@ -7,16 +7,18 @@ from typing import TypeVar
 
 import structlog
 from celery import Celery
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 
 from pennyglow.clock import get_current_time
 from pennyglow.database import db
 from pennyglow.jobs.models import OutboxJob
+from pennyglow.jobs.queues import JOB_ROUTES, JobQueue, get_job_queue
 from pennyglow.services import get_service
 from pennyglow.transactions import run_after_commit
 
 RUN_JOB_TASK = "run_job"
 MAX_RETRY_DELAY_SECONDS = 300
+MAX_MAIL_FAILURE_COUNT = 1000  # About three and a half days.
 DUE_JOB_BATCH_SIZE = 500
 
 Handler = TypeVar("Handler", bound=Callable[..., None])
@@ -47,12 +49,20 @@ def enqueue_job(
     )
     db.session.add(job)
     if not delay:
-        celery = get_service(Celery)
-        run_after_commit(lambda: celery.send_task(RUN_JOB_TASK, [str(job.id)], retry=False))
+        celery, queue = get_service(Celery), get_job_queue(job.name)
+        run_after_commit(
+            lambda: celery.send_task(RUN_JOB_TASK, [str(job.id)], queue=queue.value, retry=False)
+        )
 
 
-def list_due_job_ids() -> list[uuid.UUID]:
+def list_due_job_ids(queue: JobQueue | None = None) -> list[uuid.UUID]:
+    """Return the oldest due jobs of queue, or of every queue."""
     statement = select(OutboxJob.id).where(OutboxJob.run_at <= get_current_time())
+    if queue is JobQueue.BULK:
+        statement = statement.where(OutboxJob.name.not_in(JOB_ROUTES))
+    elif queue:
+        names = [name for name in JOB_ROUTES if JOB_ROUTES[name] is queue]
+        statement = statement.where(OutboxJob.name.in_(names))
     return list(db.session.scalars(statement.order_by(OutboxJob.run_at).limit(DUE_JOB_BATCH_SIZE)))
 
 
@@ -65,15 +75,21 @@ def run_job(job_id: uuid.UUID) -> None:
     )
     if job is None:
         return
-    name, failure_count = job.name, job.failure_count
+    name, failure_count = job.name, job.failure_count + 1
     try:
         db.session.delete(job)
         _handlers[name](*map(uuid.UUID, job.arguments))
         db.session.commit()
     except Exception:
         db.session.rollback()
-        logger.exception("job_failed", job=name, failure_count=failure_count + 1)
-        _schedule_retry(job_id, failure_count + 1)
+        logger.exception("job_failed", job=name, job_id=str(job_id), failure_count=failure_count)
+        # An address can be refused permanently. Other jobs, such as deletions, must not be dropped.
+        if get_job_queue(name) is JobQueue.MAIL and failure_count >= MAX_MAIL_FAILURE_COUNT:
+            logger.error("job_abandoned", job=name, job_id=str(job_id))
+            db.session.execute(delete(OutboxJob).where(OutboxJob.id == job_id))
+        else:
+            _schedule_retry(job_id, failure_count)
+        db.session.commit()
 
 
 def _schedule_retry(job_id: uuid.UUID, failure_count: int) -> None:
@@ -83,4 +99,3 @@ def _schedule_retry(job_id: uuid.UUID, failure_count: int) -> None:
         .where(OutboxJob.id == job_id)
         .values(failure_count=failure_count, run_at=get_current_time() + retry_delay)
     )
-    db.session.commit()

@@ -7,7 +7,12 @@ import structlog
 from flask import g
 from pydantic import BaseModel, ValidationError
 
-from pennyglow.api.errors import ApiError, InvalidFieldError
+from pennyglow.api.errors import (
+    DEPENDENCY_ERRORS,
+    ApiError,
+    InvalidFieldError,
+    convert_dependency_error,
+)
 from pennyglow.api.principal import authenticate_token
 from pennyglow.database import db
 from pennyglow.realtime.hub import Connection
@@ -37,7 +42,9 @@ def handle_frame(connection: Connection, access_token: str, raw_frame: str | byt
         connection.send_event(*_run_handler(frame, access_token))
     except Exception as error:
         response = _convert_error(error).response.model_dump()
-        connection.send_event("error", {**response, "id": frame.data.get("id")})
+        frame_id = frame.data.get("id")
+        response["id"] = frame_id if isinstance(frame_id, str) else None
+        connection.send_event("error", response)
 
 
 def _run_handler(frame: ClientFrame, access_token: str) -> tuple[str, dict[str, Any]]:
@@ -57,5 +64,7 @@ def _convert_error(error: Exception) -> ApiError:
     if isinstance(error, ValidationError):
         first_error = error.errors()[0]
         return InvalidFieldError(".".join(map(str, first_error["loc"])), first_error["msg"])
+    if isinstance(error, DEPENDENCY_ERRORS):
+        return convert_dependency_error(error)
     logger.exception("client_event_failed")
     return ApiError("client event handler failed")

@@ -9,11 +9,12 @@ from queue import SimpleQueue
 from typing import Any
 
 import structlog
-from redis import Redis, RedisError
+from redis import Redis
 
 from pennyglow.realtime.events import DEVICE_REVOKED, Event
 
 RESUBSCRIBE_DELAY_SECONDS = 1
+MAX_SOCKETS_PER_DEVICE = 5
 
 logger = structlog.get_logger()
 
@@ -50,17 +51,22 @@ class SocketHub:
         self._listener = threading.Thread(target=self._run_listener, daemon=True)
         self._is_started = False
 
-    def wait_until_subscribed(self, timeout_seconds: float) -> bool:
+    def wait_until_subscribed(self, timeout_seconds: float) -> None:
         """Start the listener on first use, so that workers and commands never run one."""
         with self._lock:
             if not self._is_started:
                 self._is_started = True
                 self._listener.start()
-        return self._subscribed.wait(timeout_seconds)
+        self._subscribed.wait(timeout_seconds)
 
     def add_connection(self, connection: Connection) -> None:
+        """Add connection, and close the device's oldest sockets beyond MAX_SOCKETS_PER_DEVICE."""
         with self._lock:
-            self._connections.setdefault(connection.family_id, []).append(connection)
+            connections = self._connections.setdefault(connection.family_id, [])
+            connections.append(connection)
+            same_device = [item for item in connections if item.device_id == connection.device_id]
+            for oldest_connection in same_device[:-MAX_SOCKETS_PER_DEVICE]:
+                oldest_connection.close()
 
     def remove_connection(self, connection: Connection) -> None:
         with self._lock:
@@ -72,10 +78,10 @@ class SocketHub:
         while True:
             try:
                 self._relay_events()
-            except RedisError:
-                logger.warning("event_subscription_lost")
+            except Exception as error:
+                # The sockets stay open until Redis returns, so that a child can reach Compass.
+                logger.warning("event_subscription_lost", error=repr(error))
                 self._subscribed.clear()
-                self._close_connections()
                 time.sleep(RESUBSCRIBE_DELAY_SECONDS)
 
     def _relay_events(self) -> None:
