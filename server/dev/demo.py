@@ -92,6 +92,9 @@ class DemoFamily:
             self._parent.create_record(f"/children/{self._child_ids[name]}/{action}", **body)
         if memory := content.MEMORIES.get(day_index):
             self._children["Maya"].create_record("/memories", date=str(day), **memory)
+        self._talk_to_compass(day_index)
+
+    def _talk_to_compass(self, day_index: int) -> None:
         with self._app.app_context():
             for name, text in content.COMPASS_MESSAGES.get(day_index, []):
                 child = db.session.get_one(Child, self._child_ids[name])
