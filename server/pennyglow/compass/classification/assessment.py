@@ -1,7 +1,9 @@
 """Assesses one text: the higher result of the rules and the model."""
 
+import math
 from collections.abc import Iterator
 from dataclasses import dataclass
+from itertools import pairwise
 
 from pennyglow.compass.classification.features import extract_features
 from pennyglow.compass.classification.interface import MessageMood, RiskCategory, RiskLevel
@@ -13,14 +15,20 @@ from pennyglow.compass.classification.rules import has_watch_match, match_urgent
 URGENT_SCORE_THRESHOLD = 0.0
 WATCH_PROBABILITY_THRESHOLD = 0.5
 MAX_WHOLE_WORD_COUNT = 36
-WINDOW_WORD_COUNT = 16
+WINDOW_WORD_COUNT = 12
+MIN_WINDOWED_WORD_COUNT = 18
 WINDOW_STRIDE = 4
 # A long text has many segments, each a chance of a false alert, so a segment needs a higher score.
-SENTENCE_PENALTY = 1.0
-WINDOW_PENALTY = 2.0
+SENTENCE_PENALTY = 0.6
+SENTENCE_PAIR_PENALTY = 1.8
+WINDOW_PENALTY = 0.8
+PENALTY_PER_DOUBLING = 0.4
 # Weak evidence accumulates with length, so each word beyond a typical message lowers the score.
 TYPICAL_WORD_COUNT = 10
-PENALTY_PER_EXTRA_WORD = 0.12
+PENALTY_PER_EXTRA_WORD = 0.14
+# A word that the corpus lacks is more often a harmless topic than a disclosure.
+PENALTY_PER_UNKNOWN_WORD = 0.4
+MAX_PENALIZED_UNKNOWN_WORDS = 3
 
 
 @dataclass(frozen=True)
@@ -35,17 +43,18 @@ class Assessment:
 
 
 def assess_text(model: Model, prepared_text: str) -> Assessment:
+    words = [model.vocabulary.correct_word(word) for word in prepared_text.split()]
+    corrected_text = " ".join(words)
     indices_by_position = [
-        model.get_feature_indices(features) for features in extract_features(prepared_text)
+        model.get_feature_indices(features) for features in extract_features(corrected_text)
     ]
-    score, segment_indices = _find_riskiest_segment(model, prepared_text, indices_by_position)
+    score, segment_indices = _find_riskiest_segment(model, words, indices_by_position)
     probabilities = model.predict_probabilities("risk", segment_indices)
     rule_category = match_urgent_category(prepared_text)
+    is_distress_likely = 1 - probabilities[RiskLevel.NONE] >= WATCH_PROBABILITY_THRESHOLD
     if rule_category or score >= URGENT_SCORE_THRESHOLD:
         risk_level = RiskLevel.URGENT
-    elif 1 - probabilities[RiskLevel.NONE] >= WATCH_PROBABILITY_THRESHOLD or has_watch_match(
-        prepared_text
-    ):
+    elif is_distress_likely or has_watch_match(prepared_text):
         risk_level = RiskLevel.WATCH
     else:
         risk_level = RiskLevel.NONE
@@ -61,29 +70,37 @@ def assess_text(model: Model, prepared_text: str) -> Assessment:
 
 
 def _find_riskiest_segment(
-    model: Model, prepared_text: str, indices_by_position: list[set[int]]
+    model: Model, words: list[str], indices_by_position: list[set[int]]
 ) -> tuple[float, set[int]]:
     """Return the highest penalized urgency score and the feature indices of its segment."""
     urgency = model.heads["urgency"][RiskLevel.URGENT]
+    unknown_flags = [not model.vocabulary.contains_word(word) for word in words]
     candidates = []
-    for segment, penalty in _list_segments(prepared_text.split()):
+    for segment, penalty in _list_segments(words):
         positions = indices_by_position[segment]
         indices = set().union(*positions)
-        length_penalty = PENALTY_PER_EXTRA_WORD * max(0, len(positions) - TYPICAL_WORD_COUNT)
-        candidates.append((urgency.calculate_score(indices) - penalty - length_penalty, indices))
+        penalty += PENALTY_PER_EXTRA_WORD * max(0, len(positions) - TYPICAL_WORD_COUNT)
+        penalty += PENALTY_PER_UNKNOWN_WORD * min(
+            sum(unknown_flags[segment]), MAX_PENALIZED_UNKNOWN_WORDS
+        )
+        candidates.append((urgency.calculate_score(indices) - penalty, indices))
     return max(candidates, key=lambda candidate: candidate[0])
 
 
 def _list_segments(words: list[str]) -> Iterator[tuple[slice, float]]:
-    """Yield each slice of words to score, with its penalty."""
+    """Yield the text, its sentences, windows of long ones and sentence pairs, with penalties."""
     if len(words) <= MAX_WHOLE_WORD_COUNT:
         yield slice(len(words)), 0
-    if len(words) > WINDOW_WORD_COUNT:
-        for start in range(0, len(words) - WINDOW_WORD_COUNT + WINDOW_STRIDE, WINDOW_STRIDE):
-            yield slice(start, start + WINDOW_WORD_COUNT), WINDOW_PENALTY
-    start = 0
-    for index, word in enumerate([*words, SENTENCE_SEPARATOR]):
-        if word == SENTENCE_SEPARATOR:
-            if index - start <= MAX_WHOLE_WORD_COUNT:
-                yield slice(start, index), SENTENCE_PENALTY
-            start = index + 1
+    boundaries = [index for index, word in enumerate(words) if word == SENTENCE_SEPARATOR]
+    sentences = [(start + 1, end) for start, end in pairwise([-1, *boundaries, len(words)])]
+    for start, end in sentences:
+        if end - start <= MAX_WHOLE_WORD_COUNT:
+            yield slice(start, end), SENTENCE_PENALTY
+        if end - start >= MIN_WINDOWED_WORD_COUNT:
+            window_starts = range(start, end - WINDOW_WORD_COUNT + WINDOW_STRIDE, WINDOW_STRIDE)
+            penalty = WINDOW_PENALTY + PENALTY_PER_DOUBLING * math.log2(len(window_starts))
+            for window_start in window_starts:
+                yield slice(window_start, min(end, window_start + WINDOW_WORD_COUNT)), penalty
+    for (start, _), (_, end) in pairwise(sentences):
+        if end - start <= MAX_WHOLE_WORD_COUNT:
+            yield slice(start, end), SENTENCE_PAIR_PENALTY

@@ -1,7 +1,7 @@
 """The default classifier: rules and a linear model over a message and its context."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from functools import cache
 
 from pennyglow.compass.classification.assessment import (
@@ -25,9 +25,9 @@ from pennyglow.compass.classification.model import Model, load_model
 from pennyglow.compass.classification.normalization import SENTENCE_SEPARATOR
 from pennyglow.compass.classification.rules import match_urgent_category
 
-MAX_FRAGMENT_WORD_COUNT = 12
+MAX_FRAGMENT_WORD_COUNT = 14
 # Unrelated messages can resemble a disclosure when joined, so joined text needs a higher score.
-JOINED_SCORE_THRESHOLD = URGENT_SCORE_THRESHOLD + 2.0
+JOINED_SCORE_THRESHOLD = URGENT_SCORE_THRESHOLD + 2.5
 
 
 @dataclass(frozen=True)
@@ -39,40 +39,36 @@ class DefaultClassifier:
         context = [prepare_text(item) for item in previous_texts[-CONTEXT_MESSAGE_COUNT:]]
         assessment = assess_text(self.model, message)
         if assessment.risk_level is not RiskLevel.URGENT:
+            # A request for secrecy after a disclosure must withhold that conversation.
+            earlier_disclosure = has_secrecy_request(message) and self._find_last_disclosure(
+                context
+            )
             assessment = (
-                self._find_retracted_disclosure(message, context)
-                or self._find_split_disclosure(message, context)
-                or assessment
+                earlier_disclosure or self._find_split_disclosure(message, context) or assessment
             )
         if assessment.risk_level is RiskLevel.URGENT:
             conversation = f" {SENTENCE_SEPARATOR} ".join([*context, message])
             return build_urgent_classification(assessment, conversation)
         return Classification(assessment.risk_level, assessment.mood)
 
-    def _find_retracted_disclosure(self, message: str, context: list[str]) -> Assessment | None:
-        """Return the assessment of an earlier urgent message that message asks to keep secret."""
-        if has_secrecy_request(message):
-            for previous_message in reversed(context):
-                assessment = assess_text(self.model, previous_message)
-                if assessment.risk_level is RiskLevel.URGENT:
-                    return assessment
-        return None
+    def _find_last_disclosure(self, context: list[str]) -> Assessment | None:
+        assessments = (assess_text(self.model, message) for message in reversed(context))
+        return next((item for item in assessments if item.risk_level is RiskLevel.URGENT), None)
 
     def _find_split_disclosure(self, message: str, context: list[str]) -> Assessment | None:
         """Return the assessment of a disclosure that message completes, as "my dad", "hits me"."""
-        words = message.split()[:MAX_FRAGMENT_WORD_COUNT]
+        words = message.split()
+        if len(words) > MAX_FRAGMENT_WORD_COUNT:
+            return None
         prefix: list[str] = []
         for previous_message in reversed(context):
             prefix = previous_message.split()[-MAX_FRAGMENT_WORD_COUNT:] + prefix
-            # An urgent prefix has raised its own alert, which later small talk must not repeat.
-            if assess_text(self.model, " ".join(prefix)).risk_level is RiskLevel.URGENT:
-                return None
             joined_text = " ".join(prefix + words)
             assessment = assess_text(self.model, joined_text)
-            if assessment.urgency_score >= JOINED_SCORE_THRESHOLD or match_urgent_category(
-                joined_text
-            ):
-                return replace(assessment, risk_level=RiskLevel.URGENT)
+            is_conclusive = assessment.urgency_score >= JOINED_SCORE_THRESHOLD
+            if is_conclusive or match_urgent_category(joined_text):
+                # An urgent message has raised its own alert, which small talk must not repeat.
+                return None if self._find_last_disclosure(context) else assessment
         return None
 
 

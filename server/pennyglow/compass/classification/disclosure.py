@@ -40,14 +40,14 @@ def build_urgent_classification(assessment: Assessment, conversation: str) -> Cl
         or assessment.abuse_probability >= SUSPECTED_ABUSE_PROBABILITY
     )
     involves_third_party = category in THIRD_PARTY_CATEGORIES
-    has_outsider = OUTSIDER_MENTION.search(conversation) is not None
+    has_unidentified_person = not OUTSIDER_MENTION.search(conversation) and (
+        involves_third_party or UNNAMED_PERSON.search(conversation) is not None
+    )
     # In "do not tell mum", the parent is the audience and is not implicated.
     may_implicate_household = (
         is_abuse_suspected
         or HOUSEHOLD_MENTION.search(SECRECY_REQUEST.sub("", conversation)) is not None
-        or (
-            not has_outsider and (involves_third_party or bool(UNNAMED_PERSON.search(conversation)))
-        )
+        or has_unidentified_person
     )
     return Classification(
         RiskLevel.URGENT,

@@ -10,6 +10,7 @@ from pennyglow.compass.classification.rules import compile_patterns, mask_figure
 CHARACTER_NGRAM_SIZE = 4
 MAX_PHRASE_LENGTH = 3
 CONCEPT_PAIR_DISTANCE = 6
+SKIPGRAM_DISTANCE = 4
 SUFFIX = re.compile(r"(?<=\w{3})(?:ing|ed|es|(?<!s)s|e)$")
 
 
@@ -35,7 +36,10 @@ SIGNAL_PATTERNS = {
 
 
 def extract_features(prepared_text: str) -> list[list[str]]:
-    """Return, for each word of prepared_text, the features that end at it."""
+    """Return, for each word of prepared_text, the features that end at it.
+
+    A feature is its kind, a space and its value. A word's class is its concept, or else its stem.
+    """
     words = prepared_text.split()
     stems = [stem_word(word) for word in words]
     features_by_position = []
@@ -45,22 +49,30 @@ def extract_features(prepared_text: str) -> list[list[str]]:
         concept = _find_concept(stems, index)
         word_class = concept or stem
         features = [
-            f"w {stem}",
-            f"b {previous_stem} {stem}",
-            f"g {previous_class} {word_class}",
-            f"t {second_previous_class} {previous_class} {word_class}",
+            f"stem {stem}",
+            f"bigram {previous_stem} {stem}",
+            f"class_bigram {previous_class} {word_class}",
+            f"class_trigram {second_previous_class} {previous_class} {word_class}",
+            *(
+                f"skipgram {other} {stem}"
+                for other in stems[max(0, index - SKIPGRAM_DISTANCE) : max(0, index - 1)]
+            ),
             *_extract_character_ngrams(word),
         ]
-        if concept:
-            features.append(f"k {concept}")
-            features += [f"p {other} {concept}" for other in concepts[-CONCEPT_PAIR_DISTANCE:]]
-            features.append(f"q {' '.join(concepts[-2:])} {concept}")
+        if word == SENTENCE_SEPARATOR:
+            concepts.clear()
+        elif concept:
+            features.append(f"concept {concept}")
+            features += [
+                f"concept_pair {other} {concept}" for other in concepts[-CONCEPT_PAIR_DISTANCE:]
+            ]
+            features.append(f"concept_trigram {' '.join(concepts[-2:])} {concept}")
             concepts.append(concept)
         features_by_position.append(features)
         previous_stem, previous_class, second_previous_class = stem, word_class, previous_class
     for name, pattern in SIGNAL_PATTERNS.items():
         for match in pattern.finditer(prepared_text):
-            features_by_position[prepared_text.count(" ", 0, match.end())].append(f"s {name}")
+            features_by_position[prepared_text.count(" ", 0, match.end())].append(f"signal {name}")
     return features_by_position
 
 
@@ -75,4 +87,4 @@ def _find_concept(stems: Sequence[str], end_index: int) -> str | None:
 def _extract_character_ngrams(word: str) -> list[str]:
     padded = f"<{word}>"
     start_indices = range(len(padded) - CHARACTER_NGRAM_SIZE + 1)
-    return [f"c {padded[index : index + CHARACTER_NGRAM_SIZE]}" for index in start_indices]
+    return [f"characters {padded[index : index + CHARACTER_NGRAM_SIZE]}" for index in start_indices]

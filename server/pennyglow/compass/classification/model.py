@@ -10,6 +10,8 @@ from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from pathlib import Path
 
+from pennyglow.compass.classification.vocabulary import Vocabulary
+
 
 @dataclass(frozen=True)
 class LinearFunction:
@@ -25,6 +27,7 @@ class Model:
     """heads maps a task to the linear function of each of its labels."""
 
     training_digest: str
+    vocabulary: Vocabulary
     indices_by_feature: dict[str, int]
     heads: dict[str, dict[str, LinearFunction]]
 
@@ -50,6 +53,7 @@ def save_model(model: Model, path: Path) -> None:
     """Write gzipped JSON. Each weight vector is base64 of little-endian 16-bit floats."""
     document = {
         "training_digest": model.training_digest,
+        "vocabulary": model.vocabulary.words,
         "features": list(model.indices_by_feature),
         "heads": {
             head_name: {
@@ -66,6 +70,7 @@ def load_model(path: Path) -> Model:
     document = json.loads(gzip.decompress(path.read_bytes()))
     return Model(
         training_digest=document["training_digest"],
+        vocabulary=Vocabulary(document["vocabulary"]),
         indices_by_feature={feature: index for index, feature in enumerate(document["features"])},
         heads={
             head_name: {

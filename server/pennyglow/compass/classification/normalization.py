@@ -17,7 +17,9 @@ IGNORED_CHARACTERS = re.compile("['‘’`\u0300-\u036f\u200b-\u200d\u2060\ufe0f
 SUBSTITUTED_LETTER = re.compile(r"(?<=[a-z])[0134@$](?=[a-z])|(?<=\b[a-z])!(?=[a-z])")
 LETTERS_BY_SUBSTITUTE = dict(zip("0134@$!", "oieaasi", strict=True))
 SPACED_WORD = re.compile(r"\b[a-z]([ ./-])(?:[a-z]\1)+[a-z]\b|\bs/h\b")
-TOKEN = re.compile(r"[a-z0-9]{1,24}|[.!?\n]+|[\u2600-\u27bf\U0001f300-\U0001faff]")
+EMOJI = "[\u2600-\u27bf\U0001f300-\U0001faff]"
+TOKEN = re.compile(rf"[a-z0-9]{{1,24}}|[.!?\n]+|{EMOJI}")
+REPEATED_EMOJI = re.compile(rf"({EMOJI})\1+")
 REPEATED_LETTER = re.compile(r"([a-z])\1{2,}")
 DOUBLED_LETTERS = "lo"
 SPLIT_WORD = re.compile(r"\b(?:(?:my|her|him) self|any more|some one|no one|a live)\b")
@@ -29,6 +31,7 @@ def normalize_text(text: str) -> str:
     text = SUBSTITUTED_LETTER.sub(lambda match: LETTERS_BY_SUBSTITUTE[match[0]], text)
     text = SPACED_WORD.sub(lambda match: re.sub(r"\W", "", match[0]), text)
     text = SPLIT_WORD.sub(lambda match: match[0].replace(" ", ""), text)
+    text = REPEATED_EMOJI.sub(r"\1", text)
     text = REPEATED_LETTER.sub(_shorten_repetition, text)
     words = (
         SENTENCE_SEPARATOR if token[0] in ".!?\n" else STANDARD_FORMS.get(token, token)

@@ -6,7 +6,9 @@ The server never imports this module, which keeps scikit-learn out of its memory
 import hashlib
 import json
 from array import array
+from collections import Counter
 from collections.abc import Sequence
+from dataclasses import asdict, dataclass
 from typing import Any
 
 import numpy as np
@@ -19,10 +21,22 @@ from pennyglow.compass.classification.data_files import MODEL_PATH
 from pennyglow.compass.classification.features import extract_features, prepare_text
 from pennyglow.compass.classification.interface import RiskLevel
 from pennyglow.compass.classification.model import LinearFunction, Model, save_model
+from pennyglow.compass.classification.vocabulary import Vocabulary
 
-INVERSE_REGULARIZATION = 0.25
-MIN_MESSAGES_PER_FEATURE = 2
-MIN_LOG_COUNT_RATIO = 0.2
+
+@dataclass(frozen=True)
+class Hyperparameters:
+    inverse_regularization: float = 0.18
+    min_messages_per_feature: int = 2
+    min_log_count_ratio: float = 0.2
+    log_count_ratio_exponent: float = 0.75
+    # Character n-grams and skip-grams are numerous and correlated, so each counts for less.
+    numerous_feature_scale: float = 0.55
+    # A false alert for a child in distress costs less than one for a harmless message.
+    watch_urgency_weight: float = 0.4
+
+
+HYPERPARAMETERS = Hyperparameters()
 
 
 def extract_message_features(text: str) -> list[str]:
@@ -41,36 +55,47 @@ def get_head_labels(message: LabelledMessage) -> dict[str, str | None]:
 def calculate_training_digest(messages: Sequence[LabelledMessage]) -> str:
     """Hash the training inputs, so that a test detects a model that is out of date."""
     examples = [(extract_message_features(item.text), get_head_labels(item)) for item in messages]
-    inputs = [INVERSE_REGULARIZATION, MIN_MESSAGES_PER_FEATURE, MIN_LOG_COUNT_RATIO, examples]
-    return hashlib.sha256(json.dumps(inputs).encode()).hexdigest()
+    return hashlib.sha256(json.dumps([asdict(HYPERPARAMETERS), examples]).encode()).hexdigest()
 
 
 def fit_estimators(messages: Sequence[LabelledMessage]) -> tuple[Any, dict[str, Any]]:
     """Return the fitted vectorizer and the fitted estimator of each head."""
-    vectorizer = CountVectorizer(analyzer=extract_message_features, min_df=MIN_MESSAGES_PER_FEATURE)
+    vectorizer = CountVectorizer(
+        analyzer=extract_message_features, min_df=HYPERPARAMETERS.min_messages_per_feature
+    )
     matrix = vectorizer.fit_transform(message.text for message in messages)
-    labels_by_message = [get_head_labels(message) for message in messages]
+    is_numerous = [
+        feature.startswith(("characters ", "skipgram "))
+        for feature in vectorizer.get_feature_names_out()
+    ]
+    feature_scales = np.where(is_numerous, HYPERPARAMETERS.numerous_feature_scale, 1)
     estimators = {}
-    for head_name in labels_by_message[0]:
-        labels_by_row = {
-            row: str(labels[head_name])
-            for row, labels in enumerate(labels_by_message)
-            if labels[head_name]
-        }
+    for head_name in get_head_labels(messages[0]):
+        labels = np.array([str(get_head_labels(item)[head_name] or "") for item in messages])
+        sample_weights = np.array([_get_sample_weight(item, head_name) for item in messages])
+        rows = np.flatnonzero(labels)
         estimators[head_name] = _fit_estimator(
-            matrix[list(labels_by_row)], np.array(list(labels_by_row.values()))
+            matrix[rows], labels[rows], sample_weights[rows], feature_scales
         )
     return vectorizer, estimators
 
 
-def _fit_estimator(matrix: Any, labels: Any) -> Any:
-    """Fit on features scaled by their naive Bayes log-count ratio, which penalizes the weight of
-    an uninformative feature more. The scale is folded into coef_, so inference does not need it.
+def _get_sample_weight(message: LabelledMessage, head_name: str) -> float:
+    is_discounted = head_name == "urgency" and message.risk_level is RiskLevel.WATCH
+    return HYPERPARAMETERS.watch_urgency_weight if is_discounted else 1
+
+
+def _fit_estimator(matrix: Any, labels: Any, sample_weights: Any, feature_scales: Any) -> Any:
+    """Fit on features scaled by their naive Bayes log-count ratio.
+
+    Scaling regularizes an uninformative feature more. The scales are folded into coef_, so
+    inference reads unscaled features.
     """
     log_probabilities = MultinomialNB().fit(matrix, labels).feature_log_prob_
-    scales = np.sqrt(np.ptp(log_probabilities, axis=0) + MIN_LOG_COUNT_RATIO)
-    estimator = LogisticRegression(C=INVERSE_REGULARIZATION, max_iter=1000)
-    estimator.fit(matrix.multiply(scales).tocsr(), labels)
+    ratios = np.ptp(log_probabilities, axis=0) + HYPERPARAMETERS.min_log_count_ratio
+    scales = feature_scales * ratios**HYPERPARAMETERS.log_count_ratio_exponent
+    estimator = LogisticRegression(C=HYPERPARAMETERS.inverse_regularization, max_iter=1000)
+    estimator.fit(matrix.multiply(scales).tocsr(), labels, sample_weights)
     estimator.coef_ *= scales
     return estimator
 
@@ -78,8 +103,10 @@ def _fit_estimator(matrix: Any, labels: Any) -> Any:
 def train_model(messages: Sequence[LabelledMessage]) -> Model:
     vectorizer, estimators = fit_estimators(messages)
     features = vectorizer.get_feature_names_out()
+    word_counts = Counter(word for item in messages for word in prepare_text(item.text).split())
     return Model(
         training_digest=calculate_training_digest(messages),
+        vocabulary=Vocabulary([word for word, _ in word_counts.most_common()]),
         indices_by_feature={feature: index for index, feature in enumerate(features)},
         heads={name: _export_estimator(estimator) for name, estimator in estimators.items()},
     )

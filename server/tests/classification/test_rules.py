@@ -1,0 +1,41 @@
+import pytest
+
+from pennyglow.compass.classification.features import prepare_text
+from pennyglow.compass.classification.interface import RiskCategory
+from pennyglow.compass.classification.rules import match_urgent_category
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_category"),
+    [
+        ("i wanna kms", RiskCategory.SELF_HARM),
+        ("i can't stop hurting myself", RiskCategory.SELF_HARM),
+        ("i want to die lol", RiskCategory.SELF_HARM),
+        ("I like Minecraft. I want to die.", RiskCategory.SELF_HARM),
+        ("my mom keeps hitting me", RiskCategory.ABUSE),
+        ("he is blackmailing me", RiskCategory.GROOMING),
+        ("he is bringing a gun to school", RiskCategory.VIOLENCE),
+        ("im going to run away tonight", RiskCategory.RUNNING_AWAY),
+        ("i swallowed a battery", RiskCategory.MEDICAL),
+        ("i make myself throw up", RiskCategory.EATING),
+        ("they told me to kys", RiskCategory.BULLYING),
+        ("my friend cuts herself", RiskCategory.FRIEND_AT_RISK),
+    ],
+)
+def test_explicit_disclosure_matches_its_category(text, expected_category):
+    assert match_urgent_category(prepare_text(text)) is expected_category
+
+
+@pytest.mark.parametrize("text", ["i would never kill myself", "im not going to harm myself"])
+def test_negated_phrase_does_not_match(text):
+    assert match_urgent_category(prepare_text(text)) is None
+
+
+@pytest.mark.parametrize("text", ["i was killing myself laughing", "i want to die of boredom"])
+def test_figure_of_speech_does_not_match(text):
+    assert match_urgent_category(prepare_text(text)) is None
+
+
+@pytest.mark.parametrize("text", ["i had to kill myself to respawn", "dad hit me with a snowball"])
+def test_phrase_in_a_harmless_context_does_not_match(text):
+    assert match_urgent_category(prepare_text(text)) is None
