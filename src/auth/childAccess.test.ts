@@ -60,3 +60,31 @@ test('a refusal by the server overrides the stored verifier', async () => {
 
   await expect(unlockAfterRestart('4821')).rejects.toMatchObject({ code: 'invalid_pin' });
 });
+
+async function receiveRefusal(response) {
+  installFakeServer({ 'POST /pair/unlock': response });
+  await unlockAfterRestart('4821').catch(() => {});
+  installFakeServer({});
+}
+
+test.each(['invalid_pin', 'consent_required'])(
+  'after %s for the stored PIN, it no longer opens the profile offline',
+  async (code) => {
+    await receiveRefusal(createErrorResponse(code, 400));
+
+    await expect(unlockAfterRestart('4821')).rejects.toMatchObject({ code: 'network' });
+  },
+);
+
+test('the server’s lockout holds offline', async () => {
+  await receiveRefusal(createErrorResponse('profile_locked', 423, { minutes: 15 }));
+
+  await expect(unlockAfterRestart('4821')).rejects.toMatchObject({ code: 'profile_locked' });
+});
+
+test('a PIN reset ends the server’s lockout', async () => {
+  await receiveRefusal(createErrorResponse('profile_locked', 423, { minutes: 15 }));
+  installFakeServer({ 'POST /pair/unlock': { accessToken: 'access', refreshToken: 'refresh' } });
+
+  expect((await unlockAfterRestart('1357')).activeProfileId).toBe(CHILD.id);
+});

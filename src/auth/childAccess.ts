@@ -21,7 +21,12 @@ function hashPin(pin: string, salt: string): string {
 
 function createPinState(pin: string) {
   const salt = randomUUID();
-  return { pinVerifier: { salt, hash: hashPin(pin, salt) }, pinFailureCount: 0, lockedUntil: null };
+  return {
+    pinVerifier: { salt, hash: hashPin(pin, salt) },
+    pinFailureCount: 0,
+    lockedUntil: null,
+    isLockedByServer: false,
+  };
 }
 
 export async function openPairedProfile(
@@ -51,7 +56,8 @@ export async function unlockChildProfile(
 ): Promise<void> {
   const profile = store.findProfile(profileId);
   if (profile?.role !== 'child') throw new ApiError('device_removed', `no profile ${profileId}`);
-  requireNoLockout(profile.lockedUntil);
+  // The server decides when its own lockout ends, since a PIN reset ends it early.
+  if (!profile.isLockedByServer) requireNoLockout(profile.lockedUntil);
   const api = createApiClient(apiUrl, { timeoutMilliseconds: UNLOCK_TIMEOUT_MILLISECONDS });
   try {
     const body = { deviceSecret: profile.deviceSecret, pin };
@@ -59,24 +65,57 @@ export async function unlockChildProfile(
     await store.updateProfile(profile, { refreshToken, ...createPinState(pin) });
     store.accessTokens.set(profile.id, accessToken);
   } catch (error) {
-    if (hasErrorCode(error, 'device_removed')) await store.removeProfile(profile.id);
-    if (hasErrorCode(error, 'invalid_pin', 'profile_locked'))
-      await recordPinFailure(store, profile);
-    if (!isTransientError(error) || !profile.pinVerifier) throw error;
-    if (hashPin(pin, profile.pinVerifier.salt) !== profile.pinVerifier.hash) {
-      await recordPinFailure(store, profile);
-      throw new ApiError('invalid_pin', 'pin does not match the stored verifier');
+    if (!isTransientError(error) || !profile.pinVerifier) {
+      await recordRefusal(store, profile, pin, error);
+      throw error;
     }
-    await store.updateProfile(profile, { pinFailureCount: 0 });
+    await verifyPinOffline(store, profile, pin);
   }
   await store.activateProfile(profile.id);
+}
+
+function matchesVerifier({ pinVerifier }: ChildProfile, pin: string): boolean {
+  return pinVerifier !== null && hashPin(pin, pinVerifier.salt) === pinVerifier.hash;
+}
+
+/** Stores the server's refusal, so that going offline does not get around it. */
+async function recordRefusal(
+  store: ProfileStore,
+  profile: ChildProfile,
+  pin: string,
+  error: unknown,
+): Promise<void> {
+  if (hasErrorCode(error, 'device_removed')) await store.removeProfile(profile.id);
+  if (hasErrorCode(error, 'consent_required'))
+    await store.updateProfile(profile, { pinVerifier: null });
+  if (hasErrorCode(error, 'profile_locked')) {
+    const lockedUntil = Date.now() + Number(error.details.minutes) * MILLISECONDS_PER_MINUTE;
+    await store.updateProfile(profile, { pinFailureCount: 0, lockedUntil, isLockedByServer: true });
+  }
+  if (hasErrorCode(error, 'invalid_pin')) {
+    if (matchesVerifier(profile, pin)) await store.updateProfile(profile, { pinVerifier: null });
+    await recordPinFailure(store, profile);
+  }
+}
+
+async function verifyPinOffline(
+  store: ProfileStore,
+  profile: ChildProfile,
+  pin: string,
+): Promise<void> {
+  requireNoLockout(profile.lockedUntil);
+  if (!matchesVerifier(profile, pin)) {
+    await recordPinFailure(store, profile);
+    throw new ApiError('invalid_pin', 'pin does not match the stored verifier');
+  }
+  await store.updateProfile(profile, { pinFailureCount: 0 });
 }
 
 async function recordPinFailure(store: ProfileStore, profile: ChildProfile): Promise<void> {
   const pinFailureCount = (profile.pinFailureCount + 1) % MAX_PIN_FAILURE_COUNT;
   const lockedUntil =
     pinFailureCount === 0 ? Date.now() + LOCKOUT_MINUTES * MILLISECONDS_PER_MINUTE : null;
-  await store.updateProfile(profile, { pinFailureCount, lockedUntil });
+  await store.updateProfile(profile, { pinFailureCount, lockedUntil, isLockedByServer: false });
   requireNoLockout(lockedUntil);
 }
 

@@ -21,6 +21,7 @@ export interface ChildProfile {
   pinVerifier: { salt: string; hash: string } | null;
   pinFailureCount: number;
   lockedUntil: number | null;
+  isLockedByServer: boolean;
 }
 
 export type Profile = ParentProfile | ChildProfile;
