@@ -16,6 +16,7 @@ import {
   typeFamilyKey,
 } from './support/privateMode';
 import { listEmails, listPushes, readServerLog, runSql } from './support/server';
+import { confirmWithPassword, openPairing } from './support/settings';
 
 const TEXT = 'Gran taught me to make crêpes';
 
@@ -115,6 +116,9 @@ test('pairing offers the key as a QR code that the other device scans', async ({
   await createMemory(family.children[0], TEXT);
   const parentPage = await openParentDevice(family);
   await enablePrivateMode(parentPage);
+  await getButton(parentPage, 'Back').click();
+  await openPairing(parentPage, 'Maya');
+  await expect(parentPage.getByTestId('pairing-code')).toBeVisible();
   const childPage = await openChildDevice(family);
 
   await showToCamera(
@@ -168,12 +172,10 @@ test('turning off needs the password', async ({ family, openParentDevice }) => {
   const page = await openParentDevice(family);
   await enablePrivateMode(page);
   await getButton(page, 'Turn off Private Mode').click();
-  await getField(page, 'Password').fill('not the password');
-  await getButton(page, 'Turn off').click();
+  await confirmWithPassword(page, 'Turn off', 'not the password');
   await expect(getText(page, 'That isn’t your password')).toBeVisible();
 
-  await getField(page, 'Password').fill(PASSWORD);
-  await getButton(page, 'Turn off').click();
+  await confirmWithPassword(page, 'Turn off');
 
   await expect(page.getByTestId('private-mode-status')).toContainText(/^Off/);
 });
@@ -201,8 +203,7 @@ test('the export is decrypted on the device', async ({ family, openParentDevice 
   await getButton(page, 'Export Maya’s data').click();
   const download = page.waitForEvent('download');
 
-  await getField(page, 'Password').fill(PASSWORD);
-  await getButton(page, 'Export and share').click();
+  await confirmWithPassword(page, 'Export and share');
 
   const files = unzipSync(readFileSync(await (await download).path()));
   expect(JSON.parse(strFromU8(files['data/memory_entry.json']))).toMatchObject([{ text: TEXT }]);

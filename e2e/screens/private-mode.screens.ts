@@ -1,7 +1,9 @@
 import { expect, getButton, getText, test } from '../support/fixtures';
 import { createMemory } from '../support/memories';
 import { confirmRecoveryCode, openPrivateMode } from '../support/privateMode';
-import { captureScreen } from '../support/screenshots';
+import { captureLoadingAndError, captureScreen } from '../support/screenshots';
+import { lapseFamily } from '../support/server';
+import { openPairing } from '../support/settings';
 
 test('a parent turns Private Mode on and shares the key', async ({
   family,
@@ -20,6 +22,8 @@ test('a parent turns Private Mode on and shares the key', async ({
   await getButton(page, 'Turn on Private Mode').click();
   await expect(getText(page, 'Turning on')).toBeVisible();
   await captureScreen(page, 'private-mode/encrypting');
+  await expect(getButton(page, 'Continue')).toBeVisible();
+  await captureScreen(page, 'private-mode/encrypting-error');
   await page.unroute('**/private-mode/sealed');
   await page.reload();
   await openPrivateMode(page);
@@ -29,6 +33,9 @@ test('a parent turns Private Mode on and shares the key', async ({
   await captureScreen(page, 'private-mode/turn-off');
   await getButton(page, 'Cancel').click();
 
+  await getButton(page, 'Back').click();
+  await openPairing(page, 'Maya');
+  await expect(page.getByTestId('pairing-code')).toBeVisible();
   const childPage = await openChildDevice(family);
   await expect(getText(page, 'scan this square')).toBeVisible();
   await captureScreen(page, 'private-mode/share-key');
@@ -36,4 +43,30 @@ test('a parent turns Private Mode on and shares the key', async ({
   await getButton(childPage, 'Add the family key').click();
   await getButton(childPage, 'Use this code').click();
   await captureScreen(childPage, 'private-mode/add-key-invalid');
+});
+
+test('a parent opens Private Mode without the key', async ({ family, openParentDevice }) => {
+  await family.api.post('/private-mode/enable', { keyId: '0a0b0c0d' });
+  const page = await openParentDevice(family);
+  await getButton(page, 'Not now').click();
+  await captureLoadingAndError(page, 'private-mode/status', /^\/private-mode$/, async () => {
+    await page.reload();
+    await getButton(page, 'Not now').click();
+    await openPrivateMode(page);
+  });
+  await expect(page.getByTestId('private-mode-status')).toContainText(/^On/);
+  await captureScreen(page, 'private-mode/on-without-key');
+  await getButton(page, 'Lost the key? Start a new one').click();
+  await captureScreen(page, 'private-mode/replace-key');
+  await confirmRecoveryCode(page);
+  await page.context().setOffline(true);
+  await expect(getButton(page, 'Start a new key')).toBeDisabled();
+  await captureScreen(page, 'private-mode/replace-key-offline');
+  await lapseFamily(family);
+  await page.context().setOffline(false);
+  await page.reload();
+  await getButton(page, 'Not now').click();
+  await openPrivateMode(page);
+  await expect(getButton(page, 'Turn off Private Mode')).toBeDisabled();
+  await captureScreen(page, 'private-mode/lapsed');
 });

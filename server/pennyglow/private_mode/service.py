@@ -17,6 +17,10 @@ class PrivateModeOffError(ApiError):
     code = "private_mode_off"
 
 
+class FamilyKeyMismatchError(ApiError):
+    code = "family_key_mismatch"
+
+
 def enable_private_mode(family: Family, key_id: str) -> None:
     # FOR UPDATE waits for plaintext writes in progress, which hold FOR KEY SHARE on this row.
     db.session.refresh(family, with_for_update=True)
@@ -57,6 +61,10 @@ def list_plaintext_records(family: Family) -> list[PlaintextRecord]:
 
 def store_sealed_records(family: Family, records: list[SealedRecord]) -> None:
     _require_private_mode(family)
+    if not records:
+        return  # Publishing a change would make the app request the same empty batch again.
+    if any(record.sealed_text.split(".")[1] != family.private_key_id for record in records):
+        raise FamilyKeyMismatchError(f"an envelope does not use key {family.private_key_id}")
     entries.seal_entries(
         family, {record.id: record.sealed_text for record in records if record.kind == "memory"}
     )

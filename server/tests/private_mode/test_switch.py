@@ -76,6 +76,16 @@ def test_sealing_leaves_no_plaintext(enabled_client, child):
     assert MARKER not in str(dump_database())
 
 
+def test_envelope_of_a_replaced_key_is_refused(enabled_client, child):
+    entry = create_memory(child, text=MARKER)
+    body = {"keyId": "ffffffff", "password": PASSWORD}
+    enabled_client.post("/private-mode/replace-key", json=body)
+
+    seal_batch(enabled_client)
+
+    assert entry.text == MARKER
+
+
 def test_sealing_resumes_after_a_batch(enabled_client, child):
     for _ in range(BATCH_SIZE + 2):
         create_memory(child, photo=None)
@@ -95,3 +105,9 @@ def test_record_of_another_family_is_not_sealed(enabled_client, kind, create_rec
     enabled_client.post("/private-mode/sealed", json=body)
 
     assert record.text == MARKER
+
+
+def test_empty_batch_reports_no_change(enabled_client):
+    response = enabled_client.post("/private-mode/sealed", json={"records": []})
+
+    assert "privacy" not in str(response.headers)

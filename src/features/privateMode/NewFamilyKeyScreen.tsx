@@ -30,6 +30,7 @@ export function NewFamilyKeyScreen({ navigation }: ScreenProps<'NewFamilyKey'>) 
   const replaceFamilyKey = useReplaceFamilyKey();
   const [code] = useState(() => currentCode ?? generateRecoveryCode());
   const [isReplacing] = useState(family.privateMode);
+  const [lacksEarlierKey] = useState(family.privateKeyId !== null && currentCode === undefined);
   const [isConfirming, setIsConfirming] = useState(false);
   const form = useForm({ defaultValues: { code: '', password: '' } });
   const { submitForm, isSubmitting, error } = useFormSubmission(form, async ({ password }) => {
@@ -73,7 +74,7 @@ export function NewFamilyKeyScreen({ navigation }: ScreenProps<'NewFamilyKey'>) 
         <Notice
           variant="warning"
           message={translateMessage(
-            isReplacing ? 'privateMode.replaceWarning' : 'privateMode.lossWarning',
+            lacksEarlierKey ? 'privateMode.replaceWarning' : 'privateMode.lossWarning',
           )}
         />
       </Screen>

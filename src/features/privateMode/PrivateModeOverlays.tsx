@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useSocketEvent } from '@/api/connection';
 import { useFamilyCipher } from '@/auth/familyCipher';
 import { useFamily } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
@@ -9,7 +8,6 @@ import { ConfirmSheet } from '@/ui/Sheet';
 
 import { useRecoveryCodes } from './FamilyKeysProvider';
 import { usePrivateModeProgress, useSealPlaintextBatch } from './queries';
-import { ShareKeySheet } from './ShareKeySheet';
 
 /** Offers to add the key when a profile opens without it, as it does right after pairing. */
 export function MissingKeyPrompt() {
@@ -33,13 +31,12 @@ export function MissingKeyPrompt() {
   );
 }
 
-/** Encrypts earlier rows whenever any are left, and shows the key when a device has just paired. */
+/** Encrypts earlier rows whenever any are left. */
 export function ParentPrivateModeOverlay() {
   const { privateMode, isLapsed } = useFamily();
   const { currentCode } = useRecoveryCodes();
   const { data, dataUpdatedAt } = usePrivateModeProgress();
-  const { sealBatch } = useSealPlaintextBatch();
-  const [isSharing, setIsSharing] = useState(false);
+  const sealBatch = useSealPlaintextBatch();
   const canSeal = privateMode && currentCode !== undefined && !isLapsed;
   const hasPlaintext = Boolean(data?.plaintextCount);
 
@@ -47,11 +44,6 @@ export function ParentPrivateModeOverlay() {
   useEffect(() => {
     if (canSeal && hasPlaintext) sealBatch();
   }, [canSeal, hasPlaintext, dataUpdatedAt, sealBatch]);
-  useSocketEvent('device.paired', () => setIsSharing(privateMode));
 
-  return isSharing && currentCode ? (
-    <ShareKeySheet code={currentCode} onClose={() => setIsSharing(false)} />
-  ) : (
-    <MissingKeyPrompt />
-  );
+  return <MissingKeyPrompt />;
 }

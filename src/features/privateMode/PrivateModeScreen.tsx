@@ -5,35 +5,31 @@ import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RotateCcwKey from 'lucide-react-native/icons/rotate-ccw-key';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { useFamilyCipher } from '@/auth/familyCipher';
 import { useFamily } from '@/auth/session';
-import { PasswordField } from '@/features/accounts/AccountFields';
-import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { PasswordConfirmSheet } from '@/features/accounts/PasswordConfirmSheet';
+import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
-import { useFormSubmission } from '@/features/shared/useFormSubmission';
 import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
-import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
-import { ProgressBar } from '@/ui/ProgressBar';
 import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
-import { ConfirmSheet } from '@/ui/Sheet';
 import { Skeleton } from '@/ui/Skeleton';
 
 import { CoverageList } from './CoverageList';
 import { useRecoveryCodes } from './FamilyKeysProvider';
-import { useDisablePrivateMode, usePrivateModeProgress, useSealPlaintextBatch } from './queries';
+import { useDisablePrivateMode, usePrivateModeProgress } from './queries';
+import { SealingProgress } from './SealingProgress';
 import { ShareKeySheet } from './ShareKeySheet';
 
-export function PrivateModeScreen() {
-  const navigation = useNavigation();
+export function PrivateModeScreen({ navigation, route }: ScreenProps<'PrivateMode'>) {
   const { privateMode, privateKeyId } = useFamily();
   const progressQuery = usePrivateModeProgress();
+  const disablePrivateMode = useDisablePrivateMode();
   const [isDisabling, setIsDisabling] = useState(false);
 
   return (
@@ -58,7 +54,7 @@ export function PrivateModeScreen() {
         <QueryBoundary query={progressQuery} fallback={<Skeleton heights={[84]} />}>
           {({ plaintextCount }) =>
             plaintextCount > 0 ? (
-              <ProgressCard plaintextCount={plaintextCount} />
+              <SealingProgress plaintextCount={plaintextCount} />
             ) : (
               <StatusCard status="on" />
             )
@@ -67,9 +63,17 @@ export function PrivateModeScreen() {
       ) : (
         <StatusCard status="off" />
       )}
-      {privateKeyId && <KeyActions />}
+      {privateKeyId && <KeyActions isInitiallySharing={route.params?.isSharingKey ?? false} />}
       <CoverageList />
-      {isDisabling && <DisableSheet onClose={() => setIsDisabling(false)} />}
+      {isDisabling && (
+        <PasswordConfirmSheet
+          title={translateMessage('privateMode.disableTitle')}
+          message={translateMessage('privateMode.disableMessage')}
+          confirmLabel={translateMessage('privateMode.disableConfirm')}
+          onConfirm={disablePrivateMode.mutateAsync}
+          onClose={() => setIsDisabling(false)}
+        />
+      )}
     </Screen>
   );
 }
@@ -88,37 +92,11 @@ function StatusCard({ status }: { status: 'on' | 'off' }) {
   );
 }
 
-function ProgressCard({ plaintextCount }: { plaintextCount: number }) {
-  const [initialCount] = useState(plaintextCount);
-  const { isLocked } = useFamilyCipher();
-  const { sealBatch, isSealing } = useSealPlaintextBatch();
-  const title = translateMessage('privateMode.status.sealing');
-  return (
-    <Card tint="yellow" testID="private-mode-status">
-      <Row
-        leading={<IconCircle tint="surface" icon={LockKeyhole} />}
-        title={title}
-        subtitle={translateMessage('privateMode.status.sealingDetail', { count: plaintextCount })}
-      />
-      <ProgressBar label={title} fraction={1 - plaintextCount / initialCount} />
-      {!isLocked && (
-        <Button
-          variant="outline"
-          size="medium"
-          label={translateMessage('common.continue')}
-          isLoading={isSealing}
-          onPress={() => sealBatch()}
-        />
-      )}
-    </Card>
-  );
-}
-
-function KeyActions() {
+function KeyActions({ isInitiallySharing }: { isInitiallySharing: boolean }) {
   const navigation = useNavigation();
   const { isLocked } = useFamilyCipher();
   const { currentCode } = useRecoveryCodes();
-  const [isSharing, setIsSharing] = useState(false);
+  const [isSharing, setIsSharing] = useState(isInitiallySharing);
   return (
     <>
       {isLocked && (
@@ -153,27 +131,5 @@ function KeyActions() {
         <ShareKeySheet code={currentCode} onClose={() => setIsSharing(false)} />
       )}
     </>
-  );
-}
-
-function DisableSheet({ onClose }: { onClose: () => void }) {
-  const disablePrivateMode = useDisablePrivateMode();
-  const form = useForm({ defaultValues: { password: '' } });
-  const { submitForm, isSubmitting, error } = useFormSubmission(form, async ({ password }) => {
-    await disablePrivateMode.mutateAsync(password);
-    onClose();
-  });
-  return (
-    <ConfirmSheet
-      title={translateMessage('privateMode.disableTitle')}
-      message={translateMessage('privateMode.disableMessage')}
-      confirmLabel={translateMessage('privateMode.disableConfirm')}
-      isLoading={isSubmitting}
-      onConfirm={submitForm}
-      onClose={onClose}
-    >
-      <PasswordField control={form.control} name="password" onSubmitEditing={submitForm} />
-      <ErrorNotice error={error} />
-    </ConfirmSheet>
   );
 }

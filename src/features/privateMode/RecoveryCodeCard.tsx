@@ -6,7 +6,8 @@ import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 
 export function RecoveryCodeCard({ code, hasQrCode }: { code: string; hasQrCode?: boolean }) {
-  const groups = code.split('-');
+  // In the large size, only two groups fit on a line of a small phone.
+  const linePattern = hasQrCode ? /(.{19})-/g : /(.{9})-/g;
   return (
     <Card tint="purple" className="items-center">
       {hasQrCode && (
@@ -25,7 +26,7 @@ export function RecoveryCodeCard({ code, hasQrCode }: { code: string; hasQrCode?
         testID="recovery-code"
         className="py-2 text-center tracking-wider"
       >
-        {`${groups.slice(0, 4).join('-')}\n${groups.slice(4).join('-')}`}
+        {code.replace(linePattern, '$1\n')}
       </Text>
     </Card>
   );

@@ -8,7 +8,7 @@ import { PrivateModeScreen } from './PrivateModeScreen';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
-    PrivateMode: undefined;
+    PrivateMode: { isSharingKey: boolean } | undefined;
     NewFamilyKey: undefined;
     FamilyKey: undefined;
   }

@@ -1,17 +1,25 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
 
 import { unwrapResponse } from '@/api/client';
 import { useConnection } from '@/api/connection';
+import { isTransientError } from '@/api/errors';
 import { useApiMutation, useApiQuery } from '@/api/hooks';
 import type { Schemas } from '@/api/types';
 import { useFamilyCipher } from '@/auth/familyCipher';
 import { useFamily } from '@/auth/session';
 
+const PROGRESS_KEY = ['privateMode'];
 const SEAL_MUTATION_KEY = ['sealPlaintextBatch'];
 
 export function usePrivateModeProgress() {
   const { privateMode } = useFamily();
-  return useApiQuery({ key: ['privateMode'], topics: ['privacy'], enabled: privateMode }, (api) =>
+  const queryClient = useQueryClient();
+  // Plaintext accumulates while the switch is off, so an earlier count of 0 must not read as "On".
+  useEffect(() => {
+    if (!privateMode) void queryClient.resetQueries({ queryKey: PROGRESS_KEY });
+  }, [privateMode, queryClient]);
+  return useApiQuery({ key: PROGRESS_KEY, topics: ['privacy'], enabled: privateMode }, (api) =>
     api.GET('/private-mode'),
   );
 }
@@ -35,13 +43,14 @@ export function useDisablePrivateMode() {
 }
 
 /** Encrypts one batch of the rows written before Private Mode. The text is never cached or shown. */
-export function useSealPlaintextBatch() {
+export function useSealPlaintextBatch(): () => void {
+  const queryClient = useQueryClient();
   const { api } = useConnection();
   const cipher = useFamilyCipher();
   const { mutate } = useMutation({
     mutationKey: SEAL_MUTATION_KEY,
     networkMode: 'online',
-    retry: 3,
+    retry: (failureCount, error) => failureCount < 3 && isTransientError(error),
     mutationFn: async () => {
       const batch = await unwrapResponse(api.GET('/private-mode/plaintext'));
       const records = batch.records.flatMap(({ id, kind, text }) => {
@@ -51,5 +60,16 @@ export function useSealPlaintextBatch() {
       await unwrapResponse(api.POST('/private-mode/sealed', { body: { records } }));
     },
   });
-  return { sealBatch: mutate, isSealing: useIsMutating({ mutationKey: SEAL_MUTATION_KEY }) > 0 };
+  return useCallback(() => {
+    if (!queryClient.isMutating({ mutationKey: SEAL_MUTATION_KEY })) mutate();
+  }, [mutate, queryClient]);
+}
+
+/** The error of the latest batch, whichever component started it. */
+export function useSealingError(): Error | null {
+  const errors = useMutationState({
+    filters: { mutationKey: SEAL_MUTATION_KEY },
+    select: ({ state }) => state.error,
+  });
+  return errors.at(-1) ?? null;
 }

@@ -76,5 +76,6 @@ export const privateModeMessages = {
   'errors.plaintext_refused': 'Private Mode was just turned on. Please try again.',
   'errors.private_mode_already_on':
     'Private Mode is already on with another key. Go back and add that key.',
+  'errors.family_key_mismatch': 'The family key has changed. Add the new key to this device.',
   'errors.private_mode_off': 'Private Mode is off.',
 } as const;
