@@ -2714,7 +2714,7 @@ export interface components {
              * Code
              * @enum {string}
              */
-            code: "already_decided" | "already_in_family" | "booking_closed" | "booking_invoiced" | "booking_limit_reached" | "booking_not_approved" | "business_missing" | "child_limit_reached" | "chore_archived" | "chore_limit_reached" | "chore_not_scheduled" | "chore_taken" | "compass_agreement_required" | "compass_disabled" | "compass_rate_limited" | "completion_decided" | "completion_paid" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "date_in_future" | "date_too_old" | "device_removed" | "email_code_limit_reached" | "forbidden" | "goal_limit_reached" | "image_too_large" | "inactive_purchase" | "insufficient_balance" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "invoice_state_changed" | "not_found" | "nothing_to_pay" | "pause_overlaps" | "payday_already_ran" | "payday_preview_changed" | "photo_required" | "photo_unavailable" | "plaintext_refused" | "private_mode_already_on" | "private_mode_off" | "profile_locked" | "purchase_in_use" | "rate_limited" | "rejection_final" | "request_too_large" | "retry_expired" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
+            code: "already_decided" | "already_in_family" | "booking_closed" | "booking_invoiced" | "booking_limit_reached" | "booking_not_approved" | "business_missing" | "child_limit_reached" | "chore_archived" | "chore_limit_reached" | "chore_not_scheduled" | "chore_taken" | "compass_agreement_required" | "compass_disabled" | "compass_rate_limited" | "completion_decided" | "completion_paid" | "consent_required" | "coparent_limit_reached" | "currency_locked" | "date_in_future" | "date_too_old" | "device_removed" | "email_code_limit_reached" | "family_key_mismatch" | "forbidden" | "goal_limit_reached" | "image_too_large" | "inactive_purchase" | "insufficient_balance" | "internal_error" | "invalid_credentials" | "invalid_email_code" | "invalid_image" | "invalid_pairing" | "invalid_password" | "invalid_pin" | "invalid_purchase" | "invalid_request" | "invoice_state_changed" | "not_found" | "nothing_to_pay" | "password_attempt_limit_reached" | "pause_overlaps" | "payday_already_ran" | "payday_preview_changed" | "photo_required" | "photo_unavailable" | "plaintext_refused" | "private_mode_already_on" | "private_mode_off" | "profile_locked" | "purchase_in_use" | "rate_limited" | "rejection_final" | "request_too_large" | "retry_expired" | "storage_unavailable" | "store_not_configured" | "store_unavailable" | "subscription_lapsed" | "unauthenticated" | "upload_limit_reached";
             /** Details */
             details: {
                 [key: string]: string | number;
@@ -3334,7 +3334,7 @@ export interface components {
         PasswordResetRequest: {
             /**
              * Code
-             * @example 482193
+             * @example 482193750264
              */
             code: string;
             /** Devicename */

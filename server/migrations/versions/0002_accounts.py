@@ -9,6 +9,13 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "password_attempt",
+        sa.Column("subject_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("window_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("subject_hash", name=op.f("pk_password_attempt")),
+    )
+    op.create_table(
         "invitation",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("family_id", sa.Uuid(), nullable=False),
@@ -134,3 +141,4 @@ def downgrade() -> None:
     op.drop_table("device")
     op.drop_table("parent")
     op.drop_table("invitation")
+    op.drop_table("password_attempt")

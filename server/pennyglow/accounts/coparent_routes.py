@@ -1,6 +1,7 @@
 import uuid
 
 from pennyglow.accounts import coparents
+from pennyglow.accounts.access import require_password
 from pennyglow.accounts.schemas import (
     EmailRequest,
     InvitationSummary,
@@ -10,7 +11,7 @@ from pennyglow.accounts.schemas import (
     SignInResponse,
     SignUpRequest,
 )
-from pennyglow.accounts.service import list_parents, require_password
+from pennyglow.accounts.service import list_parents
 from pennyglow.api.blueprint import FeatureBlueprint
 from pennyglow.api.principal import PARENT_ROLES, Role, get_current_family, get_current_parent
 from pennyglow.api.rate_limits import limit_authentication_rate
@@ -71,7 +72,7 @@ def accept_invitation(body: SignUpRequest) -> SignInResponse:
 @blueprint.input(PasswordRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def remove_coparent(coparent_id: uuid.UUID, body: PasswordRequest) -> None:
-    require_password(get_current_parent(), body.password)
+    require_password(body.password)
     coparents.remove_coparent(get_current_family(), coparent_id)
 
 
@@ -81,5 +82,5 @@ def remove_coparent(coparent_id: uuid.UUID, body: PasswordRequest) -> None:
 @blueprint.input(PasswordRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def delete_coparent_account(body: PasswordRequest) -> None:
-    require_password(get_current_parent(), body.password)
+    require_password(body.password)
     coparents.remove_coparent(get_current_family(), get_current_parent().id)

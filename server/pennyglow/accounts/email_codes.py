@@ -1,7 +1,8 @@
-"""Single-use six-digit codes sent by email.
+"""Single-use codes sent by email.
 
-Requests and failures are also counted per address and purpose over a window, so that asking for
-new codes, from any number of clients, yields no more guesses.
+For six-digit codes, requests and failures are also counted per address and purpose over a
+window, so that asking for new codes, from any number of clients, yields no more guesses. A stranger
+can use up such a limit, so a password reset has none: its code is too long to guess instead.
 """
 
 import hmac
@@ -28,6 +29,8 @@ MAX_FAILURE_COUNT = 5
 WINDOW_DURATION = timedelta(hours=24)
 MAX_WINDOW_REQUEST_COUNT = 8
 MAX_WINDOW_FAILURE_COUNT = 10
+RESET_CODE_LENGTH = 12
+MAX_RESET_EMAIL_COUNT = 3
 
 
 def request_email_code(
@@ -44,6 +47,25 @@ def request_email_code(
         invitation.expires_at if invitation else get_current_time() + CODE_LIFETIME
     )
     enqueue_job(send_email_code, email_code.id)
+
+
+def request_reset_code(email: str) -> None:
+    """Mail the address's live code, or a new one. No request is refused or ends a live code."""
+    email_code = _lock_or_create_email_code(email, EmailCodePurpose.PASSWORD_RESET)
+    now = get_current_time()
+    if email_code.expires_at <= now:
+        email_code.id = uuid.uuid4()
+        email_code.expires_at = email_code.window_ends_at = now + CODE_LIFETIME
+        email_code.window_request_count = 0
+    if email_code.window_request_count < MAX_RESET_EMAIL_COUNT:
+        email_code.window_request_count += 1
+        enqueue_job(send_email_code, email_code.id)
+
+
+def _derive_reset_code(email_code: EmailCode) -> str:
+    """A keyed hash of the row's random id, so that it can be mailed again without being stored."""
+    number = int(hash_token(f"password reset {email_code.id}"), 16)
+    return str(number % 10**RESET_CODE_LENGTH).zfill(RESET_CODE_LENGTH)
 
 
 def _lock_or_create_email_code(email: str, purpose: EmailCodePurpose) -> EmailCode:
@@ -84,8 +106,8 @@ def _create_message(email_code: EmailCode) -> tuple[str, str] | None:
     match email_code.purpose:
         case EmailCodePurpose.SIGN_UP if parent:
             return emails.EXISTING_ACCOUNT
-        case EmailCodePurpose.PASSWORD_RESET if parent is None:
-            return None
+        case EmailCodePurpose.PASSWORD_RESET:
+            return emails.render_reset_email(_derive_reset_code(email_code)) if parent else None
         case EmailCodePurpose.INVITATION if email_code.invitation is None:
             return None
         case EmailCodePurpose.INVITATION if parent and parent.family_id:
@@ -114,6 +136,18 @@ def consume_email_code(email: str, purpose: EmailCodePurpose, code: str) -> Emai
         email_code.window_failure_count += 1
         db.session.commit()  # The counts must outlast the refusal.
     raise InvalidEmailCodeError("code is incorrect, used or expired")
+
+
+def consume_reset_code(email: str, code: str) -> None:
+    email_code = db.session.scalar(
+        select(EmailCode)
+        .filter_by(email=email, purpose=EmailCodePurpose.PASSWORD_RESET)
+        .where(EmailCode.expires_at > get_current_time())
+        .with_for_update()
+    )
+    if email_code is None or not hmac.compare_digest(_derive_reset_code(email_code), code):
+        raise InvalidEmailCodeError("code is incorrect, used or expired")
+    db.session.delete(email_code)
 
 
 @register_periodic_job(timedelta(hours=1))

@@ -8,7 +8,6 @@ CODE_INSTRUCTIONS = {
         "By typing it into the app, you confirm that you are the parent or guardian and agree "
         "that Pennyglow may keep your children's information as the privacy notice describes."
     ),
-    EmailCodePurpose.PASSWORD_RESET: "Type it into the app to choose a new password.",
 }
 
 EXISTING_ACCOUNT = (
@@ -46,6 +45,18 @@ def render_code_email(purpose: EmailCodePurpose, code: str) -> tuple[str, str]:
         f"{code} is your Pennyglow code",
         f"Your code is {code}\n\n{CODE_INSTRUCTIONS[purpose]}\n\n"
         "It works once, for 30 minutes. If you didn’t ask for it, you can ignore this email.",
+    )
+
+
+def render_reset_email(code: str) -> tuple[str, str]:
+    """The code comes last, out of the notification preview on a phone that a child may hold."""
+    return (
+        "Reset your Pennyglow password",
+        "Someone asked to reset the password of your Pennyglow account. If it wasn’t you, you can "
+        "ignore this email, and your password stays as it is.\n\n"
+        "To choose a new password, type the code below into the app. It works once, for up to 30 "
+        "minutes. Keep it to yourself: anyone who has it can get into your account.\n\n"
+        f"Your code is {code[:4]} {code[4:8]} {code[8:]}",
     )
 
 

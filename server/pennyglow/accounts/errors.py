@@ -45,6 +45,11 @@ class EmailCodeLimitError(ApiError):
     status = 429
 
 
+class PasswordAttemptLimitError(ApiError):
+    code = "password_attempt_limit_reached"
+    status = 429
+
+
 class CoparentLimitError(ApiError):
     code = "coparent_limit_reached"
 

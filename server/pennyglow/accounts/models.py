@@ -90,7 +90,7 @@ class EmailCode(Base):
     id: Mapped[PrimaryKey]
     email: Mapped[str]
     purpose: Mapped[EmailCodePurpose]
-    code_hash: Mapped[str | None]  # Set by the job that generates and mails the code.
+    code_hash: Mapped[str | None]  # Set when the code is mailed. A reset code has none.
     failure_count: Mapped[int] = mapped_column(default=0)
     expires_at: Mapped[datetime]
     invitation_id: Mapped[uuid.UUID | None] = mapped_column(
@@ -101,6 +101,16 @@ class EmailCode(Base):
     window_failure_count: Mapped[int] = mapped_column(default=0)
 
     invitation: Mapped[Invitation | None] = relationship()
+
+
+class PasswordAttempt(Base):
+    """The attempts since the last success, for one email address or one device."""
+
+    __tablename__ = "password_attempt"
+
+    subject_hash: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    window_ends_at: Mapped[datetime]
 
 
 class PairingCode(Base):

@@ -1,4 +1,5 @@
 from pennyglow.accounts import devices, service
+from pennyglow.accounts.access import require_password
 from pennyglow.accounts.coparent_routes import blueprint as coparent_blueprint
 from pennyglow.accounts.email_codes import request_email_code
 from pennyglow.accounts.models import Device, EmailCodePurpose
@@ -84,7 +85,7 @@ def sign_out_device() -> None:
 @blueprint.input(PasswordRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def verify_parent_password(body: PasswordRequest) -> None:
-    service.require_password(get_current_parent(), body.password)
+    require_password(body.password)
 
 
 @blueprint.get("/session")

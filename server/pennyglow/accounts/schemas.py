@@ -2,7 +2,7 @@ import uuid
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import BeforeValidator, Field
 
 from pennyglow.accounts.models import ParentRole
 from pennyglow.api.schemas import (
@@ -14,6 +14,7 @@ from pennyglow.api.schemas import (
     Schema,
     SixDigitCode,
     limit_text,
+    remove_separators,
 )
 from pennyglow.families.models import Avatar
 from pennyglow.families.schemas import (
@@ -27,6 +28,11 @@ from pennyglow.families.schemas import (
 DeviceName = Annotated[str, limit_text(100)]
 DisplayName = Annotated[str, limit_text(40)]
 OpaqueToken = Annotated[str, Field(min_length=1, max_length=200)]
+ResetCode = Annotated[
+    str,
+    Field(pattern=r"^[0-9]{12}$", examples=["482193750264"]),
+    BeforeValidator(remove_separators),
+]
 
 
 class EmailRequest(RequestSchema):
@@ -50,7 +56,7 @@ class PasswordRequest(RequestSchema):
 
 
 class PasswordResetRequest(EmailRequest):
-    code: SixDigitCode
+    code: ResetCode
     password: NewPassword
     device_name: DeviceName
 

@@ -3,8 +3,8 @@
 import uuid
 
 from pennyglow.accounts import devices, pairing, passwords
-from pennyglow.accounts.email_codes import request_email_code
-from pennyglow.accounts.models import EmailCodePurpose
+from pennyglow.accounts.access import require_password
+from pennyglow.accounts.email_codes import request_reset_code
 from pennyglow.accounts.schemas import (
     DeviceListResponse,
     EmailRequest,
@@ -32,7 +32,7 @@ blueprint = FeatureBlueprint("security", __name__)
 @blueprint.input(EmailRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def request_password_reset_code(body: EmailRequest) -> None:
-    request_email_code(body.email, EmailCodePurpose.PASSWORD_RESET)
+    request_reset_code(body.email)
 
 
 @blueprint.post("/auth/password-reset")
@@ -50,7 +50,8 @@ def reset_password(body: PasswordResetRequest) -> SignInResponse:
 @blueprint.input(PasswordChangeRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def change_password(body: PasswordChangeRequest) -> None:
-    passwords.change_password(get_current_parent(), body, get_principal().device_id)
+    require_password(body.password)
+    passwords.replace_password(get_current_parent(), body.new_password, get_principal().device_id)
 
 
 @blueprint.put("/children/<uuid:child_id>/pin")

@@ -6,12 +6,9 @@ from sqlalchemy import select
 
 from pennyglow.accounts.devices import issue_tokens
 from pennyglow.accounts.email_codes import consume_email_code
-from pennyglow.accounts.errors import (
-    InvalidCredentialsError,
-    InvalidEmailCodeError,
-    InvalidPasswordError,
-)
+from pennyglow.accounts.errors import InvalidCredentialsError, InvalidEmailCodeError
 from pennyglow.accounts.models import Device, EmailCodePurpose, Parent
+from pennyglow.accounts.password_attempts import verify_password_attempt
 from pennyglow.accounts.schemas import (
     FamilySetupRequest,
     ParentSummary,
@@ -22,7 +19,7 @@ from pennyglow.accounts.schemas import (
 from pennyglow.database import db
 from pennyglow.families.models import Family
 from pennyglow.families.service import create_child, create_family
-from pennyglow.hashing import hash_password, verify_password
+from pennyglow.hashing import hash_password
 from pennyglow.realtime.events import publish_change
 
 
@@ -40,7 +37,8 @@ def sign_up_parent(request: SignUpRequest) -> SignInResponse:
 
 def sign_in_parent(request: SignInRequest) -> SignInResponse:
     parent = find_parent(request.email)
-    is_match = verify_password(request.password, parent.password_hash if parent else None)
+    password_hash = parent.password_hash if parent else None
+    is_match = verify_password_attempt(request.email, request.password, password_hash)
     if parent is None or not is_match:
         raise InvalidCredentialsError("email and password do not match an account")
     return create_parent_device(parent, request.device_name)
@@ -51,11 +49,6 @@ def create_parent_device(parent: Parent, device_name: str) -> SignInResponse:
     if parent.family_id:
         publish_change(parent.family_id, "devices")
     return SignInResponse(**tokens.model_dump(), parent=ParentSummary.model_validate(parent))
-
-
-def require_password(parent: Parent, password: str) -> None:
-    if not verify_password(password, parent.password_hash):
-        raise InvalidPasswordError(f"password of parent {parent.id} does not match")
 
 
 def set_up_family(parent: Parent, request: FamilySetupRequest) -> Family:

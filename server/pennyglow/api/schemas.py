@@ -42,7 +42,7 @@ def limit_text(max_length: int, min_length: int = 1) -> StringConstraints:
     return StringConstraints(strip_whitespace=True, min_length=min_length, max_length=max_length)
 
 
-def _remove_separators(value: object) -> object:
+def remove_separators(value: object) -> object:
     return re.sub(r"[\s\-\u2010-\u2015]", "", value) if isinstance(value, str) else value
 
 
@@ -52,5 +52,5 @@ Password = Annotated[str, Field(min_length=1, max_length=200)]
 NewPassword = Annotated[str, Field(min_length=10, max_length=200)]
 Pin = Annotated[str, Field(pattern=r"^[0-9]{4}$", examples=["4821"])]
 SixDigitCode = Annotated[
-    str, Field(pattern=r"^[0-9]{6}$", examples=["482193"]), BeforeValidator(_remove_separators)
+    str, Field(pattern=r"^[0-9]{6}$", examples=["482193"]), BeforeValidator(remove_separators)
 ]

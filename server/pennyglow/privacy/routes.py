@@ -4,8 +4,8 @@ from typing import Any
 from flask import Response, send_file
 
 import pennyglow.privacy.retention  # noqa: F401  Registers the retention jobs.
+from pennyglow.accounts.access import require_password
 from pennyglow.accounts.schemas import PasswordRequest
-from pennyglow.accounts.service import require_password
 from pennyglow.api.blueprint import FeatureBlueprint
 from pennyglow.api.principal import (
     PARENT_ROLES,
@@ -30,7 +30,7 @@ blueprint = FeatureBlueprint("privacy", __name__)
 @blueprint.input(PasswordRequest, arg_name="body")
 @blueprint.output(ARCHIVE_SCHEMA, content_type="application/zip", schema_name="ExportArchive")
 def export_child(child_id: uuid.UUID, body: PasswordRequest) -> Response:
-    require_password(get_current_parent(), body.password)
+    require_password(body.password)
     archive_file = exports.export_child(get_accessible_child(child_id), get_current_parent())
     response = send_file(archive_file, mimetype="application/zip")
     response.headers["Cache-Control"] = "no-store"
@@ -57,7 +57,7 @@ def mark_exports_seen() -> None:
 @blueprint.input(PasswordRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def delete_child(child_id: uuid.UUID, body: PasswordRequest) -> None:
-    require_password(get_current_parent(), body.password)
+    require_password(body.password)
     deletion.delete_child(get_accessible_child(child_id))
 
 
@@ -67,5 +67,5 @@ def delete_child(child_id: uuid.UUID, body: PasswordRequest) -> None:
 @blueprint.input(PasswordRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def delete_family(body: PasswordRequest) -> None:
-    require_password(get_current_parent(), body.password)
+    require_password(body.password)
     deletion.delete_family(get_current_family())

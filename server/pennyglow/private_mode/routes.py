@@ -1,7 +1,7 @@
+from pennyglow.accounts.access import require_password
 from pennyglow.accounts.schemas import PasswordRequest
-from pennyglow.accounts.service import require_password
 from pennyglow.api.blueprint import FeatureBlueprint
-from pennyglow.api.principal import PARENT_ROLES, get_current_family, get_current_parent
+from pennyglow.api.principal import PARENT_ROLES, get_current_family
 from pennyglow.api.rate_limits import limit_authentication_rate
 from pennyglow.private_mode import service
 from pennyglow.private_mode.schemas import (
@@ -38,7 +38,7 @@ def enable_private_mode(body: EnableRequest) -> None:
 @blueprint.input(ReplaceKeyRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def replace_family_key(body: ReplaceKeyRequest) -> None:
-    require_password(get_current_parent(), body.password)
+    require_password(body.password)
     service.replace_key(get_current_family(), body.key_id)
 
 
@@ -48,7 +48,7 @@ def replace_family_key(body: ReplaceKeyRequest) -> None:
 @blueprint.input(PasswordRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def disable_private_mode(body: PasswordRequest) -> None:
-    require_password(get_current_parent(), body.password)
+    require_password(body.password)
     service.disable_private_mode(get_current_family())
 
 

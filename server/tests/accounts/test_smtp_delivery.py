@@ -27,7 +27,7 @@ class Inbox:
         return message_from_bytes(self.envelopes[-1].content, policy=policy.default)
 
     def read_code(self):
-        return re.search(r"\d{6}", self.read_message().get_content()).group()
+        return re.search(r"Your code is ([\d ]+)", self.read_message().get_content())[1]
 
 
 @pytest.fixture

@@ -1,10 +1,11 @@
+import re
 import uuid
 from datetime import timedelta
 
 from pennyglow.accounts.models import Device, Invitation, Parent, ParentRole
 from pennyglow.clock import get_current_time
 from pennyglow.hashing import hash_password
-from tests.support import save_record
+from tests.support import run_due_jobs, save_record
 
 PASSWORD = "correct horse battery"
 
@@ -32,3 +33,8 @@ def create_invitation(child):
     return save_record(
         Invitation(family_id=child.family_id, email="ben@example.com", expires_at=expires_at)
     )
+
+
+def read_reset_code(mailer):
+    run_due_jobs()
+    return re.search(r"\d{4} \d{4} \d{4}", mailer.messages[-1]["body"]).group()
