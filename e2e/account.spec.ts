@@ -15,7 +15,13 @@ import {
   typeDigits,
 } from './support/fixtures';
 import { receiveEmailedCode } from './support/server';
-import { confirmWithPassword, openSetting, openSignIn, submitInvitation } from './support/settings';
+import {
+  confirmWithPassword,
+  openSetting,
+  openSignIn,
+  readResetCode,
+  submitInvitation,
+} from './support/settings';
 
 const NEW_PASSWORD = 'a brand new password';
 
@@ -121,10 +127,8 @@ test('a parent resets a forgotten password', async ({ family, openDevice }) => {
   await getButton(page, 'Forgot password?').click();
   await expect(getButton(page, 'Email me a code')).toBeVisible();
   await getField(page, 'Email').fill(family.email);
-  const code = await receiveEmailedCode(family.email, () =>
-    getButton(page, 'Email me a code').click(),
-  );
-  await getField(page, 'Code').fill(code);
+  await getButton(page, 'Email me a code').click();
+  await getField(page, 'Code').fill(await readResetCode(family.email));
   await getField(page, 'New password').fill(NEW_PASSWORD);
   await getButton(page, 'Save and sign in').click();
 

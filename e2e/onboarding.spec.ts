@@ -11,6 +11,7 @@ import {
 } from './support/fixtures';
 import { submitCode, submitFirstChild, submitSignUpForm } from './support/onboarding';
 import { receiveEmailedCode } from './support/server';
+import { openPairing } from './support/settings';
 
 async function createFamilyInApp(page, email) {
   await getButton(page, 'I’m a parent').click();
@@ -127,4 +128,32 @@ test('a shared phone returns to the parent only with the password', async ({
   await getButton(page, 'Unlock').click();
 
   await expect(page.getByRole('tab', { name: 'Approvals' })).toBeVisible();
+});
+
+test('a child who goes back from the shared phone’s first PIN finds the parent locked', async ({
+  family,
+  openParentDevice,
+}) => {
+  const page = await openParentDevice(family);
+  await openPairing(page, 'Maya');
+  await getButton(page, /^Share this phone instead/).click();
+  await expect(getText(page, 'Type your secret PIN')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Ada/).click();
+
+  await expect(getButton(page, 'Unlock')).toBeVisible();
+});
+
+test('a PIN reset lets a locked-out child back in', async ({ family, openChildDevice }) => {
+  const page = await openChildDevice(family);
+  await page.reload();
+  await getButton(page, 'Maya').click();
+  for (let attempt = 0; attempt < 5; attempt += 1) await typeDigits(page, '0000');
+  await expect(getText(page, 'Too many tries')).toBeVisible();
+
+  await family.api.put(`/children/${family.children[0].id}/pin`, { pin: '1357' });
+  await typeDigits(page, '1357');
+
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
 });

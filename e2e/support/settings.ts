@@ -1,5 +1,6 @@
 import { PASSWORD } from './family';
-import { getButton, getField, openTab } from './fixtures';
+import { expect, getButton, getField, openTab } from './fixtures';
+import { listEmails } from './server';
 
 /** Opens the Settings tab, then the row whose text starts with `rowTitle`. */
 export async function openSetting(page, rowTitle: string) {
@@ -25,4 +26,18 @@ export async function submitInvitation(page, email, code) {
   await getField(page, 'Your first name').fill('Ben');
   await getField(page, 'Password').fill(PASSWORD);
   await getButton(page, 'Join the family').click();
+}
+
+export async function openPairing(page, childName: string) {
+  await openSetting(page, 'Devices');
+  await getButton(page, `Pair a device for ${childName}`).click();
+}
+
+export async function readResetCode(email: string) {
+  const findCode = () =>
+    listEmails(email)
+      .at(-1)
+      ?.body.match(/\d{4} \d{4} \d{4}/)?.[0];
+  await expect.poll(findCode, { timeout: 60_000 }).toBeDefined();
+  return findCode();
 }

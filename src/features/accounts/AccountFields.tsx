@@ -59,19 +59,23 @@ export function PasswordField<Values extends FieldValues>({
   );
 }
 
-function validateCode(text: string): string | undefined {
-  const digits = text.replace(/[\s\-\u2010-\u2015]/g, '');
-  return /^\d{6}$/.test(digits) ? undefined : translateMessage('account.codeError');
-}
-
-export function CodeField<Values extends FieldValues>(props: AccountFieldProps<Values>) {
+export function CodeField<Values extends FieldValues>({
+  pattern = '000 000',
+  ...props
+}: AccountFieldProps<Values> & { pattern?: '000 000' | '0000 0000 0000' }) {
+  const digitCount = pattern.replaceAll(' ', '').length;
+  function validateCode(text: string): string | undefined {
+    const digits = text.replace(/[\s\-\u2010-\u2015]/g, '');
+    const isValid = /^\d+$/.test(digits) && digits.length === digitCount;
+    return isValid ? undefined : translateMessage('account.codeError', { count: digitCount });
+  }
   return (
     <FormField
       label={translateMessage('account.code')}
       rule={validateCode}
       inputMode="numeric"
       autoComplete="one-time-code"
-      placeholder="000 000"
+      placeholder={pattern}
       autoFocus
       {...props}
     />

@@ -4,16 +4,14 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
-import { IconTiles } from '@/ui/EmptyState';
 import { IconCircle } from '@/ui/Icon';
 import { Screen } from '@/ui/Screen';
-import { Text } from '@/ui/Text';
 
 import { CodeField } from './AccountFields';
+import { FormIntroduction } from './FormIntroduction';
 import { PinEntry } from './PinEntry';
 import { useClaimPairingCode } from './queries';
 
@@ -39,12 +37,10 @@ export function ClaimCodeScreen() {
       title={translateMessage('claim.title')}
       footer={<Button label={translateMessage('common.continue')} onPress={submitCode} />}
     >
-      <View className="items-center gap-3 py-3">
-        <IconTiles icons={[Smartphone, Hash, Sparkles]} />
-        <Text tone="secondary" className="text-center">
-          {translateMessage('claim.explanation')}
-        </Text>
-      </View>
+      <FormIntroduction
+        icons={[Smartphone, Hash, Sparkles]}
+        message={translateMessage('claim.explanation')}
+      />
       <CodeField control={form.control} name="code" onSubmitEditing={submitCode} />
     </Screen>
   );

@@ -1,3 +1,5 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -11,6 +13,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
 import { CodeField, EmailField, PasswordField } from './AccountFields';
+import { FormIntroduction } from './FormIntroduction';
 import { useRequestPasswordResetCode, useResetPassword } from './queries';
 import { ResendCodeButton } from './ResendCodeButton';
 
@@ -35,7 +38,10 @@ export function ForgotPasswordScreen() {
         />
       }
     >
-      <Text tone="secondary">{translateMessage('password.reset.explanation')}</Text>
+      <FormIntroduction
+        icons={[Mail, KeyRound, LockOpen]}
+        message={translateMessage('password.reset.explanation')}
+      />
       <EmailField autoFocus control={form.control} name="email" onSubmitEditing={submitForm} />
       <ErrorNotice error={error} />
     </Screen>
@@ -62,7 +68,7 @@ function NewPasswordForm({ email, onBack }: { email: string; onBack: () => void 
       }
     >
       <Notice icon={Mail} message={translateMessage('password.reset.codeSent', { email })} />
-      <CodeField control={form.control} name="code" />
+      <CodeField control={form.control} name="code" pattern="0000 0000 0000" />
       <PasswordField
         isNew
         control={form.control}

@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useSocketEvent } from '@/api/connection';
 import type { Schemas } from '@/api/types';
+import { useProfileStore } from '@/auth/profileHooks';
 import { useCurrentTime, useFamily } from '@/auth/session';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
@@ -20,8 +21,8 @@ import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 
 import { ConsentForm } from './ConsentForm';
-import { PinEntry } from './PinEntry';
-import { useClaimPairingCode, useCreatePairingCode } from './queries';
+import { setPairingHandover } from './pairingHandover';
+import { useCreatePairingCode } from './queries';
 
 type Child = Schemas['ChildSummary'];
 
@@ -35,28 +36,25 @@ export function PairDeviceScreen({ route }: ScreenProps<'PairDevice'>) {
 function Pairing({ child }: { child: Child }) {
   const navigation = useNavigation();
   const { mutate: createCode, data: pairing, error, isPending } = useCreatePairingCode();
-  const claimCode = useClaimPairingCode();
-  const [isSharingPhone, setIsSharingPhone] = useState(false);
+  const profileStore = useProfileStore();
+  const { privateMode } = useFamily();
   const { name } = child;
 
   useEffect(() => createCode(child.id), [createCode, child.id]);
   useSocketEvent<{ childId: string }>('device.paired', ({ childId }) => {
-    if (childId !== child.id || isSharingPhone) return;
+    if (childId !== child.id) return;
     showToast(translateMessage('pairing.done', { name }));
-    navigation.goBack();
+    if (privateMode)
+      navigation.dispatch(StackActions.replace('PrivateMode', { isSharingKey: true }));
+    else navigation.goBack();
   });
 
-  if (isSharingPhone && pairing) {
-    return (
-      <Screen onBack={() => setIsSharingPhone(false)}>
-        <PinEntry
-          title={translateMessage('profiles.greeting', { name })}
-          illustration={<Avatar name={child.avatar} size={104} />}
-          onSubmit={(pin) => claimCode.mutateAsync({ code: pairing.code, pin })}
-        />
-      </Screen>
-    );
+  // The parent's profile locks first, because the child holds the phone from the PIN screen on.
+  function sharePhone(code: string): void {
+    setPairingHandover({ child, code });
+    void profileStore.activateProfile(null);
   }
+
   const refetch = () => createCode(child.id);
   return (
     <Screen title={translateMessage('pairing.title')}>
@@ -72,7 +70,7 @@ function Pairing({ child }: { child: Child }) {
                 leading={<IconCircle icon={Smartphone} />}
                 title={translateMessage('pairing.sharePhone')}
                 subtitle={translateMessage('pairing.sharePhoneDetail', { name })}
-                onPress={() => setIsSharingPhone(true)}
+                onPress={() => sharePhone(loadedPairing.code)}
               />
             </Card>
             <Button variant="link" label={translateMessage('pairing.newCode')} onPress={refetch} />

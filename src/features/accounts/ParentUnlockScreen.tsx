@@ -1,3 +1,6 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useForm } from 'react-hook-form';
 
 import { unlockParentProfile } from '@/auth/parentAccess';
@@ -9,9 +12,9 @@ import { translateMessage } from '@/i18n/translate';
 import { useServices } from '@/services/appServices';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
-import { Text } from '@/ui/Text';
 
 import { PasswordField } from './AccountFields';
+import { FormIntroduction } from './FormIntroduction';
 import { useOpenedProfile } from './useOpenedProfile';
 
 export function ParentUnlockScreen({ navigation, route }: ScreenProps<'ParentUnlock'>) {
@@ -38,7 +41,10 @@ export function ParentUnlockScreen({ navigation, route }: ScreenProps<'ParentUnl
         />
       }
     >
-      <Text tone="secondary">{translateMessage('profiles.passwordPrompt')}</Text>
+      <FormIntroduction
+        icons={[Lock, KeyRound, ShieldCheck]}
+        message={translateMessage('profiles.passwordPrompt')}
+      />
       <PasswordField
         autoFocus
         control={form.control}

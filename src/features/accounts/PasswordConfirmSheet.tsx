@@ -29,6 +29,7 @@ export function PasswordConfirmSheet({ onConfirm, ...sheetProps }: PasswordConfi
         control={form.control}
         name="password"
         label={translateMessage('password.confirm')}
+        onSubmitEditing={submitForm}
       />
       <ErrorNotice error={error} />
     </ConfirmSheet>

@@ -1,3 +1,6 @@
+import Coins from 'lucide-react-native/icons/coins';
+import House from 'lucide-react-native/icons/house';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useForm } from 'react-hook-form';
 
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
@@ -8,6 +11,7 @@ import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 
 import { EmailField, PasswordField } from './AccountFields';
+import { FormIntroduction } from './FormIntroduction';
 import { useSignIn } from './queries';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
@@ -26,6 +30,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         />
       }
     >
+      <FormIntroduction
+        icons={[ListChecks, House, Coins]}
+        message={translateMessage('signIn.explanation')}
+      />
       <EmailField control={form.control} name="email" />
       <PasswordField control={form.control} name="password" onSubmitEditing={submitForm} />
       <ErrorNotice error={error} />

@@ -18,7 +18,7 @@ export function AddChildScreen({ navigation }: ScreenProps<'AddChild'>) {
   const family = useFamily();
   const createChild = useCreateChild();
   const [defaultValues] = useState(() => ({
-    children: [createDefaultChild(family.children.length)],
+    children: [createDefaultChild(family.children)],
   }));
   const form = useForm<ChildrenFormValues>({ defaultValues });
   const { submitForm, isSubmitting, hasUnsavedChanges, error } = useFormSubmission(

@@ -20,8 +20,9 @@ export interface ChildrenFormValues {
 const AGES = [7, 8, 9, 10, 11, 12, 13, 14, 15, 16];
 const DEFAULT_AGE = 9;
 
-export function createDefaultChild(childIndex: number): Schemas['NewChildRequest'] {
-  const avatar = AVATAR_NAMES[childIndex % AVATAR_NAMES.length] ?? 'fox';
+export function createDefaultChild(siblings: { avatar: AvatarName }[]): Schemas['NewChildRequest'] {
+  const avatar =
+    AVATAR_NAMES.find((name) => siblings.every((sibling) => sibling.avatar !== name)) ?? 'fox';
   return {
     id: randomUUID(),
     name: '',

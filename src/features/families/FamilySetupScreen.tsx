@@ -26,7 +26,7 @@ export function FamilySetupScreen() {
   const step = STEPS[stepIndex] ?? 'children';
   const familyForm = useForm({ defaultValues: createDefaultFamilyValues() });
   const childrenForm = useForm<ChildrenFormValues>({
-    defaultValues: { children: [createDefaultChild(0)] },
+    defaultValues: { children: [createDefaultChild([])] },
   });
   const nextStep = useFormSubmission(familyForm, async () => setStepIndex(stepIndex + 1));
   const lastStep = useFormSubmission(childrenForm, ({ children }) =>
@@ -80,7 +80,11 @@ export function FamilySetupScreen() {
   );
 }
 
-function ChildrenStep({ form: { control } }: { form: UseFormReturn<ChildrenFormValues> }) {
+function ChildrenStep({
+  form: { control, getValues },
+}: {
+  form: UseFormReturn<ChildrenFormValues>;
+}) {
   const { fields, append, remove } = useFieldArray({ control, name: 'children' });
   return (
     <>
@@ -107,7 +111,7 @@ function ChildrenStep({ form: { control } }: { form: UseFormReturn<ChildrenFormV
           variant="dashed"
           icon={Plus}
           label={translateMessage('setup.addChild')}
-          onPress={() => append(createDefaultChild(fields.length))}
+          onPress={() => append(createDefaultChild(getValues('children')))}
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
@@ -14,11 +15,13 @@ import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
 import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
+import { Button } from '@/ui/Button';
 import { IconCircle } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
 import { Row, RowGroup } from '@/ui/Row';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { ConfirmSheet, Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
 
 export function AccountSection() {
   const navigation = useNavigation();
@@ -83,6 +86,7 @@ function NameSheet({ displayName, onClose }: { displayName: string; onClose: () 
 
 function SignOutSheet({ onClose }: { onClose: () => void }) {
   const signOut = useSignOut();
+  const profileStore = useProfileStore();
   const { privateKeyId } = useFamily();
   return (
     <ConfirmSheet
@@ -97,6 +101,17 @@ function SignOutSheet({ onClose }: { onClose: () => void }) {
         <Notice variant="warning" message={translateMessage('settings.signOut.familyKey')} />
       )}
       <ErrorNotice error={signOut.error} />
+      {signOut.isError && (
+        <>
+          <Text variant="secondary">{translateMessage('settings.signOut.failureAdvice')}</Text>
+          <Button
+            variant="outline"
+            icon={Lock}
+            label={translateMessage('settings.signOut.lock')}
+            onPress={() => void profileStore.activateProfile(null)}
+          />
+        </>
+      )}
     </ConfirmSheet>
   );
 }

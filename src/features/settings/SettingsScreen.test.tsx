@@ -36,6 +36,16 @@ test('a failed sign-out keeps the profile and says why', async () => {
   expect(profileStore.findProfile(ADA.id)).toBeDefined();
 });
 
+test('after a failed sign-out, the parent can lock the profile instead', async () => {
+  const { profileStore } = await renderScreen(SettingsScreen);
+  await userEvent.press(screen.getByText('Sign out'));
+  await userEvent.press(screen.getByText('Sign out of this device'));
+
+  await userEvent.press(await screen.findByText('Lock my side for now'));
+
+  await waitFor(() => expect(profileStore.findProfile(ADA.id).isLocked).toBe(true));
+});
+
 test('a failed Compass change leaves the switch as it was', async () => {
   await renderScreen(EditChildScreen, {
     params: { childId: MAYA.id },

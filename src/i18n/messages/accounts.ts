@@ -9,10 +9,10 @@ export const accountsMessages = {
   'account.password': 'Password',
   'account.passwordHint': 'At least {count} characters. Pick one your children won’t guess.',
   'account.code': 'Code',
-  'account.codeError': 'Type all 6 numbers.',
+  'account.codeError': 'Type all {count} numbers.',
   'account.codeSent': 'We emailed a 6-digit code to {email}.',
-  'account.resendCode': 'Send a new code',
-  'account.codeResent': 'A new code is on its way',
+  'account.resendCode': 'Send another email',
+  'account.codeResent': 'Check your inbox and spam folder',
   'account.privacyNotice': 'Read the privacy notice',
   'account.signOut': 'Sign out',
 
@@ -23,6 +23,7 @@ export const accountsMessages = {
   'signUp.codeTitle': 'Check your email',
 
   'signIn.title': 'Welcome back',
+  'signIn.explanation': 'Sign in to see how your family is getting on.',
   'signIn.submit': 'Sign in',
   'signIn.forgotPassword': 'Forgot password?',
 
@@ -36,7 +37,7 @@ export const accountsMessages = {
 
   'pin.prompt': 'Type your secret PIN',
   'pin.help': 'Need help?',
-  'pin.forgot': 'Forgot it? Your grown-up can make a new one.',
+  'pin.forgot': 'Forgot it? Ask your grown-up.',
 
   'claim.title': 'Type your code',
   'claim.explanation': 'Your grown-up can find it on their phone. It has 6 numbers.',
@@ -68,7 +69,7 @@ export const accountsMessages = {
   'password.reset.explanation':
     'Type the email address that you sign in with, and we’ll send you a code.',
   'password.reset.sendCode': 'Email me a code',
-  'password.reset.codeSent': 'If {email} has an account, we’ve emailed it a 6-digit code.',
+  'password.reset.codeSent': 'If {email} has an account, we’ve emailed it a 12-digit code.',
   'password.reset.submit': 'Save and sign in',
   'password.change.title': 'Change password',
   'password.change.done': 'Your password is changed',
@@ -122,16 +123,19 @@ export const accountsMessages = {
     one: 'That’s too many tries for this address. Please try again in an hour.',
     other: 'That’s too many tries for this address. Please try again in {count} hours.',
   },
+  'errors.password_attempt_limit_reached':
+    'That’s too many wrong passwords. Try again in {minutes} min, or reset your password.',
   'errors.coparent_limit_reached':
     'A family can have up to {limit} co-parents, counting invitations.',
   'errors.already_in_family': 'That person is already a parent in your family.',
   'errors.invalid_credentials': 'That email and password don’t match. Please try again.',
   'errors.invalid_password': 'That isn’t your password. Please try again.',
-  'errors.invalid_email_code': 'That code is wrong or has expired. Check it, or send a new one.',
+  'errors.invalid_email_code':
+    'That code is wrong or has expired. Check it, or send another email.',
   'errors.invalid_pairing': 'That code and PIN don’t match. Try again, or ask for a new code.',
   'errors.invalid_pin': 'That’s not it. Have another go.',
   'errors.profile_locked': 'Too many tries. You can try again in {minutes} min.',
   'errors.device_removed':
     'This profile isn’t on this device any more. Ask your grown-up for a new code.',
-  'errors.consent_required': 'A parent needs to give consent in their app first.',
+  'errors.consent_required': 'Your grown-up needs to give consent in their app first.',
 } as const;
