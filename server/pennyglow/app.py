@@ -13,6 +13,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from pennyglow.api.errors import register_error_handlers
 from pennyglow.api.rate_limits import DeviceRateLimiter, limiter
+from pennyglow.api.schemas import JsonProvider
 from pennyglow.api.specification import finalize_specification
 from pennyglow.blueprints import BLUEPRINTS
 from pennyglow.database import db
@@ -33,6 +34,7 @@ REDIS_HEALTH_CHECK_INTERVAL_SECONDS = 25
 def create_app(settings: Settings, services: Services) -> APIFlask:
     app = APIFlask(__name__, title="Pennyglow", version="1", docs_path=None, spec_path=None)
     app.config.update(_create_flask_config(settings))
+    app.json = JsonProvider(app)
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count)  # type: ignore[method-assign]
 
     configure_logging(app)

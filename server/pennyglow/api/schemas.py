@@ -1,8 +1,9 @@
 """Base classes and field types for request and response bodies. JSON keys are camelCase."""
 
 import re
-from typing import Annotated
+from typing import Annotated, Any
 
+from flask.json.provider import DefaultJSONProvider
 from pydantic import (
     AfterValidator,
     BaseModel,
@@ -17,6 +18,14 @@ from pydantic.alias_generators import to_camel
 
 MAX_AMOUNT = 99_999_999
 UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
+
+
+class JsonProvider(DefaultJSONProvider):
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError as error:  # Flask answers 400 only to a ValueError.
+            raise ValueError("JSON is nested too deeply") from error
 
 
 class Schema(BaseModel):

@@ -6,7 +6,6 @@ from datetime import timedelta
 
 from celery import Celery
 from flask import Flask
-from kombu import Queue
 from redis import Redis
 
 from pennyglow.database import db
@@ -87,7 +86,7 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
     ):
         celery.task(function, name=name, shared=False, soft_time_limit=timeout_seconds)
     celery.conf.update(
-        task_queues=[Queue(queue.value, routing_key=queue.value) for queue in JobQueue],
+        task_queues={queue.value: {"routing_key": queue.value} for queue in JobQueue},
         task_default_queue=JobQueue.BULK.value,
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
