@@ -6,12 +6,13 @@ import json
 import re
 import time
 import uuid
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
 from datetime import UTC, datetime
 from functools import partial
 
 import httpx
 from PIL import Image
+from websockets import ConnectionClosed
 from websockets.sync.client import connect
 
 from tests.faults.cluster import API_PORTS
@@ -155,9 +156,16 @@ class FamilyClient:
         return self.child.send_attempt("POST", "/media", data=form, files=files)
 
     def create_alert(self):
-        with self.child.open_socket(API_PORTS[0]) as socket:
-            send_urgent_message(socket, create_id())
-            assert receive_event(socket, "compass.reply")["reply"]["riskLevel"] == "urgent"
+        """Send an urgent message, and resend it if the socket closes first."""
+        message_id = create_id()
+
+        def try_message():
+            with suppress(ConnectionClosed), self.child.open_socket(API_PORTS[0]) as socket:
+                send_urgent_message(socket, message_id)
+                return receive_event(socket, "compass.reply")
+            return None
+
+        assert wait_until(try_message, "Compass replies")["reply"]["riskLevel"] == "urgent"
 
     def _wait_for_code(self, index):
         messages = wait_until(

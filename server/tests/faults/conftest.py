@@ -31,7 +31,9 @@ def cluster(session_cluster):
     yield session_cluster
     session_cluster.smtp.is_stalled = False
     for process, offset in zip(processes, offsets, strict=True):
-        print(*(line for line in process.lines[offset:] if '"status": 2' not in line), sep="")
+        print(
+            *(line for line in process.lines[offset:] if '"status": 2' not in line), sep="", end=""
+        )
     assert session_cluster.postgres.find_lines("deadlock detected") == []
 
 

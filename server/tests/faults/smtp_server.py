@@ -18,7 +18,9 @@ def create_certificate(path):
         "openssl req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=relay "
         "-addext subjectAltName=IP:127.0.0.1"
     )
-    subprocess.run([*command.split(), "-keyout", path, "-out", path], check=True)
+    subprocess.run(
+        [*command.split(), "-keyout", path, "-out", path], check=True, capture_output=True
+    )
     return path
 
 

@@ -2,7 +2,11 @@ import json
 import shutil
 from concurrent.futures import ThreadPoolExecutor
 
-from tests.faults.clients import create_id
+import pytest
+from websockets import ConnectionClosed
+
+from tests.faults.clients import create_id, receive_event
+from tests.faults.cluster import API_PORTS
 from tests.faults.processes import wait_until
 
 
@@ -38,11 +42,19 @@ def test_request_id_finds_the_log_line(cluster, family):
     assert json.loads(line)["route"] == "/session"
 
 
+def test_oversized_frame_closes_the_socket(family):
+    with family.child.open_socket(API_PORTS[0]) as socket:
+        socket.send(" " * 32_769)
+
+        with pytest.raises(ConnectionClosed, match="1009"):
+            receive_event(socket, "pong")
+
+
 def test_restored_backup_serves_balances_and_photos(cluster, family, tmp_path):
     family.complete_chore(token_count=50)
     family.parent.send_request("POST", "/payday/runs", **family.build_payday_request())
     photo_path = f"/media/{family.upload_photo(create_id()).json()['id']}"
-    expected_photo = family.child.send_attempt("GET", photo_path).raise_for_status().content
+    expected_photo = family.parent.send_attempt("GET", photo_path).raise_for_status().content
     cluster.run_documented_commands("Backup", BACKUP_DIRECTORY=str(tmp_path))
     cluster.stop_server()
     cluster.run_sql("DROP DATABASE pennyglow WITH (FORCE)", database_name="postgres")
@@ -54,4 +66,4 @@ def test_restored_backup_serves_balances_and_photos(cluster, family, tmp_path):
     cluster.start_server()
 
     assert family.get_balances() == (400, 100)
-    assert family.child.send_attempt("GET", photo_path).content == expected_photo
+    assert family.parent.send_attempt("GET", photo_path).content == expected_photo

@@ -102,6 +102,17 @@ def test_alert_created_while_redis_is_down_is_delivered(cluster, family, traffic
     assert_alerts_delivered(cluster, family)
 
 
+def test_jobs_need_no_scheduler_after_redis_restarts(cluster, family):
+    with cluster.scheduler.keep_stopped():
+        with cluster.redis.keep_stopped():
+            assert cluster.get_statuses("/ready") == {503}
+        cluster.wait_until_ready()
+
+        family.create_alert()
+
+        assert_alerts_delivered(cluster, family)
+
+
 def test_requests_are_answered_while_redis_hangs(cluster, family):
     cluster.redis.send_signal(signal.SIGSTOP)
     try:

@@ -51,7 +51,10 @@ class FamilyTraffic:
         assert cluster.run_sql(child_query, child_id) == [
             (*expected_balances, expected_token_count)
         ]
-        for table, expected_ids in (("completion", self._completion_ids), ("bonus", self._bonus_ids)):
+        for table, expected_ids in (
+            ("completion", self._completion_ids),
+            ("bonus", self._bonus_ids),
+        ):
             rows = cluster.run_sql(f"SELECT id::text FROM {table} WHERE child_id = %s", child_id)
             assert sorted(row[0] for row in rows) == sorted(expected_ids)
 

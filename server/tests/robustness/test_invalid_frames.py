@@ -1,11 +1,10 @@
 import json
 
 import pytest
-from websockets import ConnectionClosed
 
 from pennyglow.realtime.routes import MAX_FRAME_BYTES
 from tests.robustness.invalid_values import INVALID_JSON_DOCUMENTS, INVALID_TEXTS, iterate_mutations
-from tests.support import SOCKET_TIMEOUT_SECONDS, create_id, open_socket, receive_event
+from tests.support import SOCKET_TIMEOUT_SECONDS, create_id, open_socket
 
 
 def send_frame(socket, frame):

@@ -50,6 +50,16 @@ def upload_photo(client, content, **fields):
 
 JSON_OPERATIONS = [operation for operation in OPERATIONS if get_body_schema(operation)]
 
+FORTNIGHTLY_FIELDS = {"recurrence": "fortnightly", "weekdays": [0], "cycleStartDate": "2027-01-11"}
+# Without these, the generated body would be refused before the service reads its other fields.
+ADDITIONAL_FIELDS = {
+    "POST /children": {"birthYear": 2017},
+    "PUT /children/{child_id}": {"birthYear": 2017},
+    "POST /chores": FORTNIGHTLY_FIELDS,
+    "PUT /chores/{chore_id}": FORTNIGHTLY_FIELDS,
+    "POST /memories": {"text": "A good day"},
+}
+
 
 @pytest.fixture
 def request_builder(operation, parent, child):
@@ -63,7 +73,7 @@ def client(operation, parent, child):
 
 @pytest.mark.parametrize("operation", JSON_OPERATIONS, ids=str)
 def test_invalid_field_causes_no_server_error(operation, request_builder, client):
-    valid_body = request_builder.options["json"]
+    valid_body = request_builder.options["json"] | ADDITIONAL_FIELDS.get(str(operation), {})
     optional_names = sorted(get_body_schema(operation)["properties"].keys() - valid_body.keys())
     optional_values = [*INVALID_TEXTS, *INVALID_NUMBERS, *INVALID_DATES[:2], [2**63], [], {}]
     bodies = [

@@ -6,6 +6,8 @@ from websockets import ConnectionClosed
 
 from pennyglow.api.rate_limits import DeviceRateLimiter
 from pennyglow.realtime.hub import MAX_SOCKETS_PER_DEVICE
+from pennyglow.realtime.routes import CLOSE_TRY_AGAIN
+from tests.faults.processes import wait_until
 from tests.support import open_socket, receive_event
 
 REQUESTS_PER_MINUTE = 3
@@ -47,8 +49,8 @@ def test_frame_above_the_limit_closes_the_socket(low_limit, server_address, chil
 
         socket.send(json.dumps({"type": "ping"}))
 
-        with pytest.raises(ConnectionClosed):
-            receive_event(socket, "pong")
+        close_frame = wait_until(lambda: socket.protocol.close_rcvd, "the socket closes")
+        assert close_frame.code == CLOSE_TRY_AGAIN
 
 
 def test_socket_above_the_limit_closes_the_oldest(server_address, child_client):
