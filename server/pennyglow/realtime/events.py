@@ -65,8 +65,10 @@ def publish_event(
     )
 
 
-def publish_change(family_id: uuid.UUID, *topics: Topic, child_id: uuid.UUID | None = None) -> None:
-    """Make the parents' devices and those of child_id (default: every child) refetch topics.
+def publish_change(
+    family_id: uuid.UUID, *topics: Topic, child_id: uuid.UUID | None = None, to_parents: bool = True
+) -> None:
+    """Make child_id's devices (default: every child's), and parents' if to_parents, refetch topics.
 
     The calling device learns of the change from the Changed-Topics response header instead.
     """
@@ -78,6 +80,7 @@ def publish_change(family_id: uuid.UUID, *topics: Topic, child_id: uuid.UUID | N
             type="data.changed",
             data={"topics": topics},
             child_ids=[child_id] if child_id else None,
+            to_parents=to_parents,
             excluded_device_id=principal.device_id if principal else None,
         )
     )
