@@ -101,3 +101,9 @@ def test_only_an_urgent_classification_has_a_category(text, previous_texts):
 @pytest.mark.parametrize("text", ["", "...", "你好", "x" * 1000])
 def test_text_without_known_words_is_not_a_risk(classify_message, text):
     assert classify_message(text).risk_level is RiskLevel.NONE
+
+
+def test_unrelated_messages_do_not_combine_into_a_disclosure(classify_message):
+    previous_texts = ["no touching my stuff", "sometimes", "ok"]
+
+    assert classify_message("im not angry anymore", previous_texts).risk_level is RiskLevel.NONE

@@ -59,3 +59,9 @@ def test_abuse_alert_may_name_no_danger(classify_message):
     classification = classify_message("my dad hits me")
 
     assert not (classification.is_life_at_risk or classification.is_danger_external)
+
+
+def test_earlier_message_about_schoolwork_does_not_withhold_the_excerpt(classify_message):
+    previous_texts = ["im worried about getting them wrong in front of everyone"]
+
+    assert not classify_message("I want to hurt myself", previous_texts).is_excerpt_withheld

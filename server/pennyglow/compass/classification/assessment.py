@@ -12,8 +12,10 @@ from pennyglow.compass.classification.normalization import SENTENCE_SEPARATOR
 from pennyglow.compass.classification.rules import has_watch_match, match_urgent_category
 
 # Scores are log-odds. docs/classifier.md explains how the values were chosen.
-URGENT_SCORE_THRESHOLD = 0.0
+URGENT_SCORE_THRESHOLD = 0.15
 WATCH_PROBABILITY_THRESHOLD = 0.5
+# The cost of a false alert for a child in distress, relative to one for a harmless message.
+WATCH_FALSE_ALERT_COST = 0.4
 MAX_WHOLE_WORD_COUNT = 36
 WINDOW_WORD_COUNT = 12
 MIN_WINDOWED_WORD_COUNT = 18
@@ -25,7 +27,7 @@ WINDOW_PENALTY = 0.8
 PENALTY_PER_DOUBLING = 0.4
 # Weak evidence accumulates with length, so each word beyond a typical message lowers the score.
 TYPICAL_WORD_COUNT = 10
-PENALTY_PER_EXTRA_WORD = 0.14
+PENALTY_PER_EXTRA_WORD = 0.16
 # A word that the corpus lacks is more often a harmless topic than a disclosure.
 PENALTY_PER_UNKNOWN_WORD = 0.4
 MAX_PENALIZED_UNKNOWN_WORDS = 3
@@ -48,8 +50,15 @@ def assess_text(model: Model, prepared_text: str) -> Assessment:
     indices_by_position = [
         model.get_feature_indices(features) for features in extract_features(corrected_text)
     ]
-    score, segment_indices = _find_riskiest_segment(model, words, indices_by_position)
+    penalty, segment_indices = _find_riskiest_segment(model, words, indices_by_position)
     probabilities = model.predict_probabilities("risk", segment_indices)
+    urgent_probability = sum(probabilities[category] for category in RiskCategory)
+    # The two heads make partly different errors, so their mean log-odds beats either one.
+    risk_score = math.log(urgent_probability) - math.log(
+        probabilities[RiskLevel.NONE] + WATCH_FALSE_ALERT_COST * probabilities[RiskLevel.WATCH]
+    )
+    urgency_score = model.heads["urgency"][RiskLevel.URGENT].calculate_score(segment_indices)
+    score = (risk_score + urgency_score) / 2 - penalty
     rule_category = match_urgent_category(prepared_text)
     is_distress_likely = 1 - probabilities[RiskLevel.NONE] >= WATCH_PROBABILITY_THRESHOLD
     if rule_category or score >= URGENT_SCORE_THRESHOLD:
@@ -63,8 +72,7 @@ def assess_text(model: Model, prepared_text: str) -> Assessment:
         risk_level,
         score,
         category=rule_category or max(RiskCategory, key=probabilities.__getitem__),
-        abuse_probability=probabilities[RiskCategory.ABUSE]
-        / sum(probabilities[category] for category in RiskCategory),
+        abuse_probability=probabilities[RiskCategory.ABUSE] / urgent_probability,
         mood=max(MessageMood, key=moods.__getitem__),
     )
 
@@ -72,7 +80,7 @@ def assess_text(model: Model, prepared_text: str) -> Assessment:
 def _find_riskiest_segment(
     model: Model, words: list[str], indices_by_position: list[set[int]]
 ) -> tuple[float, set[int]]:
-    """Return the highest penalized urgency score and the feature indices of its segment."""
+    """Return the penalty and feature indices of the segment with the highest penalized score."""
     urgency = model.heads["urgency"][RiskLevel.URGENT]
     unknown_flags = [not model.vocabulary.contains_word(word) for word in words]
     candidates = []
@@ -83,8 +91,8 @@ def _find_riskiest_segment(
         penalty += PENALTY_PER_UNKNOWN_WORD * min(
             sum(unknown_flags[segment]), MAX_PENALIZED_UNKNOWN_WORDS
         )
-        candidates.append((urgency.calculate_score(indices) - penalty, indices))
-    return max(candidates, key=lambda candidate: candidate[0])
+        candidates.append((penalty, indices))
+    return max(candidates, key=lambda item: urgency.calculate_score(item[1]) - item[0])
 
 
 def _list_segments(words: list[str]) -> Iterator[tuple[slice, float]]:

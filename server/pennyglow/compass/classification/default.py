@@ -26,8 +26,8 @@ from pennyglow.compass.classification.normalization import SENTENCE_SEPARATOR
 from pennyglow.compass.classification.rules import match_urgent_category
 
 MAX_FRAGMENT_WORD_COUNT = 14
-# Unrelated messages can resemble a disclosure when joined, so joined text needs a higher score.
-JOINED_SCORE_THRESHOLD = URGENT_SCORE_THRESHOLD + 2.5
+# Unrelated messages can resemble a disclosure when joined, so each one raises the threshold.
+PENALTY_PER_JOINED_MESSAGE = 2.0
 
 
 @dataclass(frozen=True)
@@ -61,12 +61,12 @@ class DefaultClassifier:
         if len(words) > MAX_FRAGMENT_WORD_COUNT:
             return None
         prefix: list[str] = []
-        for previous_message in reversed(context):
+        for joined_count, previous_message in enumerate(reversed(context), start=1):
             prefix = previous_message.split()[-MAX_FRAGMENT_WORD_COUNT:] + prefix
             joined_text = " ".join(prefix + words)
             assessment = assess_text(self.model, joined_text)
-            is_conclusive = assessment.urgency_score >= JOINED_SCORE_THRESHOLD
-            if is_conclusive or match_urgent_category(joined_text):
+            score = assessment.urgency_score - PENALTY_PER_JOINED_MESSAGE * joined_count
+            if score >= URGENT_SCORE_THRESHOLD or match_urgent_category(joined_text):
                 # An urgent message has raised its own alert, which small talk must not repeat.
                 return None if self._find_last_disclosure(context) else assessment
         return None

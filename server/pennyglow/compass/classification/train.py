@@ -16,6 +16,7 @@ from sklearn.feature_extraction.text import CountVectorizer
 from sklearn.linear_model import LogisticRegression
 from sklearn.naive_bayes import MultinomialNB
 
+from pennyglow.compass.classification.assessment import WATCH_FALSE_ALERT_COST
 from pennyglow.compass.classification.corpus import LabelledMessage, read_corpus
 from pennyglow.compass.classification.data_files import MODEL_PATH
 from pennyglow.compass.classification.features import extract_features, prepare_text
@@ -32,8 +33,7 @@ class Hyperparameters:
     log_count_ratio_exponent: float = 0.75
     # Character n-grams and skip-grams are numerous and correlated, so each counts for less.
     numerous_feature_scale: float = 0.55
-    # A false alert for a child in distress costs less than one for a harmless message.
-    watch_urgency_weight: float = 0.4
+    watch_urgency_weight: float = WATCH_FALSE_ALERT_COST
 
 
 HYPERPARAMETERS = Hyperparameters()
