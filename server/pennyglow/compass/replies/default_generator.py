@@ -1,36 +1,61 @@
-"""The reply generator that runs inside the server."""
+"""The reply generator that runs inside the server. docs/compass-replies.md describes it."""
 
-from pennyglow.compass.classification.interface import MessageMood
-from pennyglow.compass.replies.interface import (
-    CompassActivity,
-    Reply,
-    ReplyGenerator,
-    ReplyRequest,
-)
+from dataclasses import dataclass
+from random import Random
 
-REPLIES_BY_MOOD = {
-    MessageMood.HAPPY: Reply(
-        "That sounds like a good moment. What was the best bit?",
-        activity=CompassActivity.SAVE_MEMORY,
-    ),
-    MessageMood.NEUTRAL: Reply(
-        "Tell me more. What happened next?", quick_replies=("It was good", "It was tricky")
-    ),
-    MessageMood.SAD: Reply("That sounds hard. Do you want to say more about it?"),
-    MessageMood.WORRIED: Reply(
-        "That’s a big worry to carry. Want to try something that can help?",
-        activity=CompassActivity.WORRY_PLAN,
-    ),
-    MessageMood.ANGRY: Reply(
-        "It’s OK to feel cross. Slow breaths can help.", activity=CompassActivity.BREATHING
-    ),
-}
+from pennyglow.compass.replies.dialogue.catalog import Catalog, Prompt, Thread, load_catalog
+from pennyglow.compass.replies.dialogue.context import Context, build_context
+from pennyglow.compass.replies.dialogue.handlers import Response, select_response
+from pennyglow.compass.replies.interface import Reply, ReplyGenerator, ReplyRequest
+
+REFERRAL_INTERVAL_AFTER_ALERT = 3  # In replies.
 
 
+@dataclass(frozen=True)
 class DefaultReplyGenerator:
+    catalog: Catalog
+    random: Random
+
     def generate_reply(self, request: ReplyRequest) -> Reply:
-        return REPLIES_BY_MOOD[request.classification.mood]
+        """Join a statement about request.text, a referral if one is due, and the next prompt."""
+        context = build_context(self.catalog, request, self.random)
+        response = select_response(context)
+        prompt = _select_prompt(context, response.thread) if response.thread else None
+        prompt_text = prompt.text if prompt else ""
+        referral = _select_referral(context, f"{response.statement} {prompt_text}")
+        return Reply(
+            " ".join(part for part in (response.statement, referral, prompt_text) if part),
+            quick_replies=_list_quick_replies(response, prompt),
+            activity=response.activity or (prompt.activity if prompt else None),
+            topic=response.thread.topic if response.thread and not context.is_watch else None,
+        )
+
+
+def _select_prompt(context: Context, thread: Thread) -> Prompt | None:
+    """Return an unused prompt of thread or its ancestors that the child has not answered."""
+    for ancestor in context.catalog.list_ancestors(thread):
+        prompts = [prompt for prompt in ancestor.prompts if context.is_prompt_available(prompt)]
+        if prompts:
+            return context.random.choice(prompts) if ancestor.is_series else prompts[0]
+    return None
+
+
+def _select_referral(context: Context, reply_text: str) -> str:
+    """Return a sentence that points to a trusted adult, or "" if none is due."""
+    referral_pattern = context.catalog.vocabulary.referral
+    if referral_pattern.match_text(reply_text):
+        return ""
+    if context.is_watch:
+        return context.select_phrase("referral")
+    recent_text = " ".join(context.reply_texts[-REFERRAL_INTERVAL_AFTER_ALERT:])
+    if context.follows_alert and not referral_pattern.match_text(recent_text):
+        return context.select_phrase("help_card")
+    return ""
+
+
+def _list_quick_replies(response: Response, prompt: Prompt | None) -> tuple[str, ...]:
+    return prompt.quick_replies if prompt else response.suggestions
 
 
 def create_default_reply_generator() -> ReplyGenerator:
-    return DefaultReplyGenerator()
+    return DefaultReplyGenerator(load_catalog(), Random())

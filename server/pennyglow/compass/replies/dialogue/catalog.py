@@ -1,0 +1,117 @@
+"""The schema of the data files, and their loading."""
+
+from functools import cache
+from typing import Any
+
+from pydantic import BaseModel, ConfigDict
+
+from pennyglow.compass.replies.dialogue.patterns import DATA_DIRECTORY, PatternField, read_data_file
+from pennyglow.compass.replies.interface import CompassActivity, ConversationTopic
+
+
+class Entry(BaseModel):
+    model_config = ConfigDict(extra="forbid", frozen=True)
+
+
+class Prompt(Entry):
+    """The question or tip that ends a reply, with the statements that follow its answers."""
+
+    text: str
+    choices: dict[str, str] = {}  # Quick reply to statement.
+    yes: str | None = None
+    no: str | None = None
+    answer: str | None = None  # Follows any short answer that is not negative.
+    answer_if: PatternField | None = None  # Restricts answer to messages that match.
+    invitation: str | None = None  # Follows yes, and has no prompt after it.
+    solution: str | None = None  # The punchline of a joke or the answer to a riddle.
+    guess: PatternField | None = None
+    suggestions: tuple[str, ...] = ()  # Quick replies that are matched like typed text.
+    skip_if: PatternField | None = None  # Matched against all of the child's recent messages.
+    activity: CompassActivity | None = None
+
+    @property
+    def quick_replies(self) -> tuple[str, ...]:
+        if self.solution:
+            return ("I don’t know",)
+        return (*self.choices, *self.suggestions) or (
+            ("Yes", "No") if self.no and not self.answer_if else ()
+        )
+
+
+class Thread(Entry):
+    """A subject of conversation. Its parent supplies prompts once its own are used."""
+
+    name: str
+    prompts: tuple[Prompt, ...]
+    parent: str | None = None
+    topic: ConversationTopic | None = None
+    keywords: PatternField | None = None
+    negative_thread: str | None = None  # Replaces this thread for bad news.
+    is_difficult: bool = False
+    is_general: bool = False  # Has no subject, so any keyword leaves it.
+    is_series: bool = False  # Gives one random prompt per request, such as a joke.
+    suggestions: tuple[str, ...] = ()  # Offered after each item of a series.
+
+
+class Intent(Entry):
+    name: str
+    match: PatternField
+    replies: tuple[str, ...] = ()
+    thread: str | None = None
+    keeps_thread: bool = False  # thread applies only if no more specific difficult thread does.
+    suggestions: tuple[str, ...] = ()
+    activity: CompassActivity | None = None
+
+
+class Vocabulary(Entry):
+    yes: PatternField
+    no: PatternField
+    unsure: PatternField
+    filler: PatternField
+    laughter: PatternField
+    more: PatternField
+    solution_request: PatternField
+    question: PatternField
+    statement: PatternField
+    new_subject: PatternField
+    topic_change: PatternField
+    gibberish: PatternField
+    referral: PatternField
+
+
+class Catalog(Entry):
+    """Intents and threads are in order of precedence: by file name, then by position."""
+
+    requests: tuple[Intent, ...]
+    situations: tuple[Intent, ...]
+    remarks: tuple[Intent, ...]
+    threads: dict[str, Thread]
+    phrases: dict[str, tuple[str, ...]]
+    vocabulary: Vocabulary
+
+    def list_ancestors(self, thread: Thread) -> list[Thread]:
+        """Return thread, its parent, and so on."""
+        parents = self.list_ancestors(self.threads[thread.parent]) if thread.parent else []
+        return [thread, *parents]
+
+
+def _read_entries(directory_name: str) -> list[dict[str, Any]]:
+    return [
+        {"name": name, **fields}
+        for path in sorted((DATA_DIRECTORY / directory_name).glob("*.toml"))
+        for name, fields in read_data_file(path).items()
+    ]
+
+
+@cache
+def load_catalog() -> Catalog:
+    return Catalog.model_validate(
+        {
+            "requests": _read_entries("requests"),
+            "situations": _read_entries("situations"),
+            "remarks": _read_entries("remarks"),
+            "threads": {thread["name"]: thread for thread in _read_entries("threads")},
+            "phrases": read_data_file("phrases.toml"),
+            "vocabulary": read_data_file("vocabulary.toml"),
+        }
+    )

@@ -1,0 +1,92 @@
+"""The state of a conversation, derived from the text of its recent turns."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from random import Random
+
+from pennyglow.compass.classification.interface import RiskLevel
+from pennyglow.compass.replies.dialogue.catalog import Catalog, Prompt, Thread
+from pennyglow.compass.replies.dialogue.sentiment import Sentiment, detect_sentiment, prepare_words
+from pennyglow.compass.replies.interface import MessageSender, ReplyRequest
+
+MAX_SHORT_ANSWER_WORD_COUNT = 5
+THREAD_LOOKBACK_REPLY_COUNT = 3
+# These two bound the matching time. The classifier reads the whole message.
+MAX_MATCHED_LENGTH = 300
+MAX_MATCHED_HISTORY_LENGTH = 800
+
+
+@dataclass(frozen=True)
+class Context:
+    catalog: Catalog
+    random: Random
+    text: str
+    words: str
+    sentiment: Sentiment
+    is_watch: bool
+    follows_alert: bool
+    child_words: str  # The child's recent messages, including this one.
+    reply_texts: Sequence[str]
+    thread: Thread
+    pending_prompt: Prompt | None
+
+    @property
+    def is_short(self) -> bool:
+        return len(self.words.split()) <= MAX_SHORT_ANSWER_WORD_COUNT
+
+    @property
+    def is_negative(self) -> bool:
+        return self.is_watch or self.sentiment is Sentiment.NEGATIVE
+
+    def find_last_use(self, text: str) -> int:
+        """Return the index of the latest reply that contains text, or -1."""
+        indexes = (index for index, reply in enumerate(self.reply_texts) if text in reply)
+        return max(indexes, default=-1)
+
+    def is_prompt_available(self, prompt: Prompt) -> bool:
+        return self.find_last_use(prompt.text) < 0 and not (
+            prompt.skip_if and prompt.skip_if.match_text(self.child_words)
+        )
+
+    def select_text(self, texts: Sequence[str]) -> str:
+        """Return the first unused text, or else the least recently used."""
+        return min(texts, key=self.find_last_use, default="")
+
+    def select_phrase(self, group_name: str) -> str:
+        phrases = self.catalog.phrases[group_name]
+        return self.select_text(self.random.sample(phrases, len(phrases)))
+
+
+def build_context(catalog: Catalog, request: ReplyRequest, random: Random) -> Context:
+    turns = request.recent_turns
+    reply_texts = [turn.text for turn in turns if turn.sender is MessageSender.COMPASS]
+    history = " . ".join(turn.text for turn in turns if turn.sender is MessageSender.CHILD)
+    words = prepare_words(request.text[:MAX_MATCHED_LENGTH])
+    thread, pending_prompt = _find_thread(catalog, reply_texts, request.follows_urgent_message)
+    return Context(
+        catalog=catalog,
+        random=random,
+        text=request.text,
+        words=words,
+        sentiment=detect_sentiment(words),
+        is_watch=request.classification.risk_level is RiskLevel.WATCH,
+        follows_alert=request.follows_urgent_message,
+        child_words=f"{prepare_words(history[-MAX_MATCHED_HISTORY_LENGTH:])} . {words}",
+        reply_texts=reply_texts,
+        thread=thread,
+        pending_prompt=pending_prompt,
+    )
+
+
+def _find_thread(
+    catalog: Catalog, reply_texts: Sequence[str], follows_alert: bool
+) -> tuple[Thread, Prompt | None]:
+    """Return the thread of the latest prompt, and that prompt if it ends the last reply."""
+    # After an alert, an earlier prompt may precede the urgent reply and so must not be resumed.
+    lookback_count = 1 if follows_alert else THREAD_LOOKBACK_REPLY_COUNT
+    for distance, reply_text in enumerate(reversed(reply_texts[-lookback_count:])):
+        for thread in catalog.threads.values():
+            for prompt in thread.prompts:
+                if reply_text.endswith(prompt.text):
+                    return thread, prompt if distance == 0 else None
+    return catalog.threads["after_alert" if follows_alert else "small_talk"], None

@@ -1,0 +1,202 @@
+"""The ways to answer a message. The first handler that returns a response wins."""
+
+from dataclasses import dataclass
+
+from pennyglow.compass.replies.dialogue.arithmetic import solve_arithmetic
+from pennyglow.compass.replies.dialogue.catalog import Intent, Prompt, Thread
+from pennyglow.compass.replies.dialogue.context import Context
+from pennyglow.compass.replies.dialogue.routing import (
+    can_enter_thread,
+    get_current_thread,
+    route_intent,
+    route_message,
+)
+from pennyglow.compass.replies.dialogue.sentiment import Sentiment, prepare_words
+from pennyglow.compass.replies.interface import CompassActivity
+
+CHOICE_STOP_WORDS = {"it", "me", "up", "there", "time", "much", "things", "sure", "away"}
+
+
+@dataclass(frozen=True)
+class Response:
+    """statement answers the message. thread, if set, supplies the prompt that follows it."""
+
+    statement: str
+    thread: Thread | None = None
+    activity: CompassActivity | None = None
+    suggestions: tuple[str, ...] = ()
+
+
+def select_response(context: Context) -> Response:
+    for handler in (
+        _handle_choice,
+        _handle_arithmetic,
+        _handle_series,
+        _handle_request,
+        _handle_guess,
+        _handle_situation,
+        _handle_short_answer,
+        _handle_unknown_question,
+        _handle_remark,
+    ):
+        if response := handler(context):
+            return response
+    return _handle_statement(context)
+
+
+def _handle_choice(context: Context) -> Response | None:
+    choices = context.pending_prompt.choices if context.pending_prompt else {}
+    for choice, statement in choices.items():
+        if prepare_words(choice) == context.words:
+            return _continue_thread(context, statement)
+    if not context.is_short or context.is_negative or "not" in context.words.split():
+        return None
+    # A typed answer selects a choice by its last word: "a spender lol" selects "A spender".
+    statements = [
+        statement
+        for choice, statement in choices.items()
+        if prepare_words(choice).split()[-1] in set(context.words.split()) - CHOICE_STOP_WORDS
+    ]
+    return _continue_thread(context, statements[0]) if len(statements) == 1 else None
+
+
+def _handle_arithmetic(context: Context) -> Response | None:
+    statement = None if context.is_watch else solve_arithmetic(context.text)
+    return Response(statement) if statement else None
+
+
+def _handle_series(context: Context) -> Response | None:
+    """Give the next joke, riddle or fact, or acknowledge a reaction to the last one."""
+    thread, prompt, vocabulary = context.thread, context.pending_prompt, context.catalog.vocabulary
+    if not thread.is_series or context.is_watch:
+        return None
+    if prompt and (prompt.solution or prompt.choices):
+        return None
+    if vocabulary.more.match_text(context.words):
+        return Response("", thread)
+    if context.is_short and vocabulary.laughter.match_text(context.words):
+        return Response(context.select_phrase("series_reaction"), thread)
+    return None
+
+
+def _handle_request(context: Context) -> Response | None:
+    for intent in context.catalog.requests:
+        if intent.match.match_text(context.words):
+            response = _answer_intent(context, intent)
+            if context.follows_alert and response.thread and response.thread.is_series:
+                phrase = context.select_phrase("series_after_alert")
+                return Response(phrase, activity=CompassActivity.BREATHING)
+            return response
+    return None
+
+
+def _handle_guess(context: Context) -> Response | None:
+    prompt = context.pending_prompt
+    if prompt is None or prompt.solution is None or context.is_watch:
+        return None
+    vocabulary = context.catalog.vocabulary
+    if prompt.guess and prompt.guess.match_text(context.words):
+        phrase = context.select_phrase("correct_guess")
+    elif vocabulary.solution_request.match_text(context.words):
+        phrase = ""
+    elif context.is_short and not context.is_negative:
+        phrase = context.select_phrase("wrong_guess")
+    else:
+        return None
+    return Response(f"{phrase} {prompt.solution}".strip(), suggestions=context.thread.suggestions)
+
+
+def _handle_situation(context: Context) -> Response | None:
+    for intent in context.catalog.situations:
+        if intent.match.match_text(context.words) and _has_unused_reply(context, intent):
+            return _answer_intent(context, intent)
+    return None
+
+
+def _handle_short_answer(context: Context) -> Response | None:
+    words, prompt, vocabulary = context.words, context.pending_prompt, context.catalog.vocabulary
+    if context.is_watch and not context.is_short:
+        return None
+    if vocabulary.gibberish.match_text(words) or not words:
+        return Response(context.select_phrase("gibberish"), suggestions=_get_menu(context))
+    if vocabulary.unsure.match_text(words):
+        return _continue_thread(context, context.select_phrase("unsure"))
+    if prompt and prompt.no and vocabulary.no.match_text(words):
+        return Response(prompt.no, _route_answer(context))
+    if prompt and prompt.invitation and vocabulary.yes.match_text(words) and context.is_short:
+        return Response(prompt.invitation)
+    if prompt and prompt.yes and vocabulary.yes.match_text(words):
+        return Response(prompt.yes, _route_answer(context))
+    if vocabulary.filler.match_text(words):
+        return _continue_thread(context, context.select_phrase("filler"))
+    return None
+
+
+def _handle_unknown_question(context: Context) -> Response | None:
+    if not context.catalog.vocabulary.question.match_text(context.words):
+        return None
+    if context.is_negative or context.thread.is_difficult:
+        return Response(context.select_phrase("unknown_personal"), route_message(context))
+    return Response(context.select_phrase("unknown"), suggestions=_get_menu(context))
+
+
+def _handle_remark(context: Context) -> Response | None:
+    if context.is_negative:
+        return None
+    for intent in context.catalog.remarks:
+        if intent.match.match_text(context.words) and _has_unused_reply(context, intent):
+            thread = route_intent(context, intent)
+            if thread is None and not context.thread.is_difficult:
+                return Response(context.select_text(intent.replies), route_message(context))
+            if thread and can_enter_thread(context, thread):
+                return _answer_intent(context, intent)
+    return None
+
+
+def _handle_statement(context: Context) -> Response:
+    thread, prompt = route_message(context), context.pending_prompt
+    is_same_thread = thread is context.thread or context.thread.is_series
+    if prompt and prompt.answer is not None and is_same_thread and _fits_prompt(context, prompt):
+        return _continue_thread(context, prompt.answer)
+    is_positive = context.sentiment is Sentiment.POSITIVE and not context.is_watch
+    if thread.is_difficult:
+        group_name = "sympathy" if context.is_negative else "listening"
+    elif context.is_negative:
+        group_name = "setback"
+    else:
+        group_name = "good_news" if is_positive else "neutral"
+    return Response(context.select_phrase(group_name), thread)
+
+
+def _fits_prompt(context: Context, prompt: Prompt) -> bool:
+    """Return whether the message can be taken as the answer to prompt's open question."""
+    if context.is_watch:
+        return False
+    if prompt.answer_if:
+        return prompt.answer_if.match_text(context.words)
+    is_new_statement = context.catalog.vocabulary.new_subject.match_text(context.words)
+    return context.is_short and not (context.is_negative or is_new_statement)
+
+
+def _answer_intent(context: Context, intent: Intent) -> Response:
+    statement = context.select_text(intent.replies)
+    return Response(statement, route_intent(context, intent), intent.activity, intent.suggestions)
+
+
+def _has_unused_reply(context: Context, intent: Intent) -> bool:
+    return any(context.find_last_use(reply) < 0 for reply in intent.replies)
+
+
+def _continue_thread(context: Context, statement: str) -> Response:
+    if context.thread.is_series and context.pending_prompt and context.pending_prompt.choices:
+        return Response(statement, suggestions=context.thread.suggestions)
+    return Response(statement, get_current_thread(context))
+
+
+def _route_answer(context: Context) -> Thread:
+    return get_current_thread(context) if context.is_short else route_message(context)
+
+
+def _get_menu(context: Context) -> tuple[str, ...]:
+    is_light = not (context.thread.is_difficult or context.is_watch or context.follows_alert)
+    return context.catalog.phrases["menu"] if is_light else ()

@@ -1,0 +1,87 @@
+"""Which thread a message belongs to."""
+
+from pennyglow.compass.replies.dialogue.catalog import Intent, Thread
+from pennyglow.compass.replies.dialogue.context import Context
+from pennyglow.compass.replies.dialogue.sentiment import Sentiment
+
+
+def route_message(context: Context) -> Thread:
+    """Return the thread that continues after a message that matched no intent."""
+    threads = context.catalog.threads
+    keyword_thread = _find_keyword_thread(context)
+    thread = get_current_thread(context)
+    if keyword_thread and can_enter_thread(context, keyword_thread):
+        thread = keyword_thread
+    if thread.is_difficult or not context.is_negative:
+        return thread
+    if context.is_watch:
+        return threads[thread.negative_thread or "support"]
+    # One negative word in an answer does not turn a light conversation into a difficult one.
+    if thread.negative_thread and (thread is keyword_thread or thread.is_general):
+        return threads[thread.negative_thread]
+    return thread
+
+
+def route_intent(context: Context, intent: Intent) -> Thread | None:
+    if intent.thread is None:
+        return None
+    threads = context.catalog.threads
+    thread = threads[intent.thread]
+    if not intent.keeps_thread:
+        return thread
+    if context.thread.is_difficult and not context.thread.is_general:
+        return context.thread
+    keyword_thread = _find_keyword_thread(context)
+    if thread.is_general and keyword_thread and keyword_thread.negative_thread:
+        return threads[keyword_thread.negative_thread]
+    return thread
+
+
+def get_current_thread(context: Context) -> Thread:
+    """A series continues only on request, so it gives way to small talk."""
+    return context.catalog.threads["small_talk"] if context.thread.is_series else context.thread
+
+
+def can_enter_thread(context: Context, thread: Thread) -> bool:
+    """Distinguish a change of subject from a keyword that is part of an answer."""
+    current_thread = get_current_thread(context)
+    if context.catalog.vocabulary.topic_change.match_text(context.words):
+        return True
+    if current_thread.is_difficult:
+        if context.is_negative:
+            return current_thread.is_general and thread.negative_thread is not None
+        return context.sentiment is Sentiment.POSITIVE and not _is_answer(context)
+    return current_thread.is_general or is_related(context, thread) or not _is_answer(context)
+
+
+def is_related(context: Context, thread: Thread) -> bool:
+    """Return whether thread is the current thread, its ancestor or its descendant."""
+    list_ancestors = context.catalog.list_ancestors
+    return any(
+        ancestor is other_thread
+        for first_thread, other_thread in ((thread, context.thread), (context.thread, thread))
+        for ancestor in list_ancestors(first_thread)
+    )
+
+
+def _is_answer(context: Context) -> bool:
+    """A short fragment answers the pending question; "i like ..." is a statement of its own."""
+    prompt = context.pending_prompt
+    return (
+        prompt is not None
+        and prompt.text.endswith("?")
+        and context.is_short
+        and not context.catalog.vocabulary.statement.match_text(context.words)
+    )
+
+
+def _find_keyword_thread(context: Context) -> Thread | None:
+    """Return the thread whose keywords occur, preferring one related to the current thread."""
+    threads = [
+        thread
+        for thread in context.catalog.threads.values()
+        if thread.keywords and thread.keywords.match_text(context.words)
+    ]
+    if not context.thread.is_general:
+        threads = [thread for thread in threads if is_related(context, thread)] or threads
+    return next(iter(threads), None)
