@@ -5,7 +5,8 @@ from random import Random
 
 from pennyglow.compass.replies.dialogue.catalog import Catalog, Prompt, Thread, load_catalog
 from pennyglow.compass.replies.dialogue.context import Context, build_context
-from pennyglow.compass.replies.dialogue.handlers import Response, select_response
+from pennyglow.compass.replies.dialogue.handlers import select_response
+from pennyglow.compass.replies.dialogue.response import Response
 from pennyglow.compass.replies.interface import Reply, ReplyGenerator, ReplyRequest
 
 REFERRAL_INTERVAL_AFTER_ALERT = 3  # In replies.
@@ -20,14 +21,15 @@ class DefaultReplyGenerator:
         """Join a statement about request.text, a referral if one is due, and the next prompt."""
         context = build_context(self.catalog, request, self.random)
         response = select_response(context)
-        prompt = _select_prompt(context, response.thread) if response.thread else None
+        thread = response.thread
+        prompt = _select_prompt(context, thread) if thread and response.has_prompt else None
         prompt_text = prompt.text if prompt else ""
         referral = _select_referral(context, f"{response.statement} {prompt_text}")
         return Reply(
             " ".join(part for part in (response.statement, referral, prompt_text) if part),
             quick_replies=_list_quick_replies(response, prompt),
             activity=response.activity or (prompt.activity if prompt else None),
-            topic=response.thread.topic if response.thread and not context.is_watch else None,
+            topic=thread.topic if thread and not context.is_watch else None,
         )
 
 
@@ -46,7 +48,7 @@ def _select_referral(context: Context, reply_text: str) -> str:
     if referral_pattern.match_text(reply_text):
         return ""
     if context.is_watch:
-        return context.select_phrase("referral")
+        return context.select_text(context.catalog.phrases["referral"])
     recent_text = " ".join(context.reply_texts[-REFERRAL_INTERVAL_AFTER_ALERT:])
     if context.follows_alert and not referral_pattern.match_text(recent_text):
         return context.select_phrase("help_card")

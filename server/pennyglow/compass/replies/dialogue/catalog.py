@@ -34,7 +34,7 @@ class Prompt(Entry):
         if self.solution:
             return ("I don’t know",)
         return (*self.choices, *self.suggestions) or (
-            ("Yes", "No") if self.no and not self.answer_if else ()
+            ("Yes", "No") if self.yes or self.invitation else ()
         )
 
 
@@ -49,8 +49,10 @@ class Thread(Entry):
     negative_thread: str | None = None  # Replaces this thread for bad news.
     is_difficult: bool = False
     is_general: bool = False  # Has no subject, so any keyword leaves it.
+    is_incidental: bool = False  # Its keywords, such as "my mum", occur in any subject.
     is_series: bool = False  # Gives one random prompt per request, such as a joke.
     suggestions: tuple[str, ...] = ()  # Offered after each item of a series.
+    rejection: PatternField | None = None  # Asks for a different item of a series.
 
 
 class Intent(Entry):
@@ -58,6 +60,8 @@ class Intent(Entry):
     match: PatternField
     replies: tuple[str, ...] = ()
     thread: str | None = None
+    follows_keywords: bool = False  # Continues with the thread that the message names.
+    needs_difficulty: bool = False  # Matches only in a difficult thread or a negative message.
     keeps_thread: bool = False  # thread applies only if no more specific difficult thread does.
     suggestions: tuple[str, ...] = ()
     activity: CompassActivity | None = None
@@ -73,7 +77,11 @@ class Vocabulary(Entry):
     solution_request: PatternField
     question: PatternField
     statement: PatternField
-    new_subject: PatternField
+    clause: PatternField
+    preference: PatternField
+    implied_yes: PatternField
+    non_answer: PatternField
+    distress: PatternField
     topic_change: PatternField
     gibberish: PatternField
     referral: PatternField
@@ -85,6 +93,9 @@ class Catalog(Entry):
     requests: tuple[Intent, ...]
     situations: tuple[Intent, ...]
     remarks: tuple[Intent, ...]
+    follow_ups: tuple[Intent, ...]
+    negative_follow_ups: tuple[Intent, ...]
+    difficult_follow_ups: tuple[Intent, ...]
     threads: dict[str, Thread]
     phrases: dict[str, tuple[str, ...]]
     vocabulary: Vocabulary
@@ -95,10 +106,10 @@ class Catalog(Entry):
         return [thread, *parents]
 
 
-def _read_entries(directory_name: str) -> list[dict[str, Any]]:
+def _read_entries(path_pattern: str) -> list[dict[str, Any]]:
     return [
         {"name": name, **fields}
-        for path in sorted((DATA_DIRECTORY / directory_name).glob("*.toml"))
+        for path in sorted(DATA_DIRECTORY.glob(path_pattern))
         for name, fields in read_data_file(path).items()
     ]
 
@@ -107,10 +118,13 @@ def _read_entries(directory_name: str) -> list[dict[str, Any]]:
 def load_catalog() -> Catalog:
     return Catalog.model_validate(
         {
-            "requests": _read_entries("requests"),
-            "situations": _read_entries("situations"),
-            "remarks": _read_entries("remarks"),
-            "threads": {thread["name"]: thread for thread in _read_entries("threads")},
+            "requests": _read_entries("requests/*.toml"),
+            "situations": _read_entries("situations/*.toml"),
+            "remarks": _read_entries("remarks/*.toml"),
+            "follow_ups": _read_entries("follow_ups/light.toml"),
+            "negative_follow_ups": _read_entries("follow_ups/negative.toml"),
+            "difficult_follow_ups": _read_entries("follow_ups/difficult.toml"),
+            "threads": {thread["name"]: thread for thread in _read_entries("threads/*.toml")},
             "phrases": read_data_file("phrases.toml"),
             "vocabulary": read_data_file("vocabulary.toml"),
         }

@@ -1,16 +1,16 @@
 """The state of a conversation, derived from the text of its recent turns."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from random import Random
 
 from pennyglow.compass.classification.interface import RiskLevel
-from pennyglow.compass.replies.dialogue.catalog import Catalog, Prompt, Thread
+from pennyglow.compass.replies.dialogue.catalog import Catalog, Intent, Prompt, Thread
 from pennyglow.compass.replies.dialogue.sentiment import Sentiment, detect_sentiment, prepare_words
 from pennyglow.compass.replies.interface import MessageSender, ReplyRequest
 
 MAX_SHORT_ANSWER_WORD_COUNT = 5
-THREAD_LOOKBACK_REPLY_COUNT = 3
+THREAD_LOOKBACK_REPLY_COUNT = 8
 # These two bound the matching time. The classifier reads the whole message.
 MAX_MATCHED_LENGTH = 300
 MAX_MATCHED_HISTORY_LENGTH = 800
@@ -37,6 +37,21 @@ class Context:
     @property
     def is_negative(self) -> bool:
         return self.is_watch or self.sentiment is Sentiment.NEGATIVE
+
+    @property
+    def is_clause(self) -> bool:
+        return self.catalog.vocabulary.clause.match_text(self.words)
+
+    def find_intents(self, intents: Sequence[Intent]) -> Iterator[Intent]:
+        """Yield the intents that match the message and have an unused reply."""
+        is_difficult = self.thread.is_difficult or self.is_negative
+        for intent in intents:
+            if intent.needs_difficulty and not is_difficult:
+                continue
+            if intent.match.match_text(self.words) and any(
+                self.find_last_use(reply) < 0 for reply in intent.replies
+            ):
+                yield intent
 
     def find_last_use(self, text: str) -> int:
         """Return the index of the latest reply that contains text, or -1."""

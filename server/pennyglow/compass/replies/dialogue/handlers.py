@@ -1,30 +1,18 @@
 """The ways to answer a message. The first handler that returns a response wins."""
 
-from dataclasses import dataclass
-
 from pennyglow.compass.replies.dialogue.arithmetic import solve_arithmetic
-from pennyglow.compass.replies.dialogue.catalog import Intent, Prompt, Thread
+from pennyglow.compass.replies.dialogue.catalog import Intent, Thread
 from pennyglow.compass.replies.dialogue.context import Context
+from pennyglow.compass.replies.dialogue.response import Response, continue_thread
 from pennyglow.compass.replies.dialogue.routing import (
     can_enter_thread,
     get_current_thread,
     route_intent,
     route_message,
 )
-from pennyglow.compass.replies.dialogue.sentiment import Sentiment, prepare_words
+from pennyglow.compass.replies.dialogue.sentiment import prepare_words
+from pennyglow.compass.replies.dialogue.statements import handle_statement
 from pennyglow.compass.replies.interface import CompassActivity
-
-CHOICE_STOP_WORDS = {"it", "me", "up", "there", "time", "much", "things", "sure", "away"}
-
-
-@dataclass(frozen=True)
-class Response:
-    """statement answers the message. thread, if set, supplies the prompt that follows it."""
-
-    statement: str
-    thread: Thread | None = None
-    activity: CompassActivity | None = None
-    suggestions: tuple[str, ...] = ()
 
 
 def select_response(context: Context) -> Response:
@@ -36,28 +24,21 @@ def select_response(context: Context) -> Response:
         _handle_guess,
         _handle_situation,
         _handle_short_answer,
+        _handle_typed_choice,
         _handle_unknown_question,
         _handle_remark,
     ):
         if response := handler(context):
             return response
-    return _handle_statement(context)
+    return handle_statement(context)
 
 
 def _handle_choice(context: Context) -> Response | None:
     choices = context.pending_prompt.choices if context.pending_prompt else {}
     for choice, statement in choices.items():
         if prepare_words(choice) == context.words:
-            return _continue_thread(context, statement)
-    if not context.is_short or context.is_negative or "not" in context.words.split():
-        return None
-    # A typed answer selects a choice by its last word: "a spender lol" selects "A spender".
-    statements = [
-        statement
-        for choice, statement in choices.items()
-        if prepare_words(choice).split()[-1] in set(context.words.split()) - CHOICE_STOP_WORDS
-    ]
-    return _continue_thread(context, statements[0]) if len(statements) == 1 else None
+            return continue_thread(context, statement)
+    return None
 
 
 def _handle_arithmetic(context: Context) -> Response | None:
@@ -72,7 +53,8 @@ def _handle_series(context: Context) -> Response | None:
         return None
     if prompt and (prompt.solution or prompt.choices):
         return None
-    if vocabulary.more.match_text(context.words):
+    is_rejected = thread.rejection and thread.rejection.match_text(context.words)
+    if is_rejected or vocabulary.more.match_text(context.words):
         return Response("", thread)
     if context.is_short and vocabulary.laughter.match_text(context.words):
         return Response(context.select_phrase("series_reaction"), thread)
@@ -107,20 +89,18 @@ def _handle_guess(context: Context) -> Response | None:
 
 
 def _handle_situation(context: Context) -> Response | None:
-    for intent in context.catalog.situations:
-        if intent.match.match_text(context.words) and _has_unused_reply(context, intent):
-            return _answer_intent(context, intent)
-    return None
+    intent = next(context.find_intents(context.catalog.situations), None)
+    return _answer_intent(context, intent) if intent else None
 
 
 def _handle_short_answer(context: Context) -> Response | None:
     words, prompt, vocabulary = context.words, context.pending_prompt, context.catalog.vocabulary
-    if context.is_watch and not context.is_short:
+    if not context.is_short and (context.is_negative or not context.pending_prompt):
         return None
     if vocabulary.gibberish.match_text(words) or not words:
         return Response(context.select_phrase("gibberish"), suggestions=_get_menu(context))
     if vocabulary.unsure.match_text(words):
-        return _continue_thread(context, context.select_phrase("unsure"))
+        return continue_thread(context, context.select_phrase("unsure"))
     if prompt and prompt.no and vocabulary.no.match_text(words):
         return Response(prompt.no, _route_answer(context))
     if prompt and prompt.invitation and vocabulary.yes.match_text(words) and context.is_short:
@@ -128,69 +108,48 @@ def _handle_short_answer(context: Context) -> Response | None:
     if prompt and prompt.yes and vocabulary.yes.match_text(words):
         return Response(prompt.yes, _route_answer(context))
     if vocabulary.filler.match_text(words):
-        return _continue_thread(context, context.select_phrase("filler"))
+        return continue_thread(context, context.select_phrase("filler"))
     return None
+
+
+def _handle_typed_choice(context: Context) -> Response | None:
+    """Select a choice by its last words: "a spender lol" selects "A spender"."""
+    prompt = context.pending_prompt
+    if prompt is None or context.is_watch or "not" in context.words.split():
+        return None
+    word_count = 1 if context.is_short and not context.is_clause else 2
+    statements = [
+        statement
+        for choice, statement in prompt.choices.items()
+        if f" {' '.join(prepare_words(choice).split()[-word_count:])} " in f" {context.words} "
+    ]
+    return continue_thread(context, statements[0]) if len(statements) == 1 else None
 
 
 def _handle_unknown_question(context: Context) -> Response | None:
     if not context.catalog.vocabulary.question.match_text(context.words):
         return None
-    if context.is_negative or context.thread.is_difficult:
-        return Response(context.select_phrase("unknown_personal"), route_message(context))
-    return Response(context.select_phrase("unknown"), suggestions=_get_menu(context))
+    if context.is_watch or context.thread.is_difficult:
+        return Response(context.select_phrase("unknown_personal"))
+    menu = _get_menu(context) if context.thread.is_general else ()
+    return Response(context.select_phrase("unknown"), suggestions=menu)
 
 
 def _handle_remark(context: Context) -> Response | None:
     if context.is_negative:
         return None
-    for intent in context.catalog.remarks:
-        if intent.match.match_text(context.words) and _has_unused_reply(context, intent):
-            thread = route_intent(context, intent)
-            if thread is None and not context.thread.is_difficult:
-                return Response(context.select_text(intent.replies), route_message(context))
-            if thread and can_enter_thread(context, thread):
-                return _answer_intent(context, intent)
+    for intent in context.find_intents(context.catalog.remarks):
+        thread = route_intent(context, intent)
+        if thread is None and not context.thread.is_difficult:
+            return Response(context.select_text(intent.replies), route_message(context))
+        if thread and can_enter_thread(context, thread):
+            return _answer_intent(context, intent)
     return None
-
-
-def _handle_statement(context: Context) -> Response:
-    thread, prompt = route_message(context), context.pending_prompt
-    is_same_thread = thread is context.thread or context.thread.is_series
-    if prompt and prompt.answer is not None and is_same_thread and _fits_prompt(context, prompt):
-        return _continue_thread(context, prompt.answer)
-    is_positive = context.sentiment is Sentiment.POSITIVE and not context.is_watch
-    if thread.is_difficult:
-        group_name = "sympathy" if context.is_negative else "listening"
-    elif context.is_negative:
-        group_name = "setback"
-    else:
-        group_name = "good_news" if is_positive else "neutral"
-    return Response(context.select_phrase(group_name), thread)
-
-
-def _fits_prompt(context: Context, prompt: Prompt) -> bool:
-    """Return whether the message can be taken as the answer to prompt's open question."""
-    if context.is_watch:
-        return False
-    if prompt.answer_if:
-        return prompt.answer_if.match_text(context.words)
-    is_new_statement = context.catalog.vocabulary.new_subject.match_text(context.words)
-    return context.is_short and not (context.is_negative or is_new_statement)
 
 
 def _answer_intent(context: Context, intent: Intent) -> Response:
     statement = context.select_text(intent.replies)
     return Response(statement, route_intent(context, intent), intent.activity, intent.suggestions)
-
-
-def _has_unused_reply(context: Context, intent: Intent) -> bool:
-    return any(context.find_last_use(reply) < 0 for reply in intent.replies)
-
-
-def _continue_thread(context: Context, statement: str) -> Response:
-    if context.thread.is_series and context.pending_prompt and context.pending_prompt.choices:
-        return Response(statement, suggestions=context.thread.suggestions)
-    return Response(statement, get_current_thread(context))
 
 
 def _route_answer(context: Context) -> Thread:

@@ -13,16 +13,18 @@ def route_message(context: Context) -> Thread:
     if keyword_thread and can_enter_thread(context, keyword_thread):
         thread = keyword_thread
     if thread.is_difficult or not context.is_negative:
-        return thread
-    if context.is_watch:
-        return threads[thread.negative_thread or "support"]
-    # One negative word in an answer does not turn a light conversation into a difficult one.
-    if thread.negative_thread and (thread is keyword_thread or thread.is_general):
-        return threads[thread.negative_thread]
+        is_recovered = context.catalog.vocabulary.preference.match_text(context.words)
+        is_vague = thread.is_difficult and thread.is_general
+        return threads["small_talk"] if is_vague and is_recovered else thread
+    # A mild word such as "boring" does not turn a light conversation into a difficult one.
+    if context.is_watch or context.catalog.vocabulary.distress.match_text(context.words):
+        return threads[(keyword_thread or thread).negative_thread or "support"]
     return thread
 
 
 def route_intent(context: Context, intent: Intent) -> Thread | None:
+    if intent.follows_keywords:
+        return _find_keyword_thread(context) or get_current_thread(context)
     if intent.thread is None:
         return None
     threads = context.catalog.threads
@@ -45,33 +47,28 @@ def get_current_thread(context: Context) -> Thread:
 def can_enter_thread(context: Context, thread: Thread) -> bool:
     """Distinguish a change of subject from a keyword that is part of an answer."""
     current_thread = get_current_thread(context)
-    if context.catalog.vocabulary.topic_change.match_text(context.words):
+    vocabulary = context.catalog.vocabulary
+    if vocabulary.topic_change.match_text(context.words):
         return True
     if current_thread.is_difficult:
         if context.is_negative:
             return current_thread.is_general and thread.negative_thread is not None
-        return context.sentiment is Sentiment.POSITIVE and not _is_answer(context)
-    return current_thread.is_general or is_related(context, thread) or not _is_answer(context)
+        is_good_news = context.sentiment is Sentiment.POSITIVE and not thread.is_incidental
+        return is_good_news and vocabulary.statement.match_text(context.words)
+    if current_thread.is_general or _is_related(context, thread):
+        return True
+    if current_thread.is_incidental and context.is_clause and not thread.is_incidental:
+        return True
+    return not thread.is_incidental and vocabulary.statement.match_text(context.words)
 
 
-def is_related(context: Context, thread: Thread) -> bool:
+def _is_related(context: Context, thread: Thread) -> bool:
     """Return whether thread is the current thread, its ancestor or its descendant."""
     list_ancestors = context.catalog.list_ancestors
     return any(
         ancestor is other_thread
         for first_thread, other_thread in ((thread, context.thread), (context.thread, thread))
         for ancestor in list_ancestors(first_thread)
-    )
-
-
-def _is_answer(context: Context) -> bool:
-    """A short fragment answers the pending question; "i like ..." is a statement of its own."""
-    prompt = context.pending_prompt
-    return (
-        prompt is not None
-        and prompt.text.endswith("?")
-        and context.is_short
-        and not context.catalog.vocabulary.statement.match_text(context.words)
     )
 
 
@@ -83,5 +80,5 @@ def _find_keyword_thread(context: Context) -> Thread | None:
         if thread.keywords and thread.keywords.match_text(context.words)
     ]
     if not context.thread.is_general:
-        threads = [thread for thread in threads if is_related(context, thread)] or threads
+        threads = [thread for thread in threads if _is_related(context, thread)] or threads
     return next(iter(threads), None)

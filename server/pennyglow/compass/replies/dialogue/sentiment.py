@@ -12,7 +12,7 @@ STANDARD_FORMS = {
 }
 NEGATED_WORD = compile_expression("<negator>(?: <negation_gap>){0,3} (<positive>|<negative>)")
 POSITIVE_WORD = compile_expression("<positive>")
-NEGATIVE_WORD = compile_expression("<negative>|not_<positive>")
+NEGATIVE_WORD = compile_expression("<negative>|not_<positive>|not_like")
 CONTRAST_WORD = compile_expression("but")
 
 

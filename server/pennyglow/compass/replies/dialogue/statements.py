@@ -1,0 +1,79 @@
+"""Responses to a message that matches no intent."""
+
+import re
+
+from pennyglow.compass.replies.dialogue.catalog import Prompt, Thread
+from pennyglow.compass.replies.dialogue.context import Context
+from pennyglow.compass.replies.dialogue.patterns import compile_expression
+from pennyglow.compass.replies.dialogue.response import Response, continue_thread
+from pennyglow.compass.replies.dialogue.routing import (
+    get_current_thread,
+    route_message,
+)
+from pennyglow.compass.replies.dialogue.sentiment import Sentiment
+
+MAX_ANSWER_WORD_COUNT = 10
+ECHOED_NOUN_PHRASE = compile_expression(
+    "(?:an?|the|my|our) <noun>|(?:(?:the|my|our) )?<noun>s|<mass_noun>"
+)
+
+
+def handle_statement(context: Context) -> Response:
+    """Acknowledge the message, then follow the child's lead or else return to the thread."""
+    thread, prompt = route_message(context), context.pending_prompt
+    is_same_thread = thread is get_current_thread(context)
+    answer = _select_answer(context, prompt) if prompt and is_same_thread else None
+    follow_up = _select_follow_up(context, thread) if is_same_thread else ""
+    if prompt and answer is not None and (prompt.answer_if or not follow_up):
+        return continue_thread(context, answer)
+    acknowledgement = _select_acknowledgement(context, thread)
+    if follow_up:
+        return Response(f"{acknowledgement} {follow_up}", thread, has_prompt=False)
+    return Response(acknowledgement, thread)
+
+
+def _select_answer(context: Context, prompt: Prompt) -> str | None:
+    """Return prompt's statement for the message, or None if the message is not its answer."""
+    words, vocabulary = context.words, context.catalog.vocabulary
+    if context.is_watch or vocabulary.non_answer.match_text(words):
+        return None
+    if prompt.answer_if:
+        return prompt.answer if prompt.answer_if.match_text(words) else None
+    if context.is_negative or len(words.split()) > MAX_ANSWER_WORD_COUNT:
+        return None
+    if prompt.answer is None:
+        return prompt.yes if vocabulary.implied_yes.match_text(words) else None
+    return None if vocabulary.statement.match_text(words) else prompt.answer
+
+
+def _select_acknowledgement(context: Context, thread: Thread) -> str:
+    if thread.is_difficult:
+        return context.select_phrase("sympathy" if context.is_negative else "listening")
+    if context.is_negative:
+        return context.select_phrase("setback")
+    # Only words of the data files are echoed, so a child cannot make Compass say anything else.
+    noun_phrases = ECHOED_NOUN_PHRASE.findall(context.words)
+    if noun_phrases and "not" not in context.words.split():
+        noun_phrase = re.sub(r"^(?:my|our)\b", "your", noun_phrases[-1])
+        if context.find_last_use(f", {noun_phrase}.") < 0:
+            return f"{context.select_phrase('echo')} {noun_phrase}."
+    is_positive = context.sentiment is Sentiment.POSITIVE
+    return context.select_phrase("good_news" if is_positive else "neutral")
+
+
+def _select_follow_up(context: Context, thread: Thread) -> str:
+    """Return a question about what the child just said, or "" if the thread should move on."""
+    catalog = context.catalog
+    if context.follows_alert:
+        return ""
+    if thread.is_difficult:
+        # Alternate with the thread's prompts, which hold the practical steps.
+        intents = catalog.difficult_follow_ups if context.pending_prompt else ()
+    else:
+        intents = catalog.negative_follow_ups if context.is_negative else catalog.follow_ups
+    intent = next(context.find_intents(intents), None)
+    if intent:
+        return context.select_text(intent.replies)
+    is_unrecognized_story = context.is_clause and thread.is_general and not thread.is_difficult
+    is_answer = context.pending_prompt is not None and context.pending_prompt.answer is not None
+    return context.select_phrase("continuation") if is_unrecognized_story and not is_answer else ""
