@@ -2,14 +2,31 @@
 
 import enum
 import uuid
+from collections.abc import Sequence
 from datetime import datetime
-from typing import Annotated, Any, ClassVar
+from typing import Annotated, Any, ClassVar, TypeVarTuple
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import BigInteger, DateTime, Enum, ForeignKey, MetaData, Text
-from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    ColumnElement,
+    DateTime,
+    Enum,
+    ForeignKey,
+    MetaData,
+    Row,
+    Select,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+)
+from sqlalchemy.orm import DeclarativeBase, QueryableAttribute, mapped_column
 
 from pennyglow.clock import get_current_time
+
+Columns = TypeVarTuple("Columns")
 
 PrimaryKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]
 CreatedAt = Annotated[datetime, mapped_column(default=get_current_time)]
@@ -49,3 +66,17 @@ db = SQLAlchemy(
     # Bound parameters can hold a child's text, which must not reach a log through an exception.
     engine_options={"hide_parameters": True, "pool_size": 10, "pool_pre_ping": True},
 )
+
+
+def fetch_rows(statement: Select[*Columns], **parameters: object) -> Sequence[Row[*Columns]]:
+    """Run a statement that selects only columns, without the ORM's cost of loading objects.
+
+    On a frequent path statement is a module constant: building one costs more than running it.
+    """
+    db.session.flush()
+    return db.session.connection().execute(statement, parameters).all()
+
+
+def is_in_array(column: QueryableAttribute[uuid.UUID], parameter_name: str) -> ColumnElement[bool]:
+    """Like IN, with the same SQL for a list of any length, so that it is compiled only once."""
+    return column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))

@@ -5,11 +5,14 @@ from functools import wraps
 from typing import Any
 
 from apiflask import APIBlueprint
-from flask import g, request
+from flask import Response, g, request
+from pydantic import BaseModel
 
 from pennyglow.api.errors import ForbiddenError, SubscriptionLapsedError
 from pennyglow.api.principal import Role, authenticate_token
+from pennyglow.api.rate_limits import DeviceRateLimiter
 from pennyglow.database import db
+from pennyglow.services import get_service
 
 View = Callable[..., Any]
 
@@ -43,9 +46,27 @@ class FeatureBlueprint(APIBlueprint):
 
         return decorate_view
 
+    def output(self, schema: Any, status_code: int = 200, *args: Any, **options: Any) -> Any:
+        """APIFlask's decorator, with a model encoded by pydantic, which is faster than jsonify."""
+        add_output = super().output(schema, status_code, *args, **options)
+
+        def decorate_view(view: View) -> View:
+            @wraps(view)
+            def encode_result(**arguments: Any) -> Any:
+                result = view(**arguments)
+                if not isinstance(result, BaseModel):
+                    return result
+                body = result.model_dump_json(by_alias=True)
+                return Response(body, status_code, content_type="application/json")
+
+            return add_output(encode_result)
+
+        return decorate_view
+
 
 def _authorize_request(roles: tuple[Role, ...], when_lapsed: bool) -> None:
     principal = authenticate_token(request.headers.get("Authorization", "").removeprefix("Bearer "))
+    get_service(DeviceRateLimiter).count_request(principal.device_id)
     if principal.role not in roles:
         raise ForbiddenError(f"role {principal.role} may not call {request.endpoint}")
     is_write = request.method not in ("GET", "HEAD")

@@ -5,10 +5,8 @@ import uuid
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
-from flask import g
-from flask_jwt_extended import decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import PyJWTError
+import jwt
+from flask import current_app, g
 from sqlalchemy import bindparam, func, select
 
 from pennyglow.accounts.models import Device, Parent
@@ -58,8 +56,12 @@ PRINCIPAL_QUERY = (
 def authenticate_token(access_token: str) -> Principal:
     """Load the caller in one query, which also makes a revocation take effect at once."""
     try:
-        claims = decode_token(access_token)
-    except (PyJWTError, JWTExtendedException) as error:
+        # Flask-JWT-Extended's decode_token parses a token three times.
+        key = jwt.Key.from_secret(
+            current_app.config["SECRET_KEY"], current_app.config["JWT_ALGORITHM"]
+        )
+        claims = jwt.decode(access_token, key, options={"require": ["exp", "sub", "version"]})
+    except jwt.PyJWTError as error:
         raise UnauthenticatedError("access token is missing, malformed or expired") from error
     device_id = uuid.UUID(claims["sub"])
     parameters = {"device_id": device_id, "token_version": claims["version"]}

@@ -1,10 +1,9 @@
 """Everything that decides a Payday, loaded with one SQL statement."""
 
 from dataclasses import asdict, dataclass
-from datetime import date, datetime, time
+from datetime import date, datetime
 
-from sqlalchemy import and_, select
-from sqlalchemy.orm import aliased
+from sqlalchemy import bindparam, select
 
 from pennyglow.database import db
 from pennyglow.families.models import Child, Family
@@ -13,13 +12,30 @@ from pennyglow.payday.payout import Payout, TokenRate, calculate_interest, calcu
 from pennyglow.payday.schemas import PaydayLineResponse
 from pennyglow.payday.weeks import PaydayWeek, calculate_payday_week
 
+LATEST_RUN_ID = (
+    select(PaydayRun.id)
+    .where(PaydayRun.family_id == bindparam("family_id"))
+    .order_by(PaydayRun.week_of.desc())
+    .limit(1)
+    .correlate(None)
+    .scalar_subquery()
+)
+STATE_QUERY = (
+    select(PaydayRun, Child, PaydayExtras)
+    .select_from(Family)
+    .outerjoin(PaydayRun, PaydayRun.id == LATEST_RUN_ID)
+    .outerjoin(Child, Child.family_id == Family.id)
+    .outerjoin(PaydayExtras, PaydayExtras.child_id == Child.id)
+    .where(Family.id == bindparam("family_id"))
+    .order_by(Child.birth_year, Child.name, Child.id)
+)
+
 
 @dataclass(frozen=True)
 class ChildState:
     child: Child
     payout: Payout
     extras_enabled_on: date | None
-    latest_line: PaydayLine | None
 
     def build_line(self) -> PaydayLine:
         return PaydayLine(child_id=self.child.id, **asdict(self.payout))
@@ -48,26 +64,7 @@ class PaydayState:
 
 
 def load_payday_state(family: Family) -> PaydayState:
-    family_run = aliased(PaydayRun)
-    latest_run_id = (
-        select(family_run.id)
-        .where(family_run.family_id == family.id)
-        .order_by(family_run.week_of.desc())
-        .limit(1)
-        .scalar_subquery()
-    )
-    rows = db.session.execute(
-        select(PaydayRun, Child, PaydayExtras, PaydayLine)
-        .select_from(Family)
-        .outerjoin(PaydayRun, PaydayRun.id == latest_run_id)
-        .outerjoin(Child, Child.family_id == Family.id)
-        .outerjoin(PaydayExtras, PaydayExtras.child_id == Child.id)
-        .outerjoin(
-            PaydayLine, and_(PaydayLine.run_id == PaydayRun.id, PaydayLine.child_id == Child.id)
-        )
-        .where(Family.id == family.id)
-        .order_by(Child.birth_year, Child.name, Child.id)
-    ).all()
+    rows = db.session.execute(STATE_QUERY, {"family_id": family.id}).all()
     latest_run = rows[0][0]
     today = family.today
     week = calculate_payday_week(
@@ -76,24 +73,27 @@ def load_payday_state(family: Family) -> PaydayState:
     return PaydayState(
         week=week,
         is_payday=today == week.start,
-        next_payday_at=datetime.combine(week.next_start, time(), family.zone),
+        next_payday_at=week.get_end_time(family.zone),
         latest_run=latest_run,
         children=[
-            _build_child_state(family, child, extras, line)
-            for _run, child, extras, line in rows
-            if child is not None
+            _build_child_state(child, extras) for _run, child, extras in rows if child is not None
         ],
     )
 
 
-def _build_child_state(
-    family: Family, child: Child, extras: PaydayExtras | None, latest_line: PaydayLine | None
-) -> ChildState:
-    payout = calculate_payout(
+def calculate_child_payout(child: Child, allowance: int, interest_basis_points: int) -> Payout:
+    family = child.family
+    return calculate_payout(
         child.tokens,
         TokenRate(family.rate_token_count, family.rate_amount),
         family.auto_save_percent,
-        allowance=extras.allowance if extras else 0,
-        interest=calculate_interest(child.savings, extras.interest_basis_points) if extras else 0,
+        allowance=allowance,
+        interest=calculate_interest(child.savings, interest_basis_points),
     )
-    return ChildState(child, payout, extras.enabled_on if extras else None, latest_line)
+
+
+def _build_child_state(child: Child, extras: PaydayExtras | None) -> ChildState:
+    if extras is None:
+        return ChildState(child, calculate_child_payout(child, 0, 0), None)
+    payout = calculate_child_payout(child, extras.allowance, extras.interest_basis_points)
+    return ChildState(child, payout, extras.enabled_on)

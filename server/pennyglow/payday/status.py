@@ -1,13 +1,15 @@
 """Read-only views of Payday."""
 
-from sqlalchemy import select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import selectinload
 
 from pennyglow.api.pagination import fetch_page
 from pennyglow.chores.decisions import count_pending_completions
 from pennyglow.chores.tokens import has_unpaid_tokens
+from pennyglow.database import fetch_rows
 from pennyglow.families.models import Child, Family
-from pennyglow.payday.models import PaydayRun
+from pennyglow.payday.models import PaydayExtras, PaydayLine, PaydayRun
+from pennyglow.payday.payout import Payout
 from pennyglow.payday.schemas import (
     ChildPaydayStatus,
     FamilyPaydayStatus,
@@ -16,20 +18,54 @@ from pennyglow.payday.schemas import (
     PaydayRunPage,
     PaydayRunResponse,
 )
-from pennyglow.payday.state import PaydayState, load_payday_state
+from pennyglow.payday.state import (
+    LATEST_RUN_ID,
+    PaydayState,
+    calculate_child_payout,
+    load_payday_state,
+)
+from pennyglow.payday.weeks import calculate_payday_week
+
+CHILD_STATUS_QUERY = (
+    select(
+        PaydayRun.week_of,
+        PaydayExtras.allowance,
+        PaydayExtras.interest_basis_points,
+        PaydayLine.token_count,
+        PaydayLine.allowance,
+        PaydayLine.gross,
+        PaydayLine.saved,
+        PaydayLine.net,
+        PaydayLine.interest,
+    )
+    .select_from(Family)
+    .outerjoin(PaydayRun, PaydayRun.id == LATEST_RUN_ID)
+    .outerjoin(PaydayExtras, PaydayExtras.child_id == bindparam("child_id"))
+    .outerjoin(
+        PaydayLine,
+        and_(PaydayLine.run_id == PaydayRun.id, PaydayLine.child_id == bindparam("child_id")),
+    )
+    .where(Family.id == bindparam("family_id"))
+)
 
 
 def get_child_payday_status(child: Child) -> ChildPaydayStatus:
-    state = load_payday_state(child.family)
-    child_state = next(item for item in state.children if item.child.id == child.id)
-    paid_line = child_state.latest_line if state.week.has_run else None
+    family, today = child.family, child.family.today
+    (row,) = fetch_rows(CHILD_STATUS_QUERY, family_id=family.id, child_id=child.id)
+    latest_run_week, allowance, interest_basis_points, *line_values = row
+    week = calculate_payday_week(today, family.payday_weekday, latest_run_week)
+    payout = calculate_child_payout(child, allowance or 0, interest_basis_points or 0)
+    paid_line = None
+    if week.has_run and None not in line_values:
+        paid = Payout(*line_values)
+        paid_line = PaydayLineResponse(child_id=child.id, total=paid.total, **vars(paid))
     return ChildPaydayStatus(
-        is_payday=state.is_payday,
-        next_payday_at=state.next_payday_at,
-        token_count=child_state.payout.token_count,
-        token_amount=child_state.payout.token_amount,
-        unpaid_total=0 if state.week.has_run else child_state.payout.total,
-        paid_line=PaydayLineResponse.model_validate(paid_line) if paid_line else None,
+        is_payday=today == week.start,
+        next_payday_at=week.get_end_time(family.zone),
+        token_count=payout.token_count,
+        token_amount=payout.token_amount,
+        unpaid_total=0 if week.has_run else payout.total,
+        paid_line=paid_line,
     )
 
 

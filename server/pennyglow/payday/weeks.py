@@ -1,7 +1,8 @@
 """Pure rules for Payday weeks. Every date is in the family's time zone."""
 
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
 
 WEEK = timedelta(days=7)
 
@@ -11,6 +12,9 @@ class PaydayWeek:
     start: date
     next_start: date
     has_run: bool
+
+    def get_end_time(self, zone: ZoneInfo) -> datetime:
+        return datetime.combine(self.next_start, time(), zone)
 
 
 def calculate_payday_week(today: date, weekday: int, latest_run_week: date | None) -> PaydayWeek:
