@@ -1,30 +1,19 @@
 """Assesses one text: the higher result of the rules and the model."""
 
 import math
-from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import pairwise
 
 from pennyglow.compass.classification.features import extract_features
 from pennyglow.compass.classification.interface import MessageMood, RiskCategory, RiskLevel
 from pennyglow.compass.classification.model import Model
-from pennyglow.compass.classification.normalization import SENTENCE_SEPARATOR
 from pennyglow.compass.classification.rules import has_watch_match, match_urgent_category
+from pennyglow.compass.classification.segments import list_segments
 
 # Scores are log-odds. docs/classifier.md explains how the values were chosen.
 URGENT_SCORE_THRESHOLD = 0.15
 WATCH_PROBABILITY_THRESHOLD = 0.5
 # The cost of a false alert for a child in distress, relative to one for a harmless message.
 WATCH_FALSE_ALERT_COST = 0.4
-MAX_WHOLE_WORD_COUNT = 36
-WINDOW_WORD_COUNT = 12
-MIN_WINDOWED_WORD_COUNT = 18
-WINDOW_STRIDE = 4
-# A long text has many segments, each a chance of a false alert, so a segment needs a higher score.
-SENTENCE_PENALTY = 0.6
-SENTENCE_PAIR_PENALTY = 1.8
-WINDOW_PENALTY = 0.8
-PENALTY_PER_DOUBLING = 0.4
 # Weak evidence accumulates with length, so each word beyond a typical message lowers the score.
 TYPICAL_WORD_COUNT = 10
 PENALTY_PER_EXTRA_WORD = 0.16
@@ -84,7 +73,7 @@ def _find_riskiest_segment(
     urgency = model.heads["urgency"][RiskLevel.URGENT]
     unknown_flags = [not model.vocabulary.contains_word(word) for word in words]
     candidates = []
-    for segment, penalty in _list_segments(words):
+    for segment, penalty in list_segments(words):
         positions = indices_by_position[segment]
         indices = set().union(*positions)
         penalty += PENALTY_PER_EXTRA_WORD * max(0, len(positions) - TYPICAL_WORD_COUNT)
@@ -93,22 +82,3 @@ def _find_riskiest_segment(
         )
         candidates.append((penalty, indices))
     return max(candidates, key=lambda item: urgency.calculate_score(item[1]) - item[0])
-
-
-def _list_segments(words: list[str]) -> Iterator[tuple[slice, float]]:
-    """Yield the text, its sentences, windows of long ones and sentence pairs, with penalties."""
-    if len(words) <= MAX_WHOLE_WORD_COUNT:
-        yield slice(len(words)), 0
-    boundaries = [index for index, word in enumerate(words) if word == SENTENCE_SEPARATOR]
-    sentences = [(start + 1, end) for start, end in pairwise([-1, *boundaries, len(words)])]
-    for start, end in sentences:
-        if end - start <= MAX_WHOLE_WORD_COUNT:
-            yield slice(start, end), SENTENCE_PENALTY
-        if end - start >= MIN_WINDOWED_WORD_COUNT:
-            window_starts = range(start, end - WINDOW_WORD_COUNT + WINDOW_STRIDE, WINDOW_STRIDE)
-            penalty = WINDOW_PENALTY + PENALTY_PER_DOUBLING * math.log2(len(window_starts))
-            for window_start in window_starts:
-                yield slice(window_start, min(end, window_start + WINDOW_WORD_COUNT)), penalty
-    for (start, _), (_, end) in pairwise(sentences):
-        if end - start <= MAX_WHOLE_WORD_COUNT:
-            yield slice(start, end), SENTENCE_PAIR_PENALTY
