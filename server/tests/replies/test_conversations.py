@@ -120,6 +120,12 @@ def test_every_watch_message_points_to_an_adult(conversation):
     assert all(re.search("grown-up|adult|help card", reply.text) for reply in replies)
 
 
+def test_watch_goodbye_gets_no_casual_farewell(conversation):
+    reply = conversation.send_message("im sick of everything bye", RiskLevel.WATCH)
+
+    assert reply.text.startswith(CATALOG.phrases["sympathy"])
+
+
 def test_watch_message_has_no_topic(conversation):
     assert conversation.send_message("i hate school", RiskLevel.WATCH).topic is None
 

@@ -61,6 +61,7 @@ class Intent(Entry):
     replies: tuple[str, ...] = ()
     thread: str | None = None
     follows_keywords: bool = False  # Continues with the thread that the message names.
+    is_casual: bool = False  # A request that never answers a watch message.
     needs_difficulty: bool = False  # Matches only in a difficult thread or a negative message.
     keeps_thread: bool = False  # thread applies only if no more specific difficult thread does.
     suggestions: tuple[str, ...] = ()

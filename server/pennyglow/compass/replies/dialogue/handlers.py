@@ -63,7 +63,7 @@ def _handle_series(context: Context) -> Response | None:
 
 def _handle_request(context: Context) -> Response | None:
     for intent in context.catalog.requests:
-        if intent.match.match_text(context.words):
+        if intent.match.match_text(context.words) and not (intent.is_casual and context.is_watch):
             response = _answer_intent(context, intent)
             if context.follows_alert and response.thread and response.thread.is_series:
                 phrase = context.select_phrase("series_after_alert")

@@ -10,14 +10,16 @@ def route_message(context: Context) -> Thread:
     threads = context.catalog.threads
     keyword_thread = _find_keyword_thread(context)
     thread = get_current_thread(context)
-    if keyword_thread and can_enter_thread(context, keyword_thread):
+    is_current = keyword_thread in context.catalog.list_ancestors(thread)
+    if keyword_thread and not is_current and can_enter_thread(context, keyword_thread):
         thread = keyword_thread
     if thread.is_difficult or not context.is_negative:
         is_recovered = context.catalog.vocabulary.preference.match_text(context.words)
         is_vague = thread.is_difficult and thread.is_general
         return threads["small_talk"] if is_vague and is_recovered else thread
     # A mild word such as "boring" does not turn a light conversation into a difficult one.
-    if context.is_watch or context.catalog.vocabulary.distress.match_text(context.words):
+    is_distressed = context.catalog.vocabulary.distress.match_text(context.words)
+    if context.is_watch or (is_distressed and (context.is_clause or thread.is_general)):
         return threads[(keyword_thread or thread).negative_thread or "support"]
     return thread
 
@@ -29,13 +31,16 @@ def route_intent(context: Context, intent: Intent) -> Thread | None:
         return None
     threads = context.catalog.threads
     thread = threads[intent.thread]
+    if context.is_watch and not (thread.is_difficult or thread.is_series):
+        return threads[thread.negative_thread or "support"]
     if not intent.keeps_thread:
         return thread
-    if context.thread.is_difficult and not context.thread.is_general:
+    is_fragment = context.is_short and not context.is_clause
+    if context.thread.is_difficult and (is_fragment or not context.thread.is_general):
         return context.thread
     keyword_thread = _find_keyword_thread(context)
-    if thread.is_general and keyword_thread and keyword_thread.negative_thread:
-        return threads[keyword_thread.negative_thread]
+    if thread.is_general and keyword_thread and keyword_thread.is_incidental:
+        return threads[keyword_thread.negative_thread or thread.name]
     return thread
 
 

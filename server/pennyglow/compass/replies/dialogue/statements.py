@@ -23,7 +23,10 @@ def handle_statement(context: Context) -> Response:
     thread, prompt = route_message(context), context.pending_prompt
     is_same_thread = thread is get_current_thread(context)
     answer = _select_answer(context, prompt) if prompt and is_same_thread else None
-    follow_up = _select_follow_up(context, thread) if is_same_thread else ""
+    # The first prompt of a thread would ignore "my teacher moved me" or a complaint.
+    is_story = context.is_clause and (thread.is_incidental or context.is_negative)
+    may_follow_up = is_same_thread or (is_story and not thread.is_difficult)
+    follow_up = _select_follow_up(context, thread) if may_follow_up else ""
     if prompt and answer is not None and (prompt.answer_if or not follow_up):
         return continue_thread(context, answer)
     acknowledgement = _select_acknowledgement(context, thread)
@@ -53,7 +56,7 @@ def _select_acknowledgement(context: Context, thread: Thread) -> str:
         return context.select_phrase("setback")
     # Only words of the data files are echoed, so a child cannot make Compass say anything else.
     noun_phrases = ECHOED_NOUN_PHRASE.findall(context.words)
-    if noun_phrases and "not" not in context.words.split():
+    if noun_phrases and {"no", "not"}.isdisjoint(context.words.split()):
         noun_phrase = re.sub(r"^(?:my|our)\b", "your", noun_phrases[-1])
         if context.find_last_use(f", {noun_phrase}.") < 0:
             return f"{context.select_phrase('echo')} {noun_phrase}."
@@ -74,6 +77,8 @@ def _select_follow_up(context: Context, thread: Thread) -> str:
     intent = next(context.find_intents(intents), None)
     if intent:
         return context.select_text(intent.replies)
-    is_unrecognized_story = context.is_clause and thread.is_general and not thread.is_difficult
+    has_no_subject = thread.is_general or (thread.is_incidental and thread is not context.thread)
     is_answer = context.pending_prompt is not None and context.pending_prompt.answer is not None
-    return context.select_phrase("continuation") if is_unrecognized_story and not is_answer else ""
+    if context.is_clause and has_no_subject and not (thread.is_difficult or is_answer):
+        return context.select_phrase("continuation")
+    return ""
