@@ -8,6 +8,7 @@ from redis import Redis
 from sqlalchemy import Connection, NullPool, create_engine, text
 
 from dev.settings import get_data_directory
+from pennyglow.migrations import register_migrations
 from pennyglow.settings import Settings
 
 
@@ -24,6 +25,7 @@ def create_database(app: Flask, settings: Settings) -> None:
         if not connection.scalar(query, {"name": name}):
             connection.execute(text(f'CREATE DATABASE "{name}"'))
     settings.media_directory.mkdir(parents=True, exist_ok=True)
+    register_migrations(app)
     with app.app_context():
         upgrade()
 

@@ -8,6 +8,7 @@ from dev.purchases import create_fake_purchase_services
 from dev.settings import create_dev_settings, get_data_directory
 from pennyglow.app import create_app
 from pennyglow.default_services import create_default_services
+from pennyglow.migrations import register_migrations
 from pennyglow.notifications.mail import Mailer
 from pennyglow.notifications.push import PushSender
 
@@ -21,5 +22,6 @@ app = create_app(
         PushSender: FakePushSender(get_data_directory(settings) / "pushes.jsonl"),
     },
 )
+register_migrations(app)
 CORS(app, origins=r"http://(localhost|127\.0\.0\.1):\d+$", expose_headers=["Changed-Topics"])
 celery: Celery = app.extensions["services"][Celery]
