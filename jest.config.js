@@ -5,6 +5,8 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   '@noble',
+  '@scure',
+  'qr/',
   '@shopify/flash-list',
   'lucide-react-native',
   'nativewind',
