@@ -1,13 +1,11 @@
 """The application factory."""
 
 from datetime import timedelta
-from pathlib import Path
 
 from apiflask import APIFlask
 from celery import Celery
 from flask_jwt_extended import JWTManager
 from flask_mail import Mail
-from flask_migrate import Migrate
 from redis import Redis
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -25,7 +23,6 @@ from pennyglow.request_logging import configure_logging
 from pennyglow.services import Services
 from pennyglow.settings import REDIS_SOCKET_OPTIONS, Settings
 
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 MAX_BODY_BYTES = 262_144
 REDIS_HEALTH_CHECK_INTERVAL_SECONDS = 25
@@ -43,7 +40,6 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     app.after_request(add_changed_topics_header)
     db.init_app(app)
     limiter.init_app(app)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     JWTManager(app)
     Mail(app)
     for blueprint in BLUEPRINTS:
