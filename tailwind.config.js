@@ -29,6 +29,8 @@ module.exports = {
       title: ['30px', '36px'],
       heading: ['22px', '28px'],
       row: ['17px', '22px'],
+      // A line height moves the text of a single-line input off centre on iOS.
+      field: '17px',
       body: ['16px', '22px'],
       secondary: ['14px', '19px'],
       caption: ['12px', '16px'],

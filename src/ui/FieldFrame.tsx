@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldFrameProps {
   label: string;
@@ -14,6 +15,7 @@ export interface FieldFrameProps {
 
 /** The label above a control, and its hint or error below. */
 export function FieldFrame({ label, hint, error, children }: FieldFrameProps) {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View className="gap-2 pb-1">
       <Text variant="label">{label}</Text>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const NOTICE_STYLES = {
   info: { icon: Info, color: 'text', ground: 'bg-tint-blue' },
@@ -22,6 +23,7 @@ interface NoticeProps {
 
 export function Notice({ message, variant = 'info', icon }: NoticeProps) {
   const style = NOTICE_STYLES[variant];
+  useAnnouncement(variant === 'error' ? message : undefined);
   return (
     <View
       role={variant === 'error' ? 'alert' : undefined}

@@ -17,6 +17,7 @@ export function ProgressBar({ fraction, label }: { fraction: number; label: stri
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,15 +1,16 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BackInterceptor } from './BackInterceptor';
 import { IconButton } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { Text } from './Text';
 import { Sunburst } from './illustrations/Sunburst';
 
 import { translateMessage } from '@/i18n/translate';
 import { useThemeName } from '@/theme/ThemeScope';
-
 
 /** What the navigator contributes to each screen. */
 export const ScreenChromeContext = createContext<{
@@ -34,7 +35,7 @@ interface ScreenProps {
   /** False gives the children the remaining space without padding, for a list of their own. */
   isScrollable?: boolean;
   hasSunburst?: boolean;
-  /** Replaces the navigator's back action. */
+  /** Replaces the navigator's back action, including Android's back button. */
   onBack?: () => void;
   children: ReactNode;
 }
@@ -52,6 +53,7 @@ export function Screen({
   return (
     <View className="flex-1 bg-background" style={{ paddingBottom: hasTabBar ? 0 : insets.bottom }}>
       {(hasSunburst ?? (isGold && hasTabBar)) && <Sunburst />}
+      {headerProps.onBack && <BackInterceptor onBack={headerProps.onBack} />}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
           className="w-full max-w-content flex-1 self-center"
@@ -60,12 +62,7 @@ export function Screen({
           {banner}
           <ScreenHeader {...headerProps} />
           {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="grow gap-3 px-5 pb-5"
-            >
-              {children}
-            </ScrollView>
+            <FormScrollView>{children}</FormScrollView>
           ) : (
             <View className="flex-1">{children}</View>
           )}
@@ -98,13 +95,21 @@ function ScreenHeader({
       )}
       {headerLeading}
       <View className="flex-1">
-        {overline && <Text variant="secondary">{overline}</Text>}
+        {overline && (
+          <Text variant="secondary" maxFontSizeMultiplier={1.4}>
+            {overline}
+          </Text>
+        )}
         {title && (
-          <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.2}>
             {title}
           </Text>
         )}
-        {subtitle && <Text variant="secondary">{subtitle}</Text>}
+        {subtitle && (
+          <Text variant="secondary" maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {headerAction}
     </View>

@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-
+import { Keyboard } from 'react-native';
 
 import { Button } from './Button';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
@@ -37,7 +37,10 @@ export function SelectField<Value extends string>({
         aria-label={`${frameProps.label}: ${selectedLabel}`}
         disabled={disabled}
         className="flex-row items-center gap-2 rounded-field border border-input-border bg-surface p-4"
-        onPress={() => setIsOpen(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
       >
         <Text className="flex-1">{selectedLabel}</Text>
         <Icon icon={ChevronDown} size={20} />

@@ -1,14 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton } from './Button';
+import { FormScrollView } from './FormScrollView';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 
 import { translateMessage } from '@/i18n/translate';
 import { ThemeScope, useThemeName } from '@/theme/ThemeScope';
-
 
 interface SheetProps {
   title: string;
@@ -20,14 +21,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <ThemeScope name={useThemeName()}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: insets.top + 24 }}>
@@ -35,6 +29,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             <View
               className="w-full max-w-content shrink self-center rounded-t-card bg-background"
               style={{ paddingBottom: insets.bottom }}
+              onAccessibilityEscape={onClose}
             >
               <View className="flex-row items-center gap-3 px-5 pb-2 pt-4">
                 <Text variant="heading" role="heading" className="flex-1">
@@ -42,17 +37,12 @@ export function Sheet({ title, onClose, children }: SheetProps) {
                 </Text>
                 <IconButton icon={X} label={translateMessage('common.close')} onPress={onClose} />
               </View>
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-3 px-5 pb-5"
-              >
-                {children}
-              </ScrollView>
+              <FormScrollView>{children}</FormScrollView>
             </View>
           </View>
         </KeyboardAvoidingView>
       </ThemeScope>
-    </Modal>
+    </ModalLayer>
   );
 }
 

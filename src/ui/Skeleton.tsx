@@ -14,7 +14,12 @@ const PULSE_ANIMATION = {
 export function Skeleton({ heights = [120, 72, 72, 72] }: { heights?: number[] }) {
   return (
     <Animated.View style={useReducedMotion() ? { opacity: 0.6 } : PULSE_ANIMATION}>
-      <View role="progressbar" aria-label={translateMessage('common.loading')} className="gap-3">
+      <View
+        accessible
+        role="progressbar"
+        aria-label={translateMessage('common.loading')}
+        className="gap-3"
+      >
         {heights.map((height, index) => (
           <View key={index} className="rounded-card bg-border" style={{ height }} />
         ))}

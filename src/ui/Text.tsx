@@ -29,6 +29,16 @@ const textVariants = cva('', {
   },
 });
 
+/** As in the platforms' own type scales, the larger styles grow less than body text does. */
+const MAX_FONT_SCALES: Partial<Record<NonNullable<TextProps['variant']>, number>> = {
+  display: 1.25,
+  amountHero: 1.25,
+  title: 1.5,
+  amountLarge: 1.5,
+  heading: 1.7,
+  amount: 1.7,
+};
+
 export type TextProps = NativeTextProps & VariantProps<typeof textVariants>;
 export type TextTone = NonNullable<TextProps['tone']>;
 
@@ -37,7 +47,7 @@ export function Text({ variant = 'body', tone, className, ...props }: TextProps)
   const defaultTone = variant === 'secondary' ? 'secondary' : 'default';
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant ?? 'body'] ?? 2}
       className={textVariants({ variant, tone: tone ?? defaultTone, className })}
       {...props}
     />

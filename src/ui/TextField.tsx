@@ -1,20 +1,22 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type Ref, useState } from 'react';
+import { type Ref, use, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { IconButton } from './Button';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { FieldFocusContext } from './FormScrollView';
 
 import { translateMessage } from '@/i18n/translate';
-import { useThemeColors } from '@/theme/ThemeScope';
-
+import { useThemeColors, useThemeName } from '@/theme/ThemeScope';
 
 export type TextFieldProps = TextInputProps &
   Omit<FieldFrameProps, 'children'> & { ref?: Ref<TextInput> };
 
 export function TextField({ label, hint, error, secureTextEntry, ...inputProps }: TextFieldProps) {
   const colors = useThemeColors();
+  const isDark = useThemeName() === 'dark';
+  const recordFocus = use(FieldFocusContext);
   const [isRevealed, setIsRevealed] = useState(false);
   const border = error ? 'border-danger' : 'border-input-border focus:border-primary';
   return (
@@ -23,11 +25,18 @@ export function TextField({ label, hint, error, secureTextEntry, ...inputProps }
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={2}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.textSecondary}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // A revealed password would otherwise be capitalised and corrected.
+          {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          className={`rounded-field border bg-surface py-3 pl-4 font-regular text-row text-text ${border} ${inputProps.multiline ? 'min-h-32' : 'min-h-14'} ${secureTextEntry ? 'pr-14' : 'pr-4'}`}
+          className={`rounded-field border bg-surface py-3 pl-4 font-regular text-text ${border} ${inputProps.multiline ? 'min-h-32 text-row' : 'min-h-14 text-field'} ${secureTextEntry ? 'pr-14' : 'pr-4'}`}
           {...inputProps}
+          onFocus={(event) => {
+            recordFocus?.(event.target);
+            inputProps.onFocus?.(event);
+          }}
         />
         {secureTextEntry && (
           <View className="absolute right-1">
