@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType, ReactNode } from 'react';
 
+import { ErrorBoundary } from './ErrorBoundary';
 import { StatusBanner } from './StatusBanner';
 import { FEATURES } from './features';
 
@@ -15,7 +16,6 @@ import type {
 import { useThemeColors, useThemeName } from '@/theme/ThemeScope';
 import { ScreenChromeContext } from '@/ui/Screen';
 import { ToastHost } from '@/ui/Toast';
-
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -47,7 +47,11 @@ export function RoleNavigator({ role, initialRouteName, extraScreens }: RoleNavi
             onBack: isFirst ? undefined : navigation.goBack,
             banner: <StatusBanner />,
           };
-          return <ScreenChromeContext value={chrome}>{children}</ScreenChromeContext>;
+          return (
+            <ScreenChromeContext value={chrome}>
+              <ErrorBoundary>{children}</ErrorBoundary>
+            </ScreenChromeContext>
+          );
         }}
       >
         {Object.entries(screens).map(([name, component]) => (

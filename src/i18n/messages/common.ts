@@ -23,6 +23,8 @@ export const commonMessages = {
   'common.deleteDigit': 'Delete last number',
   'common.digitProgress': '{typed} of {total} numbers typed',
   'common.loadFailed': 'That didn’t load',
+  'common.failure.title': 'Something went wrong',
+  'common.failure.message': 'This page couldn’t open. Everything you’ve saved is safe.',
   'common.offlineTitle': 'You’re offline',
   'common.offlineMessage': 'This will load as soon as you’re back online.',
   'common.offlineBanner': 'Offline – changes will sync',
