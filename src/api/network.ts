@@ -11,9 +11,11 @@ export function observeDeviceState(): void {
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state !== 'background'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      setFocused(state !== 'background');
+      // iOS reports no connectivity change that happened while the app was suspended.
+      if (state === 'active') void NetInfo.refresh();
+    });
     return () => subscription.remove();
   });
 }

@@ -8,9 +8,10 @@ import { devicePrinting } from './printing';
 import { devicePushNotifications } from './pushNotifications';
 import { deviceReminders } from './reminders';
 import { deviceSecureStorage } from './secureStorage';
-import { deviceSharing } from './sharing';
+import { deleteSharedFiles, deviceSharing } from './sharing';
 
 export function createDeviceServices(apiUrl: string): AppServices {
+  deleteSharedFiles();
   return {
     apiUrl,
     deviceName: Constants.deviceName || 'Phone',
