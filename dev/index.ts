@@ -8,7 +8,6 @@ import { createBrowserServices } from './standIns/browserServices';
 import { createApp } from '@/App';
 import type { AppServices } from '@/services/appServices';
 
-
 /** The dev API listens on the host that serves the bundle, one port higher. */
 function deriveApiUrl(bundleHost: string): string {
   const { hostname, port } = new URL(`http://${bundleHost}`);
@@ -24,7 +23,16 @@ function createDevServices(): AppServices {
     // eslint-disable-next-line @typescript-eslint/no-require-imports
     require('@/services/deviceServices') as typeof import('@/services/deviceServices');
   const apiUrl = deriveApiUrl(Constants.expoConfig?.hostUri ?? '');
-  return { ...createDeviceServices(apiUrl), billing: createFakeBilling() };
+  const services = createDeviceServices(apiUrl);
+  return {
+    ...services,
+    // Expo Go has no store module, and on Android it throws when asked for a push token.
+    billing: createFakeBilling(),
+    pushNotifications: {
+      ...services.pushNotifications,
+      getToken: async () => `${Platform.OS}:${Constants.sessionId}`,
+    },
+  };
 }
 
 registerRootComponent(createApp(createDevServices()));

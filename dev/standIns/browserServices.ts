@@ -1,3 +1,4 @@
+import './switch.css';
 
 import { createFakeBilling } from './billing';
 import { browserDatePicker } from './datePicker';
