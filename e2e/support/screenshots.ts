@@ -2,14 +2,23 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { API_PORT } from './environment';
+import { emulateFontScale } from './largeText';
 
 const PHONE = { width: 390, height: 844 };
+const NO_INSETS = { top: 0, bottom: 0 };
+const DEFAULT_VARIANT = {
+  colorScheme: 'light',
+  viewport: PHONE,
+  insets: { top: 47, bottom: 34 },
+  fontScale: 1,
+};
 const VARIANTS = [
-  { suffix: 'light', colorScheme: 'light', viewport: PHONE },
-  { suffix: 'dark', colorScheme: 'dark', viewport: PHONE },
-  { suffix: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 640 } },
-  { suffix: 'tablet', colorScheme: 'light', viewport: { width: 820, height: 1180 } },
-];
+  { suffix: 'light' },
+  { suffix: 'large-text', fontScale: 2 },
+  { suffix: 'dark', colorScheme: 'dark' },
+  { suffix: 'narrow', viewport: { width: 320, height: 640 }, insets: { top: 20, bottom: 0 } },
+  { suffix: 'tablet', viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
+].map((variant) => ({ ...DEFAULT_VARIANT, ...variant }));
 const LAYOUT_DELAY_MILLISECONDS = 250;
 const MIN_TARGET_SIZE = 48;
 
@@ -18,14 +27,21 @@ const MIN_TARGET_SIZE = 48;
  * every variant; e2e/accessibility.spec.ts runs the same tours and audits it instead.
  */
 export async function captureScreen(page, name: string) {
+  await expect(page.getByTestId('failure-screen')).toHaveCount(0);
   if (test.info().project.name !== 'screenshots') return auditScreen(page, name);
-  for (const { suffix, colorScheme, viewport } of VARIANTS) {
+  const session = await page.context().newCDPSession(page);
+  const setInsets = (insets) => session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  for (const { suffix, colorScheme, viewport, insets, fontScale } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
+    await setInsets(insets);
+    const fontReset = fontScale > 1 && (await page.evaluateHandle(emulateFontScale, fontScale));
     await page.waitForTimeout(LAYOUT_DELAY_MILLISECONDS);
     await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
+    if (fontReset) await fontReset.evaluate((resetFontScale) => resetFontScale());
   }
   await page.setViewportSize(PHONE);
+  await setInsets(NO_INSETS);
 }
 
 async function auditScreen(page, name: string) {
