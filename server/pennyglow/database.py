@@ -63,8 +63,15 @@ class Base(DeclarativeBase):
 db = SQLAlchemy(
     metadata=Base.metadata,
     session_options={"expire_on_commit": False},
-    # Bound parameters can hold a child's text, which must not reach a log through an exception.
-    engine_options={"hide_parameters": True, "pool_size": 10, "pool_pre_ping": True},
+    engine_options={
+        # Bound parameters can hold a child's text, which must not reach a log in an exception.
+        "hide_parameters": True,
+        # An overflow connection is closed after one request, together with its prepared statements.
+        "pool_size": 20,
+        "max_overflow": 0,
+        "pool_use_lifo": True,
+        "pool_pre_ping": True,
+    },
 )
 
 

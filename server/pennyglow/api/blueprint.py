@@ -46,7 +46,9 @@ class FeatureBlueprint(APIBlueprint):
 
         return decorate_view
 
-    def output(self, schema: Any, status_code: int = 200, *args: Any, **options: Any) -> Any:
+    def output(
+        self, schema: Any, status_code: int = 200, *args: Any, **options: Any
+    ) -> Callable[[View], View]:
         """APIFlask's decorator, with a model encoded by pydantic, which is faster than jsonify."""
         add_output = super().output(schema, status_code, *args, **options)
 
