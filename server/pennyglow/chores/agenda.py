@@ -2,13 +2,10 @@
 
 import uuid
 from datetime import date, timedelta
-from functools import cache
 
-from sqlalchemy import Select, bindparam, select, union
-from sqlalchemy.orm import aliased
-
-from pennyglow.chores.models import Chore, Completion, CompletionState, Recurrence
+from pennyglow.chores.models import Recurrence
 from pennyglow.chores.occurrences import RETRY_WINDOW, build_occurrence, build_open_occurrence
+from pennyglow.chores.rows import ChoreRow, CompletionRow, fetch_chore_rows
 from pennyglow.chores.schedule import list_due_child_ids
 from pennyglow.chores.schemas import (
     ChoreAgenda,
@@ -18,8 +15,6 @@ from pennyglow.chores.schemas import (
     OccurrenceState,
     UpcomingChore,
 )
-from pennyglow.clock import get_current_time
-from pennyglow.database import db
 from pennyglow.families.models import Child, Family
 
 UPCOMING_DAY_COUNT = 14
@@ -28,14 +23,12 @@ DONE_STATES = (OccurrenceState.PENDING, OccurrenceState.APPROVED)
 UNSETTLED_STATES = (OccurrenceState.PENDING, OccurrenceState.REJECTED)
 UNDONE_STATES = (OccurrenceState.OPEN, OccurrenceState.REJECTED)
 
-CompletionsByChore = dict[Chore, list[Completion]]
-
 
 def build_chore_agenda(child: Child) -> ChoreAgenda:
     today = child.family.today
     upcoming_days = [today + timedelta(offset + 1) for offset in range(UPCOMING_DAY_COUNT)]
     agenda = ChoreAgenda(occurrences=[], upcoming=[])
-    for chore, completions in _load_chores(child.family_id, RETRY_WINDOW).items():
+    for chore, completions in fetch_chore_rows(child.family_id, today, RETRY_WINDOW):
         occurrences = _list_occurrences(chore, completions, child.id, today)
         agenda.occurrences += [
             occurrence
@@ -55,12 +48,12 @@ def build_chore_agenda(child: Child) -> ChoreAgenda:
 def count_chore_progress(family: Family) -> dict[uuid.UUID, ChoreProgress]:
     """Count today's chores of each child. A pending one is done; a sibling's is not counted."""
     today = family.today
-    chores = _load_chores(family.id, RETRY_WINDOW)
+    chores = fetch_chore_rows(family.id, today, RETRY_WINDOW)
     progress_by_child_id = {}
     for child in family.children:
         states = [
             occurrence.state
-            for chore, completions in chores.items()
+            for chore, completions in chores
             for occurrence in _list_occurrences(chore, completions, child.id, today)
             if occurrence.date == today and occurrence.state is not OccurrenceState.TAKEN
         ]
@@ -74,9 +67,9 @@ def list_markable_occurrences(child: Child) -> list[ChoreOccurrence]:
     """List the occurrences of the days on which a parent can mark a chore done."""
     today = child.family.today
     days = [today - timedelta(offset) for offset in range(MARK_DONE_DAY_COUNT + 1)]
-    chores = _load_chores(child.family_id, timedelta(MARK_DONE_DAY_COUNT + 2))
+    chores = fetch_chore_rows(child.family_id, days[-1], timedelta(MARK_DONE_DAY_COUNT + 2))
     occurrences = []
-    for chore, completions in chores.items():
+    for chore, completions in chores:
         for day in days:
             is_assigned = _is_assigned(chore, child.id, day)
             occurrence = build_occurrence(chore, completions, child.id, day)
@@ -87,12 +80,12 @@ def list_markable_occurrences(child: Child) -> list[ChoreOccurrence]:
     return occurrences
 
 
-def _is_assigned(chore: Chore, child_id: uuid.UUID, day: date) -> bool:
+def _is_assigned(chore: ChoreRow, child_id: uuid.UUID, day: date) -> bool:
     return chore.is_active and child_id in list_due_child_ids(chore, day)
 
 
 def _list_occurrences(
-    chore: Chore, completions: list[Completion], child_id: uuid.UUID, today: date
+    chore: ChoreRow, completions: list[CompletionRow], child_id: uuid.UUID, today: date
 ) -> list[ChoreOccurrence]:
     """List today's occurrence and those of the child's own completions, one for each date."""
     days = {completion.date for completion in completions if completion.child_id == child_id}
@@ -100,39 +93,3 @@ def _list_occurrences(
         days.add(today)
     occurrences = (build_occurrence(chore, completions, child_id, day) for day in sorted(days))
     return list({occurrence.date: occurrence for occurrence in occurrences}.values())
-
-
-def _load_chores(family_id: uuid.UUID, max_decision_age: timedelta) -> CompletionsByChore:
-    decided_after = get_current_time() - max_decision_age
-    parameters = {"family_id": family_id, "decided_after": decided_after}
-    chores: CompletionsByChore = {}
-    for chore, completion in db.session.execute(_build_chore_query(), parameters):
-        chores.setdefault(chore, []).extend([completion] if completion else [])
-    return chores
-
-
-@cache
-def _build_chore_query() -> Select[Chore, Completion]:
-    """Active chores, with completions that are pending, recent or end a once-only chore."""
-    is_active = (Chore.family_id == bindparam("family_id")) & Chore.is_active
-    family_completions = select(Completion).where(Completion.family_id == bindparam("family_id"))
-    completions = union(
-        family_completions.where(Completion.decided_at.is_(None)),
-        family_completions.where(Completion.decided_at > bindparam("decided_after")),
-        select(Completion)
-        .join(Completion.chore)
-        .where(
-            is_active,
-            Chore.recurrence == Recurrence.ONCE,
-            Completion.date >= Chore.start_date,
-            Completion.state == CompletionState.APPROVED,
-        ),
-    ).cte()
-    chore_ids = union(select(Chore.id).where(is_active), select(completions.c.chore_id))
-    completion = aliased(Completion, completions)
-    return (
-        select(Chore, completion)
-        .outerjoin(completion, completion.chore_id == Chore.id)
-        .where(Chore.id.in_(chore_ids))
-        .order_by(Chore.created_at, Chore.id)
-    )

@@ -3,7 +3,7 @@
 import uuid
 from datetime import date, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import and_, bindparam, case, func, select
 
 from pennyglow.accounts.models import Parent
 from pennyglow.api.errors import NotFoundError
@@ -27,7 +27,6 @@ from pennyglow.chores.occurrences import (
 )
 from pennyglow.chores.schedule import list_due_child_ids
 from pennyglow.chores.schemas import CompletionRequest, MarkDoneRequest
-from pennyglow.chores.service import get_chore
 from pennyglow.chores.streak_facts import report_completion_change
 from pennyglow.clock import get_current_time
 from pennyglow.database import db
@@ -36,6 +35,19 @@ from pennyglow.families.models import Child
 from pennyglow.families.service import lock_child, lock_family
 from pennyglow.media.models import PhotoContext
 from pennyglow.media.service import attach_photo, delete_photo
+
+# Every attempt at a once-only chore concerns its one occurrence, whatever the attempt's date.
+IS_ONCE = Chore.recurrence == Recurrence.ONCE
+IS_ATTEMPT = Completion.date.between(
+    case((IS_ONCE, func.least(Chore.start_date, bindparam("day"))), else_=bindparam("day")),
+    case((IS_ONCE, date.max), else_=bindparam("day")),
+)
+ATTEMPT_QUERY = (
+    select(Chore, Completion)
+    .outerjoin(Completion, and_(Completion.chore_id == Chore.id, IS_ATTEMPT))
+    .where(Chore.id == bindparam("chore_id"), Chore.family_id == bindparam("family_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 def submit_completion(child: Child, request: CompletionRequest) -> Completion:
@@ -63,7 +75,7 @@ def submit_completion(child: Child, request: CompletionRequest) -> Completion:
 
 
 def mark_chore_done(parent: Parent, child: Child, request: MarkDoneRequest) -> Completion:
-    """Record an approved completion, or approve the one that the child has submitted."""
+    """Record an approved completion, or approve the child's pending one unless it has a photo."""
     if completion := find_replayed_record(Completion, request.id, lambda c: c.child_id == child.id):
         return completion
     chore, attempts = _lock_occurrence(child, request)
@@ -74,7 +86,7 @@ def mark_chore_done(parent: Parent, child: Child, request: MarkDoneRequest) -> C
         _validate_date(chore, child, request.date)
         completion = _create_completion(chore, child, request, attempts)
         completion.is_marked_by_parent = True
-    if completion.state is CompletionState.PENDING:
+    if completion.state is CompletionState.PENDING and not completion.had_photo:
         apply_approval(parent, completion)
     return completion
 
@@ -95,15 +107,12 @@ def _lock_occurrence(child: Child, request: MarkDoneRequest) -> tuple[Chore, lis
     """Return the chore and every attempt at the requested occurrence, under the family's lock."""
     lock_family(child.family)
     lock_child(child.id)
-    chore = get_chore(child.family, request.chore_id)
-    is_once = chore.recurrence is Recurrence.ONCE
-    statement = select(Completion).where(
-        Completion.chore_id == chore.id,
-        Completion.date >= min(chore.start_date, request.date)
-        if is_once
-        else Completion.date == request.date,
-    )
-    completions = db.session.scalars(statement).all()
+    parameters = {"family_id": child.family_id, "chore_id": request.chore_id, "day": request.date}
+    rows = db.session.execute(ATTEMPT_QUERY, parameters).all()
+    if not rows:
+        raise NotFoundError(f"chore {request.chore_id} does not exist")
+    chore = rows[0][0]
+    completions = [completion for _, completion in rows if completion]
     return chore, filter_competing_completions(chore, completions, child.id, request.date)
 
 

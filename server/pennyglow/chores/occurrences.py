@@ -3,16 +3,20 @@
 import uuid
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
+from typing import TypeVar
 
-from pennyglow.chores.models import Chore, Completion, CompletionState, Recurrence, Sharing
+from pennyglow.chores.models import Completion, CompletionState, Recurrence, Sharing
+from pennyglow.chores.rows import AnyChore, ChoreRow, CompletionRow
 from pennyglow.chores.schemas import ChoreOccurrence, ChoreSummary, OccurrenceState
 
 RETRY_WINDOW = timedelta(hours=48)
 
+Attempt = TypeVar("Attempt", Completion, CompletionRow)
+
 
 def filter_competing_completions(
-    chore: Chore, completions: Sequence[Completion], child_id: uuid.UUID, day: date
-) -> list[Completion]:
+    chore: AnyChore, completions: Sequence[Attempt], child_id: uuid.UUID, day: date
+) -> list[Attempt]:
     """Return the attempts at the occurrence that child_id would complete on day."""
     is_once = chore.recurrence is Recurrence.ONCE
     return [
@@ -23,27 +27,25 @@ def filter_competing_completions(
     ]
 
 
-def find_standing_completion(
-    attempts: Sequence[Completion], child_id: uuid.UUID
-) -> Completion | None:
+def find_standing_completion(attempts: Sequence[Attempt], child_id: uuid.UUID) -> Attempt | None:
     """Return the attempt that is pending or approved, preferring that of child_id."""
     standing = [attempt for attempt in attempts if attempt.state is not CompletionState.REJECTED]
     return max(standing, key=lambda attempt: attempt.child_id == child_id, default=None)
 
 
-def find_latest_attempt(attempts: Sequence[Completion], child_id: uuid.UUID) -> Completion | None:
+def find_latest_attempt(attempts: Sequence[Attempt], child_id: uuid.UUID) -> Attempt | None:
     own_attempts = [attempt for attempt in attempts if attempt.child_id == child_id]
     return max(own_attempts, key=lambda attempt: attempt.created_at, default=None)
 
 
-def get_retry_deadline(completion: Completion) -> datetime | None:
+def get_retry_deadline(completion: Completion | CompletionRow) -> datetime | None:
     if completion.state is CompletionState.REJECTED and completion.decided_at:
         return completion.decided_at + RETRY_WINDOW
     return None
 
 
 def build_occurrence(
-    chore: Chore, completions: Sequence[Completion], child_id: uuid.UUID, day: date
+    chore: ChoreRow, completions: Sequence[CompletionRow], child_id: uuid.UUID, day: date
 ) -> ChoreOccurrence:
     """A once-only chore has one occurrence, which takes the date of its completion."""
     attempts = filter_competing_completions(chore, completions, child_id, day)
@@ -68,7 +70,7 @@ def build_occurrence(
     return occurrence
 
 
-def build_open_occurrence(chore: Chore, day: date) -> ChoreOccurrence:
+def build_open_occurrence(chore: ChoreRow, day: date) -> ChoreOccurrence:
     return ChoreOccurrence(
         chore=ChoreSummary.model_validate(chore),
         date=day,

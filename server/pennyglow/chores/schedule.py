@@ -6,11 +6,12 @@ from collections.abc import Iterable
 from datetime import date, timedelta
 
 from pennyglow.chores.models import Chore, Recurrence, Sharing
+from pennyglow.chores.rows import AnyChore
 
 CYCLE_LENGTHS = {Recurrence.WEEKLY: 7, Recurrence.FORTNIGHTLY: 14}
 
 
-def is_due(chore: Chore, day: date) -> bool:
+def is_due(chore: AnyChore, day: date) -> bool:
     """A once-only chore is due on every day; its completion is what ends it."""
     if day < chore.start_date:
         return False
@@ -25,7 +26,7 @@ def is_due(chore: Chore, day: date) -> bool:
             return day.day == _clamp_day_of_month(chore, day)
 
 
-def count_earlier_occurrences(chore: Chore, day: date) -> int:
+def count_earlier_occurrences(chore: AnyChore, day: date) -> int:
     """Count the due dates from chore.start_date up to day, a due date that is not counted."""
     start_date = chore.start_date
     elapsed_days = (day - start_date).days
@@ -44,7 +45,7 @@ def count_earlier_occurrences(chore: Chore, day: date) -> int:
             return month_count - (_clamp_day_of_month(chore, start_date) < start_date.day)
 
 
-def list_due_child_ids(chore: Chore, day: date) -> list[uuid.UUID]:
+def list_due_child_ids(chore: AnyChore, day: date) -> list[uuid.UUID]:
     if not chore.child_ids or not is_due(chore, day):
         return []
     if chore.sharing is Sharing.ROTATION:
@@ -52,7 +53,7 @@ def list_due_child_ids(chore: Chore, day: date) -> list[uuid.UUID]:
     return chore.child_ids
 
 
-def find_next_due_date(chore: Chore, first_day: date) -> date:
+def find_next_due_date(chore: AnyChore, first_day: date) -> date:
     day = max(first_day, chore.start_date)
     while not is_due(chore, day):
         day += timedelta(1)
@@ -74,5 +75,5 @@ def is_rest_day(chores: Iterable[Chore], child_id: uuid.UUID, day: date) -> bool
     )
 
 
-def _clamp_day_of_month(chore: Chore, day: date) -> int:
+def _clamp_day_of_month(chore: AnyChore, day: date) -> int:
     return min(chore.day_of_month, calendar.monthrange(day.year, day.month)[1])

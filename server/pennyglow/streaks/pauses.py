@@ -12,7 +12,7 @@ from pennyglow.families.models import Child
 from pennyglow.realtime.events import publish_change
 from pennyglow.streaks.days import close_family_days
 from pennyglow.streaks.models import StreakDay, StreakPause
-from pennyglow.streaks.recalculation import ONE_DAY, recalculate_streaks
+from pennyglow.streaks.recalculation import ONE_DAY, load_window
 from pennyglow.streaks.schemas import PauseStartDates, StreakPauseRequest
 
 MAX_BACKDATING = timedelta(days=14)
@@ -91,5 +91,5 @@ def _set_days_paused(child: Child, first_date: date, last_date: date, *, is_paus
         .returning(StreakDay.day)
     ).all()
     if changed_dates:
-        recalculate_streaks(child, min(changed_dates))
+        load_window(child.family, min(changed_dates)).recalculate_with_milestones(child)
     publish_change(child.family_id, "streaks")

@@ -1,18 +1,16 @@
 """What other features call to report a day's facts.
 
-Each function locks the family, so a caller that locks other rows must lock the family first.
+Each function needs the family's lock, so a caller that locks other rows must lock the family first.
 """
 
 from datetime import date
 
-from sqlalchemy import update
-
-from pennyglow.database import db
+from pennyglow.api.errors import NotFoundError
 from pennyglow.families.models import Child
+from pennyglow.families.service import lock_family
 from pennyglow.realtime.events import publish_change
 from pennyglow.streaks.days import close_family_days, register_schedule_source
-from pennyglow.streaks.models import StreakDay
-from pennyglow.streaks.recalculation import recalculate_streaks
+from pennyglow.streaks.recalculation import load_window
 
 __all__ = ["close_days", "record_chore_facts", "record_memory_entry", "register_schedule_source"]
 
@@ -23,17 +21,24 @@ def close_days(child: Child) -> None:
 
 
 def record_chore_facts(child: Child, day: date, *, approved_count: int, pending_count: int) -> None:
-    """Store the totals of child's approved and pending completions dated day."""
+    """Store the totals of child's completions dated day. The caller holds the family's lock."""
     _record_facts(child, day, approved_count=approved_count, pending_count=pending_count)
 
 
 def record_memory_entry(child: Child, day: date) -> None:
     """Make day active. Deleting the entry later does not reverse this."""
+    lock_family(child.family)
     _record_facts(child, day, has_memory_entry=True)
 
 
 def _record_facts(child: Child, day: date, **facts: int) -> None:
-    close_family_days(child.family, [day])
-    db.session.execute(update(StreakDay).filter_by(child_id=child.id, day=day).values(facts))
-    recalculate_streaks(child, day)
+    window = load_window(child.family, day)
+    if not window.is_current(child.family.today):
+        close_family_days(child.family, [day])
+        window = load_window(child.family, day)
+    if child.id not in window.days_by_child_id:
+        raise NotFoundError(f"child {child.id} does not exist")
+    for name, value in facts.items():
+        setattr(window.days_by_child_id[child.id][day], name, value)
+    window.recalculate_with_milestones(child)
     publish_change(child.family_id, "streaks")

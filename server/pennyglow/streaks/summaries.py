@@ -8,10 +8,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 from itertools import pairwise
+from typing import NamedTuple
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import bindparam, func, select
 
-from pennyglow.database import db
+from pennyglow.database import db, fetch_rows, is_in_array
 from pennyglow.families.models import Child, Family
 from pennyglow.streaks.days import close_family_days, list_dates
 from pennyglow.streaks.models import FamilyStreakDay, StreakDay
@@ -36,7 +37,35 @@ from pennyglow.streaks.schemas import (
 # The past week, and the day before it, which holds the length that a reset ended.
 SUMMARY_WINDOW = timedelta(days=8)
 
-RecentDay = Row[uuid.UUID, date, StreakState, bool, int]
+STATE_COLUMNS = StreakDay.__table__.c["status", "length", "best_length", "shield_count"]
+RECENT_DAY_QUERY = (
+    select(
+        StreakDay.child_id,
+        StreakDay.day,
+        StreakDay.is_paused,
+        FamilyStreakDay.length.label("family_length"),
+        *STATE_COLUMNS,
+    )
+    .join(FamilyStreakDay, FamilyStreakDay.day == StreakDay.day)
+    .where(
+        is_in_array(StreakDay.child_id, "child_ids"),
+        StreakDay.day >= bindparam("first_date"),
+        FamilyStreakDay.family_id == bindparam("family_id"),
+        FamilyStreakDay.day >= bindparam("first_date"),
+    )
+    .order_by(StreakDay.day)
+)
+
+
+class RecentDay(NamedTuple):
+    child_id: uuid.UUID
+    day: date
+    is_paused: bool
+    family_length: int
+    status: DayStatus
+    length: int
+    best_length: int
+    shield_count: int
 
 
 @dataclass(frozen=True)
@@ -85,37 +114,31 @@ def get_streak_details(child: Child, month: date | None) -> StreakDetails:
 def _load_summaries(family: Family, children: Sequence[Child]) -> dict[uuid.UUID, StreakSummary]:
     today = family.today
     child_ids = [child.id for child in children]
-    statement = (
-        select(
-            StreakDay.child_id,
-            StreakDay.day,
-            StreakDay.state,
-            StreakDay.is_paused,
-            FamilyStreakDay.length,
-        )
-        .join(FamilyStreakDay, FamilyStreakDay.day == StreakDay.day)
-        .where(
-            StreakDay.child_id.in_(child_ids),
-            StreakDay.day >= today - SUMMARY_WINDOW,
-            FamilyStreakDay.family_id == family.id,
-            FamilyStreakDay.day >= today - SUMMARY_WINDOW,
-        )
-        .order_by(StreakDay.day)
-    )
-    rows = db.session.execute(statement).all()
+    rows = _fetch_recent_days(family, child_ids, today)
     if sum(row.day == today for row in rows) < len(child_ids):
         close_family_days(family)
-        rows = db.session.execute(statement).all()
+        rows = _fetch_recent_days(family, child_ids, today)
     return {
         child_id: _summarize_days([row for row in rows if row.child_id == child_id], today)
         for child_id in child_ids
     }
 
 
+def _fetch_recent_days(family: Family, child_ids: list[uuid.UUID], today: date) -> list[RecentDay]:
+    first_date = today - SUMMARY_WINDOW
+    rows = fetch_rows(
+        RECENT_DAY_QUERY, family_id=family.id, child_ids=child_ids, first_date=first_date
+    )
+    return [RecentDay(*row) for row in rows]
+
+
 def _summarize_days(rows: Sequence[RecentDay], today: date) -> StreakSummary:
     # The last row is dated after today if the family has moved to an earlier time zone.
-    _, _, state, _, family_length = rows[-1]
-    statuses = {row.day: _get_visible_status(row.state) for row in rows if row.day <= today}
+    last_row = rows[-1]
+    state = StreakState(
+        last_row.status, last_row.length, last_row.best_length, last_row.shield_count
+    )
+    statuses = {row.day: _get_visible_status(row) for row in rows if row.day <= today}
     monday = today - timedelta(days=today.weekday())
     return StreakSummary(
         today=today,
@@ -131,11 +154,11 @@ def _summarize_days(rows: Sequence[RecentDay], today: date) -> StreakSummary:
             for day in list_dates(monday, monday + timedelta(days=6))
         ],
         notice=_find_notice(rows),
-        family_length=family_length,
+        family_length=last_row.family_length,
     )
 
 
-def _get_visible_status(state: StreakState) -> DayStatus:
+def _get_visible_status(state: StreakState | RecentDay) -> DayStatus:
     """A day before the child's first active day is not shown as missed."""
     is_before_start = state.best_length == 0 and state.status is DayStatus.MISSED
     return DayStatus.OPEN if is_before_start else state.status
@@ -143,7 +166,7 @@ def _get_visible_status(state: StreakState) -> DayStatus:
 
 def _find_notice(rows: Sequence[RecentDay]) -> StreakNotice | None:
     for row, previous_row in pairwise(reversed(rows)):
-        status, previous_length = row.state.status, previous_row.state.length
+        status, previous_length = row.status, previous_row.length
         if status is DayStatus.ACTIVE:
             return None
         if status is DayStatus.SHIELDED:

@@ -105,6 +105,18 @@ def test_retry_replaces_the_rejection(child_client, parent_client, child):
     assert list_occurrences(child_client) == [("2027-01-11", "pending")]
 
 
+def test_approved_retry_keeps_the_rejection_unlisted_on_the_next_day(
+    child_client, parent_client, child, set_time
+):
+    chore = create_chore(child)
+    reject_completion(parent_client, submit_completion(child_client, chore).json["id"])
+    approve_completion(parent_client, submit_completion(child_client, chore).json["id"])
+
+    set_time("2027-01-12 08:00")
+
+    assert list_occurrences(child_client) == [("2027-01-12", "open")]
+
+
 def test_once_only_chore_stays_listed_until_done(child_client, child, set_time):
     create_chore(child, recurrence="once")
 

@@ -14,7 +14,7 @@ from tests.factories.chores import (
 )
 from tests.factories.families import create_child, create_family, lapse_family
 from tests.factories.media import create_photo, list_media_files
-from tests.support import ApiClient, create_id, run_concurrently, run_due_jobs
+from tests.support import ApiClient, create_id, record_statements, run_concurrently, run_due_jobs
 
 
 def count_completions():
@@ -224,3 +224,15 @@ def test_deleted_chore_cannot_be_retried(child_client, parent_client, child):
     parent_client.delete(f"/chores/{chore.id}")
 
     assert submit_completion(child_client, chore).json["code"] == "chore_archived"
+
+
+@pytest.mark.parametrize("sibling_count", [0, 3])
+def test_submission_statement_count(child_client, family, child, sibling_count):
+    for _ in range(sibling_count):
+        create_child(family)
+    chore = create_chore(child)
+
+    with record_statements() as statements:
+        submit_completion(child_client, chore)
+
+    assert len(statements) == 10

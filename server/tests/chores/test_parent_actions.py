@@ -11,6 +11,7 @@ from tests.factories.chores import (
     submit_completion,
     undo_decision,
 )
+from tests.factories.media import create_photo
 from tests.support import create_id
 
 
@@ -23,6 +24,15 @@ def test_marking_done_needs_no_photo_and_adds_tokens(parent_client, child):
     mark_chore_done(parent_client, child, create_chore(child, is_photo_required=True))
 
     assert child.tokens == 20
+
+
+def test_marking_done_leaves_a_pending_photo_for_the_queue(parent_client, child_client, child):
+    chore = create_chore(child)
+    submit_completion(child_client, chore, photoId=str(create_photo(child).id))
+
+    response = mark_chore_done(parent_client, child, chore)
+
+    assert (response.json["state"], child.tokens) == ("pending", 0)
 
 
 @pytest.mark.parametrize(

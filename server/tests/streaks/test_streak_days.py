@@ -2,6 +2,7 @@ import pytest
 
 from pennyglow.streaks.maintenance import close_ended_streak_days
 from pennyglow.streaks.models import StreakDay
+from pennyglow.streaks.rules import DayStatus
 from tests.factories.chores import (
     approve_completion,
     create_chore,
@@ -13,7 +14,7 @@ from tests.factories.families import create_child, create_family, lapse_family
 from tests.factories.memories import post_memory
 from tests.factories.streaks import create_streak
 from tests.streaks.support import read_length_and_shields, read_summary
-from tests.support import create_id, dump_database, run_concurrently
+from tests.support import create_id, dump_database, record_statements, run_concurrently
 
 WEEKDAYS_ONLY = {"recurrence": "weekly", "weekdays": [0, 1, 2, 3, 4]}
 
@@ -140,6 +141,32 @@ def test_periodic_job_closes_only_families_whose_date_changed(child, set_time):
         2,
         1,
     ]
+
+
+def test_periodic_job_applies_the_schedule_of_each_family(child, set_time):
+    resting_child = create_child(create_family())
+    create_chore(child)
+    create_chore(resting_child, recurrence="weekly", weekdays=[0])
+    for owner in (child, resting_child):
+        create_streak(owner, 2)
+    set_time("2027-01-13 00:05")
+
+    close_ended_streak_days()
+
+    tuesday_statuses = [read_summary(owner).week[1].status for owner in (child, resting_child)]
+    assert tuesday_statuses == [DayStatus.SHIELDED, DayStatus.EXEMPT]
+
+
+@pytest.mark.parametrize("family_count", [2, 5])
+def test_periodic_job_statement_count(set_time, family_count):
+    for _ in range(family_count):
+        create_streak(create_child(create_family()), 1)
+    set_time("2027-01-12 00:05")
+
+    with record_statements() as statements:
+        close_ended_streak_days()
+
+    assert len(statements) == 13
 
 
 def test_simultaneous_first_reads_of_a_date_use_one_shield(child, child_client, set_time):

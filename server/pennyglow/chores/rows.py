@@ -1,0 +1,121 @@
+"""A family's chores and recent completions as tuples, which load faster than ORM objects."""
+
+import datetime as dt
+import uuid
+from functools import cache
+from typing import Any, NamedTuple
+
+from sqlalchemy import Select, bindparam, or_, select, union, union_all
+
+from pennyglow.chores.models import (
+    Chore,
+    ChoreIcon,
+    Completion,
+    CompletionState,
+    Recurrence,
+    Sharing,
+    TimeOfDay,
+)
+from pennyglow.clock import get_current_time
+from pennyglow.database import fetch_rows
+
+
+class ChoreRow(NamedTuple):
+    """Each field is the attribute of Chore with that name."""
+
+    id: uuid.UUID
+    title: str
+    icon: ChoreIcon
+    tokens: int
+    recurrence: Recurrence
+    weekdays: list[int]
+    day_of_month: int
+    cycle_start_date: dt.date
+    start_date: dt.date
+    sharing: Sharing
+    time_of_day: TimeOfDay
+    is_photo_required: bool
+    is_active: bool
+    archived_on: dt.date | None
+    child_ids: list[uuid.UUID]
+
+
+class CompletionRow(NamedTuple):
+    """Each field is the attribute of Completion with that name."""
+
+    id: uuid.UUID
+    child_id: uuid.UUID
+    date: dt.date
+    title: str
+    tokens: int
+    photo_id: uuid.UUID | None
+    state: CompletionState
+    note: str | None
+    decided_at: dt.datetime | None
+    created_at: dt.datetime
+
+
+AnyChore = Chore | ChoreRow
+ChoreWithCompletions = tuple[ChoreRow, list[CompletionRow]]
+
+
+def fetch_chore_rows(
+    family_id: uuid.UUID, first_date: dt.date, max_decision_age: dt.timedelta
+) -> list[ChoreWithCompletions]:
+    """Return active chores and those with a pending or recent completion, in one statement.
+
+    An approved completion dated before first_date is included only if it could end a once-only
+    chore or supersede a rejection.
+    """
+    rows = fetch_rows(
+        _build_query(),
+        family_id=family_id,
+        first_date=first_date,
+        decided_after=get_current_time() - max_decision_age,
+    )
+    chore_field_count = len(ChoreRow._fields)
+    chores: list[ChoreWithCompletions] = []
+    for row in rows:
+        if not chores or chores[-1][0].id != row[0]:
+            chores.append((ChoreRow._make(row[:chore_field_count]), []))
+        if row[chore_field_count] is not None:
+            chores[-1][1].append(CompletionRow._make(row[chore_field_count:]))
+    return chores
+
+
+@cache
+def _build_query() -> Select[*tuple[Any, ...]]:
+    all_completions = select(
+        Completion.chore_id, *(getattr(Completion, name) for name in CompletionRow._fields)
+    )
+    family_completions = all_completions.where(Completion.family_id == bindparam("family_id"))
+    recent = union_all(
+        family_completions.where(Completion.decided_at.is_(None)),
+        family_completions.where(Completion.decided_at > bindparam("decided_after")),
+    ).cte("recent")
+    rejected_chore_ids = select(recent.c.chore_id).where(recent.c.state == CompletionState.REJECTED)
+    is_active = (Chore.family_id == bindparam("family_id")) & Chore.is_active
+    relevant = union(
+        select(recent).where(
+            or_(
+                recent.c.state != CompletionState.APPROVED,
+                recent.c.date >= bindparam("first_date"),
+                recent.c.chore_id.in_(rejected_chore_ids.correlate(None)),
+            )
+        ),
+        all_completions.join(Completion.chore).where(
+            is_active,
+            Chore.recurrence == Recurrence.ONCE,
+            Completion.date >= Chore.start_date,
+            Completion.state == CompletionState.APPROVED,
+        ),
+    ).cte("relevant")
+    chore_ids = union(select(Chore.id).where(is_active), select(relevant.c.chore_id))
+    return (
+        select(
+            *(getattr(Chore, name) for name in ChoreRow._fields), *relevant.c[CompletionRow._fields]
+        )
+        .outerjoin(relevant, relevant.c.chore_id == Chore.id)
+        .where(Chore.id.in_(chore_ids))
+        .order_by(Chore.created_at, Chore.id)
+    )
