@@ -49,10 +49,15 @@ function Pairing({ child }: { child: Child }) {
     else navigation.goBack();
   });
 
-  // The parent's profile locks first, because the child holds the phone from the PIN screen on.
-  function sharePhone(code: string): void {
-    setPairingHandover({ child, code });
-    void profileStore.activateProfile(null);
+  // The code is renewed, since the one on screen may have expired. The parent's profile then locks,
+  // because the child holds the phone from the PIN screen on.
+  function sharePhone(): void {
+    createCode(child.id, {
+      onSuccess: ({ code }) => {
+        setPairingHandover({ child, code });
+        void profileStore.activateProfile(null);
+      },
+    });
   }
 
   const refetch = () => createCode(child.id);
@@ -70,7 +75,7 @@ function Pairing({ child }: { child: Child }) {
                 leading={<IconCircle icon={Smartphone} />}
                 title={translateMessage('pairing.sharePhone')}
                 subtitle={translateMessage('pairing.sharePhoneDetail', { name })}
-                onPress={() => sharePhone(loadedPairing.code)}
+                onPress={sharePhone}
               />
             </Card>
             <Button variant="link" label={translateMessage('pairing.newCode')} onPress={refetch} />

@@ -57,8 +57,8 @@ export function ProfilePicker({ profiles }: { profiles: Profile[] }) {
               ) : (
                 <IconCircle icon={Lock} size={88} />
               )}
-              <View>
-                <Text variant="heading" className="text-center">
+              <View className="self-stretch">
+                <Text variant="rowTitle" className="text-center">
                   {profile.name}
                 </Text>
                 {profile.role === 'parent' && (
