@@ -1,6 +1,7 @@
 """Re-encodes an upload as upright JPEG files that carry no metadata."""
 
 import io
+import struct
 import threading
 from dataclasses import dataclass
 
@@ -49,14 +50,15 @@ def _encode_variants(content: bytes, encoding: Encoding) -> dict[ImageVariant, b
     """Return a refusal instead of raising it, since gevent logs what its thread pool raises."""
     try:
         image = _decode_image(content, encoding.max_edge_pixels)
+        return {
+            ImageVariant.FULL: _encode_jpeg(image, encoding),
+            ImageVariant.THUMBNAIL: _encode_jpeg(image, THUMBNAIL_ENCODING),
+        }
     except Image.DecompressionBombError:
         return ImageTooLargeError(f"image exceeds {MAX_PIXEL_COUNT} pixels")
-    except (OSError, SyntaxError, ValueError):
+    # Pillow reports a damaged Exif block with whichever error its parser meets first.
+    except (OSError, SyntaxError, ValueError, LookupError, TypeError, struct.error):
         return InvalidImageError("file is not a complete JPEG or PNG image")
-    return {
-        ImageVariant.FULL: _encode_jpeg(image, encoding),
-        ImageVariant.THUMBNAIL: _encode_jpeg(image, THUMBNAIL_ENCODING),
-    }
 
 
 def _decode_image(content: bytes, max_edge_pixels: int) -> Image.Image:

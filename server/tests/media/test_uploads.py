@@ -7,7 +7,8 @@ import zlib
 import pytest
 from PIL import ExifTags, Image, ImageFile
 
-from pennyglow.media.images import MAX_FILE_BYTES
+from pennyglow.media.errors import InvalidImageError
+from pennyglow.media.images import MAX_FILE_BYTES, PHOTO_ENCODING, convert_image
 from pennyglow.media.service import MAX_UNATTACHED_PHOTO_COUNT
 from tests.factories.families import create_child, lapse_family
 from tests.factories.media import create_photo, encode_image, list_media_files
@@ -112,14 +113,43 @@ def test_encoding_variant_is_converted(convert_upload, options):
 
 @pytest.mark.parametrize(
     "content",
-    [b"", b"plain text", b"<svg/>", encode_image(image_format="GIF"), encode_image()[:-20]],
-    ids=["empty", "text", "svg", "gif", "truncated"],
+    [
+        b"",
+        b"plain text",
+        b"<svg/>",
+        encode_image(image_format="GIF"),
+        encode_image()[:-20],
+        encode_image((1, 5000)),
+    ],
+    ids=["empty", "text", "svg", "gif", "truncated", "one pixel wide"],
 )
 def test_file_that_is_not_a_photo_is_refused(child_client, settings, content):
     response = upload_image(child_client, content)
 
     assert response.json["code"] == "invalid_image"
     assert list_media_files(settings) == []
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning")
+def test_damaged_exif_is_converted_or_refused_without_a_server_error():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    content = encode_image((40, 30), exif=exif)
+    start_index = content.index(b"Exif")
+    outcomes = set()
+
+    for index in range(start_index, start_index + len(exif.tobytes())):
+        for value in (0, 3, 90):
+            try:
+                convert_image(
+                    content[:index] + bytes([value]) + content[index + 1 :], PHOTO_ENCODING
+                )
+                outcomes.add("converted")
+            except InvalidImageError:
+                outcomes.add("refused")
+
+    assert outcomes == {"converted", "refused"}
 
 
 def test_request_without_file_is_refused(child_client):
