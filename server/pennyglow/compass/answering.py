@@ -30,11 +30,12 @@ class ClassificationFailedError(Exception):
 
 def answer_message(child: Child, event: CompassSendEvent) -> CompassReplyEvent:
     """Answer event. Repeating its id stores nothing twice and creates no second alert."""
-    conversation = conversations.find_open_conversation(child.id)
+    conversation = conversations.find_conversation(child.id, event.previous_message_id)
     turns = [Turn(turn.sender, turn.text) for turn in event.recent_turns]
-    is_replay = db.session.get(CompassMessage, event.id) is not None
-    if conversation and not turns and not is_replay:
-        turns = conversations.list_stored_turns(conversation)
+    replayed_message = db.session.get(CompassMessage, event.id)
+    is_replay = replayed_message is not None
+    if conversation and not turns:
+        turns = conversations.list_stored_turns(conversation, before_message=replayed_message)
 
     classification = classify_text(event.text, turns)
     if classification and classification.risk_level is not RiskLevel.URGENT and not is_replay:
@@ -90,7 +91,7 @@ def _create_message(
     classification: Classification | None,
     may_store_plaintext: bool,
 ) -> CompassMessage:
-    conversation = conversations.continue_conversation(child.id)
+    conversation = conversations.continue_conversation(child.id, event.previous_message_id)
     message = CompassMessage(
         id=event.id,
         child_id=child.id,
@@ -128,8 +129,11 @@ def _record_answer(
     if was_pending and classification:
         _apply_classification(child, message, classification, draft)
     reply = draft
-    if classification and classification.category and message.risk_level is RiskLevel.URGENT:
-        reply = _create_reply_for_alert(message, classification.category)
+    if message.risk_level is RiskLevel.URGENT:
+        # A replay can fail or differ in its classification, and must still report the alert.
+        reply = _create_reply_for_alert(
+            message, classification.category if classification else None
+        )
 
     reply_message = db.session.get(CompassMessage, message.reply_id)
     if reply_message and not was_pending:
@@ -144,6 +148,8 @@ def _apply_classification(
     child: Child, message: CompassMessage, classification: Classification, draft: Reply
 ) -> None:
     conversation = message.conversation
+    if message.text and child.family.private_mode:
+        publish_change(child.family_id, "privacy")  # A parent's device can now finish sealing.
     if _is_withheld(classification):
         conversations.withhold_conversation(conversation)
     message.is_classification_pending = False
@@ -159,12 +165,12 @@ def _apply_classification(
         conversation.has_shared_excerpt |= alert.has_excerpt
 
 
-def _create_reply_for_alert(message: CompassMessage, category: RiskCategory) -> Reply:
+def _create_reply_for_alert(message: CompassMessage, category: RiskCategory | None) -> Reply:
     alert = alerts.get_message_alert(message.id)
     disclosure = Disclosure.CATEGORY if alert.category else Disclosure.NOTHING
     conversation = message.conversation
     return create_urgent_reply(
-        category,
+        category or alert.category,
         Disclosure.EXCERPT if alert.has_excerpt else disclosure,
         has_erased_excerpt=conversation.is_withheld and conversation.has_shared_excerpt,
     )

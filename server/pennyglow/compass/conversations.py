@@ -3,7 +3,7 @@
 import uuid
 from datetime import timedelta
 
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, select, update
 
 from pennyglow.clock import get_current_time
 from pennyglow.compass.models import CompassMessage, Conversation
@@ -15,23 +15,51 @@ CONVERSATION_TIMEOUT = timedelta(minutes=30)
 BREAK_INTERVAL = timedelta(minutes=60)
 
 
+def build_open_filter() -> ColumnElement[bool]:
+    """Match the conversations that a new message would join, and could therefore withhold."""
+    return Conversation.last_message_at > get_current_time() - CONVERSATION_TIMEOUT
+
+
 def find_open_conversation(child_id: uuid.UUID) -> Conversation | None:
     return db.session.scalar(
         select(Conversation)
         .filter_by(child_id=child_id)
-        .where(Conversation.last_message_at > get_current_time() - CONVERSATION_TIMEOUT)
+        .where(build_open_filter())
         .order_by(Conversation.last_message_at.desc())
         .limit(1)
         .execution_options(populate_existing=True)
     )
 
 
-def continue_conversation(child_id: uuid.UUID) -> Conversation:
-    """Return the conversation that a new message joins. The caller holds the child's lock."""
-    current_time = get_current_time()
-    conversation = find_open_conversation(child_id) or Conversation(
-        child_id=child_id, break_due_at=current_time + BREAK_INTERVAL
+def find_conversation(
+    child_id: uuid.UUID, previous_message_id: uuid.UUID | None
+) -> Conversation | None:
+    """Return the conversation that a new message joins.
+
+    A message that was delayed on the device joins that of previous_message_id even after its
+    timeout, so that withholding covers both. Of two candidates, a withheld one is preferred.
+    """
+    previous_message = previous_message_id and db.session.get(CompassMessage, previous_message_id)
+    candidates = [
+        previous_message.conversation if previous_message else None,
+        find_open_conversation(child_id),
+    ]
+    return max(
+        (item for item in candidates if item and item.child_id == child_id),
+        key=lambda conversation: conversation.is_withheld,
+        default=None,
     )
+
+
+def continue_conversation(
+    child_id: uuid.UUID, previous_message_id: uuid.UUID | None = None
+) -> Conversation:
+    """Add a new message's time to its conversation. The caller holds the child's lock."""
+    current_time = get_current_time()
+    conversation = find_conversation(child_id, previous_message_id)
+    if conversation is None or conversation.last_message_at <= current_time - CONVERSATION_TIMEOUT:
+        conversation = conversation or Conversation(child_id=child_id)
+        conversation.break_due_at = current_time + BREAK_INTERVAL
     conversation.last_message_at = current_time
     db.session.add(conversation)
     return conversation

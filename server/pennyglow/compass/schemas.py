@@ -28,6 +28,7 @@ class CompassSendEvent(RequestSchema):
     id: uuid.UUID
     text: MessageText
     sealed_text: SealedText | None = None
+    previous_message_id: uuid.UUID | None = None
     recent_turns: list[RecentTurn] = Field(default=[], max_length=MAX_RECENT_TURN_COUNT)
 
 

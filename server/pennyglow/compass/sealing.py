@@ -7,7 +7,7 @@ envelope seals both. The excerpt can outlive the message.
 import uuid
 from typing import NamedTuple
 
-from sqlalchemy import CompoundSelect, func, select, union, update
+from sqlalchemy import ColumnElement, CompoundSelect, func, select, union, update
 
 from pennyglow.compass.models import CompassMessage
 from pennyglow.database import db
@@ -20,11 +20,13 @@ class PlaintextMessage(NamedTuple):
     text: str
 
 
-def _select_plaintext_messages(family: Family) -> CompoundSelect[uuid.UUID, str | None]:
+def _select_plaintext_messages(
+    family: Family, *message_filters: ColumnElement[bool]
+) -> CompoundSelect[uuid.UUID, str | None]:
     return union(
         select(CompassMessage.id, CompassMessage.text)
         .join(Child)
-        .where(Child.family_id == family.id, CompassMessage.text.is_not(None)),
+        .where(Child.family_id == family.id, CompassMessage.text.is_not(None), *message_filters),
         select(Alert.message_id, Alert.excerpt).where(
             Alert.family_id == family.id, Alert.excerpt.is_not(None)
         ),
@@ -32,7 +34,24 @@ def _select_plaintext_messages(family: Family) -> CompoundSelect[uuid.UUID, str 
 
 
 def list_plaintext_messages(family: Family, limit: int) -> list[PlaintextMessage]:
-    rows = db.session.execute(_select_plaintext_messages(family).limit(limit))
+    """Return text for a parent's device, without conversations that the server has yet to classify.
+
+    Such a conversation may be a disclosure, and sealing it would stop the classification's retries.
+    """
+    pending_conversation_ids = (
+        select(CompassMessage.conversation_id)
+        .join(Child)
+        .where(
+            Child.family_id == family.id,
+            CompassMessage.is_classification_pending,
+            CompassMessage.text.is_not(None),
+        )
+        .correlate(None)
+    )
+    statement = _select_plaintext_messages(
+        family, CompassMessage.conversation_id.not_in(pending_conversation_ids)
+    )
+    rows = db.session.execute(statement.limit(limit))
     return [PlaintextMessage(message_id, text) for message_id, text in rows if text]
 
 

@@ -11,6 +11,8 @@ from pennyglow.api.errors import NotFoundError
 from pennyglow.api.pagination import fetch_page
 from pennyglow.clock import get_current_time
 from pennyglow.compass.availability import has_agreed
+from pennyglow.compass.classification.interface import RiskLevel
+from pennyglow.compass.conversations import build_open_filter
 from pennyglow.compass.models import CompassAgreement, CompassMessage, Conversation, ReportReason
 from pennyglow.compass.replies.interface import MessageSender
 from pennyglow.compass.schemas import CompassHistoryPage, CompassMessageResponse
@@ -44,12 +46,21 @@ def get_history_page(child: Child, cursor: str | None) -> CompassHistoryPage:
 
 
 def list_exportable_messages(child: Child) -> list[CompassMessage]:
-    """Return the stored turns, oldest first, without conversations that may yet be withheld."""
-    pending_conversation_ids = select(CompassMessage.conversation_id).filter_by(
-        child_id=child.id, is_classification_pending=True
+    """Return the stored turns, oldest first, without conversations that may yet be withheld.
+
+    Those have an unclassified message, or are still open after a watch or urgent one.
+    """
+    excluded_conversation_ids = (
+        select(CompassMessage.conversation_id)
+        .join(Conversation)
+        .where(
+            CompassMessage.child_id == child.id,
+            CompassMessage.is_classification_pending
+            | (build_open_filter() & (CompassMessage.risk_level != RiskLevel.NONE)),
+        )
     )
     statement = select_stored_messages(child).where(
-        CompassMessage.conversation_id.not_in(pending_conversation_ids)
+        CompassMessage.conversation_id.not_in(excluded_conversation_ids)
     )
     return list(db.session.scalars(statement.order_by(CompassMessage.created_at)))
 

@@ -7,9 +7,10 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, exists, func, or_, select, text
+from sqlalchemy import ColumnElement, and_, exists, func, or_, select, text, union_all
 
 from pennyglow.compass.classification.interface import MessageMood
+from pennyglow.compass.conversations import build_open_filter
 from pennyglow.compass.models import CompassMessage, Conversation
 from pennyglow.compass.replies.interface import MessageSender
 from pennyglow.database import db
@@ -71,6 +72,13 @@ def _list_due_child_ids(week: Week) -> Sequence[uuid.UUID]:
         .where(
             Family.time_zone == week.zone.key,
             ~exists().where(Snapshot.child_id == Child.id, Snapshot.week_of == week.week_of),
+            # An open conversation may yet be withheld, so its child waits for a later run.
+            ~exists().where(
+                Conversation.child_id == Child.id,
+                build_open_filter(),
+                CompassMessage.conversation_id == Conversation.id,
+                week.message_filter,
+            ),
             or_(
                 exists().where(CompassMessage.child_id == Child.id, week.message_filter),
                 exists().where(StreakDay.child_id == Child.id, week.activity_filter),
@@ -115,8 +123,13 @@ def _create_batch(week: Week, child_ids: Sequence[uuid.UUID]) -> None:
 def _fetch_labels(
     week: Week, child_ids: Sequence[uuid.UUID], private_child_ids: set[uuid.UUID]
 ) -> dict[uuid.UUID, list[MessageLabels]]:
-    withheld_conversation_ids = select(Conversation.id).where(
-        Conversation.child_id.in_(child_ids), Conversation.is_withheld
+    excluded_conversation_ids = union_all(
+        select(Conversation.id).where(
+            Conversation.child_id.in_(child_ids), Conversation.is_withheld
+        ),
+        select(CompassMessage.conversation_id)
+        .where(CompassMessage.child_id.in_(child_ids), CompassMessage.is_classification_pending)
+        .correlate(None),
     )
     rows = db.session.execute(
         select(
@@ -128,8 +141,7 @@ def _fetch_labels(
         ).where(
             CompassMessage.child_id.in_(child_ids),
             week.message_filter,
-            CompassMessage.conversation_id.not_in(withheld_conversation_ids),
-            ~CompassMessage.is_classification_pending,
+            CompassMessage.conversation_id.not_in(excluded_conversation_ids),
         )
     )
     labels: dict[uuid.UUID, list[MessageLabels]] = defaultdict(list)

@@ -203,3 +203,12 @@ def test_messages_are_deleted_after_30_days(chat_client, set_time):
 
     assert set(db.session.scalars(select(CompassMessage.text))) == {"new", "Reply to new"}
     assert db.session.scalar(select(func.count(Conversation.id))) == 1
+
+
+def test_delayed_message_gets_no_break_suggestion(chat_client, set_time):
+    message_id = send_message(chat_client, "hi")["messageId"]
+    set_time("2027-01-11 15:00")
+
+    event = send_message(chat_client, "bye", previousMessageId=message_id)
+
+    assert event["reply"]["isBreakSuggested"] is False

@@ -105,3 +105,12 @@ def test_sealing_ignores_message_of_another_family(family):
     sealing.seal_message(family, message.id, SEALED_TEXT)
 
     assert SEALED_TEXT not in str(dump_database())
+
+
+def test_unclassified_conversation_is_counted_but_not_listed(family, chat_client, classifier):
+    send_message(chat_client, "can I tell you something")
+    classifier.is_failing = True
+    send_message(chat_client, DISCLOSURE_TEXT)
+
+    assert sealing.list_plaintext_messages(family, limit=10) == []
+    assert sealing.count_plaintext_messages(family) == 4

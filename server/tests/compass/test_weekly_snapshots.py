@@ -102,3 +102,24 @@ def test_statement_count_does_not_grow_with_families(set_time):
         run_job_at(set_time, SUNDAY_NIGHT)
 
     assert len(statements) == 8
+
+
+def test_snapshot_waits_for_an_open_conversation_to_end(child, chat_client, set_time):
+    set_time("2027-01-17 20:55")
+    send_message(chat_client, "can I tell you something")
+    run_job_at(set_time, SUNDAY_NIGHT)
+    send_message(chat_client, DISCLOSURE_TEXT)
+
+    run_job_at(set_time, "2027-01-17 21:45")
+
+    assert [snapshot.summary for snapshot in list_snapshots(child)] == ["Not enough to summarise"]
+
+
+def test_unclassified_conversation_is_not_summarised(child, chat_client, classifier, set_time):
+    send_message(chat_client, "can I tell you something")
+    classifier.is_failing = True
+    send_message(chat_client, DISCLOSURE_TEXT)
+
+    run_job_at(set_time, SUNDAY_NIGHT)
+
+    assert list_snapshots(child)[0].summary == "Not enough to summarise"

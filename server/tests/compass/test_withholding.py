@@ -10,6 +10,8 @@ from tests.compass.fakes import (
     list_history_texts,
     send_message,
 )
+from tests.factories.compass import create_compass_message
+from tests.factories.families import create_child
 from tests.support import create_id, dump_database, run_due_jobs
 
 
@@ -122,3 +124,48 @@ def test_ciphertext_of_a_withheld_conversation_is_not_stored(chat_client):
     chat_client.put(path, json={"sealedText": SEALED_TEXT})
 
     assert SEALED_TEXT not in str(dump_database())
+
+
+def test_delayed_turn_of_a_withheld_conversation_is_not_stored(chat_client, set_time):
+    message_id = send_message(chat_client, DISCLOSURE_TEXT)["messageId"]
+    set_time("2027-01-11 15:00")
+
+    send_message(chat_client, "marker it was last night", previousMessageId=message_id)
+
+    assert "marker" not in str(dump_database())
+
+
+def test_delayed_disclosure_erases_the_turns_before_it(chat_client, set_time):
+    message_id = send_message(chat_client, "marker can I tell you something")["messageId"]
+    set_time("2027-01-11 15:00")
+
+    send_message(chat_client, DISCLOSURE_TEXT, previousMessageId=message_id)
+
+    assert "marker" not in str(dump_database())
+
+
+def test_disclosure_cannot_erase_conversation_of_sibling(family, chat_client):
+    message = create_compass_message(create_child(family), text="kept")
+
+    send_message(chat_client, DISCLOSURE_TEXT, previousMessageId=str(message.id))
+
+    assert "kept" in str(dump_database())
+
+
+def test_conversation_with_an_alert_is_exportable_only_once_it_ends(child, chat_client, set_time):
+    send_message(chat_client, "hi")
+    send_message(chat_client, THREAT_TEXT)
+    assert list_exportable_messages(child) == []
+
+    set_time("2027-01-11 12:31")
+
+    assert len(list_exportable_messages(child)) == 4
+
+
+def test_resent_disclosure_reports_its_alert_while_the_classifier_fails(chat_client, classifier):
+    message_id = send_message(chat_client, DISCLOSURE_TEXT)["messageId"]
+    classifier.is_failing = True
+
+    event = send_message(chat_client, DISCLOSURE_TEXT, id=message_id)
+
+    assert "told your grown-ups only that you may need some support" in event["reply"]["text"]

@@ -20,12 +20,12 @@ class Disclosure(StrEnum):
 
 
 def create_urgent_reply(
-    category: RiskCategory, disclosure: Disclosure, *, has_erased_excerpt: bool
+    category: RiskCategory | None, disclosure: Disclosure, *, has_erased_excerpt: bool
 ) -> Reply:
     disclosure_text = TEXTS["disclosure"][disclosure]
     if has_erased_excerpt:
         disclosure_text += f" {TEXTS['disclosure']['earlier_excerpt']}"
     return Reply(
-        f"{TEXTS['urgent'][category]}\n\n{disclosure_text}",
+        f"{TEXTS['urgent'][category or 'general']}\n\n{disclosure_text}",
         activity=CompassActivity.BREATHING if category is RiskCategory.SELF_HARM else None,
     )
