@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { ADA, renderScreen } from '@/testing/renderScreen';
@@ -45,6 +45,15 @@ test('the chosen parent is told', async () => {
 
   await screen.findByText(/We’ve told Ada/);
   expect(requests[0].body.recipientId).toBe(ADA.id);
+});
+
+test('a request after a failed one is not a replay of it', async () => {
+  const { requests } = await tellParent({});
+  await screen.findByText('I’d like to talk. Can you listen?');
+
+  await userEvent.press(screen.getByText('Tell Ada'));
+
+  await waitFor(() => expect(new Set(requests.map(({ body }) => body.id)).size).toBe(2));
 });
 
 test('a request that fails gives the child a card to show', async () => {

@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { use, useState } from 'react';
 
 import { createApiClient, unwrapResponse } from '@/api/client';
 import { useConnection } from '@/api/connection';
-import { useRecordId } from '@/api/hooks';
 import type { Schemas } from '@/api/types';
 import { useProfileStore } from '@/auth/profileHooks';
 import { SessionContext } from '@/auth/session';
@@ -16,7 +16,6 @@ export function useTalkRequest(profileId: string) {
   const connection = useConnection();
   const store = useProfileStore();
   const { apiUrl } = useServices();
-  const id = useRecordId();
   const [api] = useState(() =>
     session
       ? connection.api
@@ -31,8 +30,11 @@ export function useTalkRequest(profileId: string) {
     retry: false,
   });
   const mutation = useMutation({
+    // One id for two parents would make the second request a replay. The server drops repeats.
     mutationFn: (parent: Schemas['ParentSummary']) =>
-      unwrapResponse(api.POST('/talk-requests', { body: { id, recipientId: parent.id } })),
+      unwrapResponse(
+        api.POST('/talk-requests', { body: { id: randomUUID(), recipientId: parent.id } }),
+      ),
   });
 
   return {
