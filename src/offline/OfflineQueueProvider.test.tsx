@@ -131,6 +131,20 @@ test('a failed upload is retried before later items are sent', async () => {
   ]);
 });
 
+test('an item discarded during its upload creates no record', async () => {
+  await storeItems([PHOTO_MEMORY, COMPLETION]);
+  let finishUpload;
+  const upload = new Promise((resolve) => (finishUpload = resolve));
+  const { requests } = await startApp({ routes: { 'POST /media': () => upload } });
+  await waitFor(() => expect(requests).toHaveLength(1));
+
+  await act(() => queue.discardItem(PHOTO_MEMORY.id));
+  await act(async () => finishUpload({}));
+
+  await waitForEmptyQueue();
+  expect(listRoutes(requests)).toEqual(['POST /media', 'POST /completions']);
+});
+
 test('an expired token is refreshed and the item is sent', async () => {
   await storeItems([MEMORY]);
 

@@ -77,7 +77,7 @@ export class QueueStore {
     return this.photoFiles.readPhoto(this.profileId, photoId);
   }
 
-  private findItem(itemId: string): QueuedItem | undefined {
+  findItem(itemId: string): QueuedItem | undefined {
     return this.listItems().find(({ id }) => id === itemId);
   }
 

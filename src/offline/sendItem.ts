@@ -13,6 +13,8 @@ export async function sendItem(api: ApiClient, store: QueueStore, item: QueuedIt
     if (!file) throw new ApiError('photo_unavailable', `file of photo ${photoId} is missing`);
     const context = item.kind === 'completion' ? 'chore' : 'memory';
     await uploadPhoto(api, { id: photoId, context, file });
+    // The child can discard the item during a slow upload. An unattached photo is never shown.
+    if (!store.findItem(id)) return;
   }
   if (item.kind === 'completion') {
     const body = { id, date, photoId, choreId: item.choreId };

@@ -129,6 +129,18 @@ test('an entry refused for its date can be sent with the date of today', async (
   );
 });
 
+test('deleting a queued entry also deletes the copy behind a lost response', async () => {
+  await queueMemory();
+  const deleteMemory = jest.fn();
+  await renderJar([], { routes: { 'DELETE /memories/queued': deleteMemory } });
+
+  fireEvent.press(await screen.findByText('Snow day'));
+  await pressButton('Delete this memory');
+  await pressButton('Delete');
+
+  await waitFor(() => expect(deleteMemory).toHaveBeenCalled());
+});
+
 test('a failed deletion shows its error', async () => {
   await renderJar([RECORD]);
 
@@ -166,12 +178,14 @@ test('in Private Mode a plaintext row is shown but persisted sealed', async () =
 });
 
 test('pages cached before Private Mode began are removed', async () => {
-  await renderJar([RECORD]);
+  const { profileStore } = await renderJar([RECORD]);
   await waitFor(
     async () => expect(await dumpDeviceStorage()).toContain(RECORD.text),
     PERSIST_TIMEOUT,
   );
   screen.unmount();
+  // A closed app makes no further write, but the throttled one of this render is still scheduled.
+  profileStore.state.setState({ profiles: [] });
 
   await renderJar([], { ...PRIVATE_OPTIONS, Component: GuardedJar });
 

@@ -87,10 +87,11 @@ function DeleteConfirmation({
   async function deleteMemory(): Promise<void> {
     // After a lost response an entry is both stored and queued, and would be sent again.
     await discardItem(memory.id);
-    if (memory.queuedItem) return onDeleted();
     deleteMutation.mutate(memory.id, {
       onSettled: (_data, error) => (!error || hasErrorCode(error, 'not_found')) && onDeleted(),
     });
+    // The server rarely has a queued entry, so the sheet does not wait for its answer.
+    if (memory.queuedItem) onDeleted();
   }
 
   return (
