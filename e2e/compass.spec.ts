@@ -19,6 +19,7 @@ import {
   test,
   typeDigits,
 } from './support/fixtures';
+import { readDeviceStorage, restartApp } from './support/offline';
 
 test('an urgent message creates an alert and a push reaches the parent’s device', async ({
   family,
@@ -84,6 +85,31 @@ test('a message whose reply is lost with the connection is stored and shown once
   await expect(getText(page, /^we played tag$/)).toHaveCount(1);
   expect(droppedReplyCount).toBe(1);
   expect((await family.children[0].api.get('/compass/messages')).items).toHaveLength(2);
+});
+
+test('a message that never left the device raises its alert after a restart', async ({
+  family,
+  openChildDevice,
+}) => {
+  const [child] = family.children;
+  const page = await openChildDevice(family);
+  let isDroppingMessages = true;
+  await page.routeWebSocket(/socket$/, (client) => {
+    const server = client.connectToServer();
+    client.onMessage((frame) => isDroppingMessages || server.send(frame));
+  });
+  await restartApp(page, child);
+  await openCompass(page);
+  await submitCompassMessage(page, URGENT_TEXT);
+  await expect.poll(() => readDeviceStorage(page)).toContain('pg1.');
+  await page.reload();
+  isDroppingMessages = false;
+
+  await restartApp(page, child);
+
+  await expect.poll(async () => (await family.api.get('/alerts')).items).toHaveLength(1);
+  await openTab(page, 'Compass');
+  await expect(getText(page, /told your grown-ups/)).toHaveCount(1);
 });
 
 test('no message text enters the device’s storage', async ({ family, openChildDevice }) => {

@@ -2,11 +2,12 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { openEnvelope, sealEnvelope } from '@/auth/envelope';
 import { FamilyKeysContext } from '@/auth/familyCipher';
-import { FAMILY_KEY, PRIVATE_FAMILY } from '@/testing/privateMode';
+import { dumpDeviceStorage, FAMILY_KEY, PRIVATE_FAMILY } from '@/testing/privateMode';
 import { MAYA, renderScreen } from '@/testing/renderScreen';
 import { SocketProvider, startSocketServer } from '@/testing/socketServer';
 
 import { CompassScreen } from './CompassScreen';
+import { OutboxProvider } from './OutboxProvider';
 
 const WAIT_OPTIONS = { timeout: 10_000 };
 
@@ -46,16 +47,19 @@ async function openCompass({
   family,
   keys = [],
   routes,
+  Component = CompassScreen,
 } = {}) {
   server = await startSocketServer(script);
-  const result = await renderScreen(CompassScreen, {
+  const result = await renderScreen(Component, {
     role: 'child',
     family,
     services: { apiUrl: server.apiUrl },
     routes: { 'GET /compass/messages': { hasAgreed, items, nextCursor: null }, ...routes },
     Provider: ({ children }) => (
       <FamilyKeysContext value={keys}>
-        <SocketProvider>{children}</SocketProvider>
+        <SocketProvider>
+          <OutboxProvider>{children}</OutboxProvider>
+        </SocketProvider>
       </FamilyKeysContext>
     ),
   });
@@ -106,6 +110,7 @@ test('a quick reply is sent with the recent turns', async () => {
   await waitFor(() => expect(server.frames).toHaveLength(2), WAIT_OPTIONS);
   expect(server.frames[1].data).toMatchObject({
     text: 'Yes',
+    previousMessageId: server.frames[0].data.id,
     recentTurns: [{ text: 'we played tag' }, { text: 'Was it fun?' }],
   });
 });
@@ -180,6 +185,52 @@ test('a reply can be reported', async () => {
 
   await waitFor(() => expect(screen.queryByText('What was wrong?')).toBeNull(), WAIT_OPTIONS);
   expect(requests.find((request) => request.route === route).body).toEqual({ reason: 'wrong' });
+});
+
+describe('an unanswered message', () => {
+  async function closeAppAfterSending(text, options) {
+    await openCompass(options);
+    await sendMessage(text);
+    await waitFor(() => expect(server.frames).toHaveLength(1), WAIT_OPTIONS);
+    await waitFor(async () => expect(await dumpDeviceStorage()).toContain('pg1.'), WAIT_OPTIONS);
+    screen.unmount();
+    await server.stopServer();
+    return server.frames[0];
+  }
+
+  test('is sent after a restart, without opening Compass', async () => {
+    const frame = await closeAppAfterSending('help me');
+
+    await openCompass({ Component: () => null });
+
+    await waitFor(() => expect(server.frames).toEqual([frame]), WAIT_OPTIONS);
+  });
+
+  test('is not stored as plaintext, even without the family key', async () => {
+    await closeAppAfterSending('help me', { family: PRIVATE_FAMILY });
+
+    expect(await dumpDeviceStorage()).not.toContain('help me');
+  });
+
+  test('leaves the device’s storage once it is answered', async () => {
+    await closeAppAfterSending('help me');
+
+    await openCompass({ script: [createReply('Thank you.')] });
+
+    await findText('Thank you.');
+    await waitFor(async () => expect(await dumpDeviceStorage()).not.toContain('pg1.'));
+  });
+
+  test('shows its reply although Compass was switched off meanwhile', async () => {
+    await closeAppAfterSending('help me');
+
+    await openCompass({
+      family: { children: [{ ...MAYA, isCompassEnabled: false }] },
+      script: [createReply('I’ve told your grown-ups.', { reply: { riskLevel: 'urgent' } })],
+    });
+
+    expect(await findText('I’ve told your grown-ups.')).toBeOnTheScreen();
+  });
 });
 
 describe('Private Mode', () => {

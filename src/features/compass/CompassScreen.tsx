@@ -20,20 +20,21 @@ import { Sheet } from '@/ui/Sheet';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+import { useIsKeyboardVisible } from '@/ui/useIsKeyboardVisible';
 
 import { ActivitySheet } from './activities/ActivityMenu';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
-import { AgreeButton, FirstUseNotice, NoticePoints } from './PrivacyNotice';
+import { FirstUseNotice, NoticePoints } from './PrivacyNotice';
 import { useCompassHistory } from './queries';
 import { useConversation } from './useConversation';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 /** Returns why a message cannot be sent right now, in the child's words, or null. */
-function useSendRestriction(): string | null {
+function useSendRestriction(isEnabled: boolean | undefined): string | null {
   const { isLapsed } = useFamily();
   const isOnline = useIsOnline();
   const isConnected = useIsSocketConnected();
+  if (!isEnabled) return translateMessage('errors.compass_disabled');
   if (isLapsed) return translateMessage('compass.lapsed');
   if (!isOnline) return translateMessage('compass.offline');
   return isConnected ? null : translateMessage('compass.connecting');
@@ -43,10 +44,12 @@ export function CompassScreen() {
   const isEnabled = useFamilyChild(useProfile().id)?.isCompassEnabled;
   const historyQuery = useCompassHistory();
   const conversation = useConversation(historyQuery.data?.pages);
-  const restriction = useSendRestriction();
+  const restriction = useSendRestriction(isEnabled);
   const isKeyboardVisible = useIsKeyboardVisible();
   const [openSheet, setOpenSheet] = useState<'notice' | 'activities' | null>(null);
   const hasAgreed = historyQuery.data?.pages[0]?.hasAgreed;
+  // An urgent message is answered even if Compass was switched off while it was on its way.
+  const isTranscriptVisible = hasAgreed && (isEnabled || conversation.hasExchanges);
   const noticeLabel = translateMessage('compass.noticeLink');
   const openNotice = () => setOpenSheet('notice');
   const closeSheet = () => setOpenSheet(null);
@@ -61,10 +64,7 @@ export function CompassScreen() {
         isKeyboardVisible && <IconButton icon={Eye} label={noticeLabel} onPress={openNotice} />
       }
       footer={
-        isEnabled &&
-        (hasAgreed === false ? (
-          <AgreeButton />
-        ) : (
+        (isTranscriptVisible || (isEnabled && hasAgreed !== false)) && (
           <Composer
             restriction={restriction}
             isReady={hasAgreed === true}
@@ -77,7 +77,7 @@ export function CompassScreen() {
             }
             onSend={conversation.sendMessage}
           />
-        ))
+        )
       }
     >
       <View className="px-5">
@@ -91,7 +91,7 @@ export function CompassScreen() {
           </Touchable>
         )}
       </View>
-      {isEnabled && hasAgreed ? (
+      {isTranscriptVisible ? (
         <MessageList query={historyQuery} canSend={restriction === null} {...conversation} />
       ) : (
         <ScrollView contentContainerClassName="gap-3 px-5 pb-3">

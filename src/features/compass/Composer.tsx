@@ -65,7 +65,7 @@ export function Composer({ restriction, isReady, leading, onSend }: ComposerProp
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={2}
           readOnly={!isEditable}
-          className={`max-h-32 min-h-12 min-w-0 flex-1 rounded-card border border-input-border bg-surface px-4 py-3 font-regular text-body text-text focus:border-primary ${isEditable ? '' : 'opacity-50'}`}
+          className={`max-h-32 min-h-12 min-w-0 flex-1 rounded-card border px-4 py-3 font-regular text-body text-text focus:border-primary ${isEditable ? 'border-input-border bg-surface' : 'border-border bg-border'}`}
           value={draft}
           onChangeText={setDraft}
           onFocus={() => setIsFocused(isAvailable)}

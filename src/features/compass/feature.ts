@@ -3,6 +3,7 @@ import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 import { BreathingScreen } from './activities/BreathingScreen';
 import { FriendScriptScreen } from './activities/FriendScriptScreen';
 import { WorryPlanScreen } from './activities/WorryPlanScreen';
+import { OutboxProvider } from './OutboxProvider';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
@@ -14,6 +15,7 @@ declare module '@/features/shared/featureDefinition' {
 
 export const compassFeature: FeatureDefinition = {
   child: {
+    Provider: OutboxProvider,
     screens: {
       Breathing: BreathingScreen,
       WorryPlan: WorryPlanScreen,

@@ -8,6 +8,8 @@ export interface SendEvent {
   id: string;
   text: string;
   sealedText: string | null;
+  /** Keeps a message in its conversation, however late it reaches the server. */
+  previousMessageId?: string;
   recentTurns: { sender: StoredMessage['sender']; text: string }[];
 }
 
@@ -20,7 +22,7 @@ export interface ReplyEvent {
   needsSealing: boolean;
 }
 
-/** A message sent while the profile is open, and its outcome. It is held in memory only. */
+/** A message from this device, and its outcome. */
 export interface Exchange {
   event: SendEvent;
   createdAt: string;
@@ -71,15 +73,32 @@ export function mergeTranscript(stored: ChatMessage[], exchanges: Exchange[]): C
   return [...earlier, ...live];
 }
 
+/** Appends the `additions` whose ids are new. Returns `exchanges` itself if there are none. */
+export function appendExchanges(exchanges: Exchange[], additions: Exchange[]): Exchange[] {
+  const ids = new Set(exchanges.map(({ event }) => event.id));
+  const newExchanges = additions.filter(({ event }) => !ids.has(event.id));
+  return newExchanges.length > 0 ? [...exchanges, ...newExchanges] : exchanges;
+}
+
+function isExpired({ createdAt }: ChatMessage, time: number): boolean {
+  return time - Date.parse(createdAt) > MAX_TURN_AGE_MILLISECONDS;
+}
+
+/** Returns the id of the child's latest message, if a message at `time` continues from it. */
+export function findPreviousMessageId(messages: ChatMessage[], time: number): string | undefined {
+  const message = messages.filter(({ sender, refusal }) => sender === 'child' && !refusal).at(-1);
+  return message && !isExpired(message, time) ? message.id : undefined;
+}
+
 /** Returns the latest readable turns before `time`, oldest first, as context for a message. */
 export function selectRecentTurns(messages: ChatMessage[], time: number): SendEvent['recentTurns'] {
   const turns: SendEvent['recentTurns'] = [];
   let totalLength = 0;
-  for (const { sender, text, createdAt, refusal } of messages.slice(-MAX_TURN_COUNT).reverse()) {
+  for (const message of messages.slice(-MAX_TURN_COUNT).reverse()) {
+    const { sender, text, refusal } = message;
     if (!text || refusal) continue;
     totalLength += text.length;
-    const isExpired = time - Date.parse(createdAt) > MAX_TURN_AGE_MILLISECONDS;
-    if (isExpired || totalLength > MAX_TOTAL_TURN_LENGTH) break;
+    if (isExpired(message, time) || totalLength > MAX_TOTAL_TURN_LENGTH) break;
     turns.unshift({ sender, text });
   }
   return turns;
