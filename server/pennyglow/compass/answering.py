@@ -140,7 +140,7 @@ def _record_answer(
         if reply_message.text and reply_message.text != reply.text:
             reply = Reply(reply_message.text, activity=reply_message.activity)
         return reply_message, reply
-    publish_change(child.family_id, "compass", child_id=child.id)
+    publish_change(child.family_id, "compass", child_id=child.id, to_parents=False)
     return _store_reply(message, reply_message, reply), reply
 
 

@@ -212,3 +212,14 @@ def test_delayed_message_gets_no_break_suggestion(chat_client, set_time):
     event = send_message(chat_client, "bye", previousMessageId=message_id)
 
     assert event["reply"]["isBreakSuggested"] is False
+
+
+def test_socket_of_parent_does_not_learn_when_a_child_chats(
+    server_address, chat_client, parent_client
+):
+    with open_socket(server_address, parent_client) as socket:
+        send_message(chat_client, "hi")
+        send_message(chat_client, THREAT_TEXT)
+        event = receive_event(socket, "data.changed")
+
+    assert event["topics"] == ["wellbeing"]
