@@ -14,6 +14,7 @@ from pennyglow.api.schemas import RequestSchema
 from pennyglow.database import Base, db
 
 PAGE_SIZE = 30
+CARD_PAGE_SIZE = 10  # For tall cards, of which a screen shows about four.
 
 Record = TypeVar("Record", bound=Base)
 
@@ -27,17 +28,18 @@ def fetch_page(
     time_column: InstrumentedAttribute[Any],
     id_column: InstrumentedAttribute[uuid.UUID],
     cursor: str | None,
+    page_size: int = PAGE_SIZE,
 ) -> tuple[list[Record], str | None]:
     """Return one page of records and the cursor of the next page, or None after the last."""
     if cursor:
         statement = statement.where(tuple_(time_column, id_column) < _decode_cursor(cursor))
-    statement = statement.order_by(time_column.desc(), id_column.desc()).limit(PAGE_SIZE + 1)
+    statement = statement.order_by(time_column.desc(), id_column.desc()).limit(page_size + 1)
     records = list(db.session.scalars(statement))
-    if len(records) <= PAGE_SIZE:
+    if len(records) <= page_size:
         return records, None
-    last_record = records[PAGE_SIZE - 1]
+    last_record = records[page_size - 1]
     position = f"{getattr(last_record, time_column.key)}|{getattr(last_record, id_column.key)}"
-    return records[:PAGE_SIZE], base64.urlsafe_b64encode(position.encode()).decode()
+    return records[:page_size], base64.urlsafe_b64encode(position.encode()).decode()
 
 
 def _decode_cursor(cursor: str) -> tuple[datetime, uuid.UUID]:
