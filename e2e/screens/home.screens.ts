@@ -4,6 +4,7 @@ import { markCelebrationsSeen } from '../support/celebrations';
 import { approveCompletion, createChore, earnTokens, submitCompletion } from '../support/chores';
 import { createFamily, getWeekday, MAYA, THEO } from '../support/family';
 import { enterPairingCode, expect, getButton, getText, signIn, test } from '../support/fixtures';
+import { startNextDayOffline } from '../support/home';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 import { lapseFamily, runSql } from '../support/server';
 
@@ -65,6 +66,14 @@ test('an ordinary day, then offline', async ({ openParentDevice, openChildDevice
 test('Payday in gold', async ({ openParentDevice, openChildDevice }) => {
   const family = await createActiveFamily({ settings: { paydayWeekday: getWeekday() } });
   await captureHomes({ openParentDevice, openChildDevice }, family, 'gold');
+});
+
+test('Payday begins offline', async ({ openChildDevice }) => {
+  const family = await createActiveFamily({ settings: { paydayWeekday: getWeekday(1) } });
+  const page = await openChildDevice(family);
+  await startNextDayOffline(page);
+  await expect(page.getByTestId('payday-hero')).toContainText('You earned £8.50');
+  await captureScreen(page, 'home/child-gold-offline');
 });
 
 test('lapsed', async ({ openParentDevice, openChildDevice }) => {

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { useFamily } from '@/auth/session';
+import { useFamily, useToday } from '@/auth/session';
 import { StreakBadge } from '@/features/streaks/StreakBadge';
+import type { IsoDate } from '@/i18n/dates';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Avatar } from '@/ui/Avatar';
@@ -12,7 +13,12 @@ import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 
-export function describeProgress({ doneCount, totalCount }: Schemas['ChoreProgress']): string {
+/** Returns undefined for an overview that was cached before `today`. */
+export function describeProgress(
+  { progress: { doneCount, totalCount }, streak }: Schemas['ChildOverview'],
+  today: IsoDate,
+): string | undefined {
+  if (streak.today < today) return undefined;
   return totalCount === 0
     ? translateMessage('home.noChoresToday')
     : translateMessage('home.progress', { doneCount, count: totalCount });
@@ -25,13 +31,14 @@ export function ChildCard({
   overview: Schemas['ChildOverview'];
   onPress: () => void;
 }) {
-  const { child, balances, streak, progress } = overview;
+  const { child, balances, streak } = overview;
+  const today = useToday();
   return (
     <Card testID="child-card" onPress={onPress}>
       <Row
         leading={<Avatar name={child.avatar} size={52} />}
         title={child.name}
-        subtitle={describeProgress(progress)}
+        subtitle={describeProgress(overview, today)}
         trailing={<StreakBadge length={streak.length} />}
       />
       <View className="border-t border-border" />

@@ -10,7 +10,7 @@ import Store from 'lucide-react-native/icons/store';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 
 import type { Schemas } from '@/api/types';
-import { useFamily } from '@/auth/session';
+import { useFamily, useToday } from '@/auth/session';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { StreakCard } from '@/features/streaks/StreakCard';
@@ -47,13 +47,14 @@ const SECTIONS = {
 export function ChildDetailScreen({ route }: ScreenProps<'ChildDetail'>) {
   const { childId } = route.params;
   const child = useFamily().children.find(({ id }) => id === childId);
+  const today = useToday();
   const homeQuery = useParentHome();
   const overview = homeQuery.data?.children.find((item) => item.child.id === childId);
 
   return (
     <Screen
       title={child?.name}
-      subtitle={overview && describeProgress(overview.progress)}
+      subtitle={overview && describeProgress(overview, today)}
       headerAction={child && <Avatar name={child.avatar} size={52} />}
     >
       <QueryBoundary query={homeQuery}>

@@ -5,6 +5,7 @@ import type { Schemas } from '@/api/types';
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily, useToday } from '@/auth/session';
 import { TodayChores } from '@/features/chores/TodayChores';
+import { advanceChildStatus } from '@/features/payday/cachedStatus';
 import { ChildPaydayCard } from '@/features/payday/PaydayCards';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { StreakCard } from '@/features/streaks/StreakCard';
@@ -48,8 +49,9 @@ export function ChildHomeScreen() {
 }
 
 function ChildHome({ childId, home }: { childId: string; home: Schemas['ChildHomeResponse'] }) {
-  const { isPayday } = home.payday;
-  const paydayCard = <ChildPaydayCard status={home.payday} />;
+  const paydayStatus = advanceChildStatus(home.payday, useFamily(), useToday());
+  const { isPayday } = paydayStatus;
+  const paydayCard = <ChildPaydayCard status={paydayStatus} />;
   return (
     <>
       {isPayday && paydayCard}

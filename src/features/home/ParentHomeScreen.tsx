@@ -3,11 +3,13 @@ import BedSingle from 'lucide-react-native/icons/bed-single';
 import Dog from 'lucide-react-native/icons/dog';
 import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useFamily, useToday } from '@/auth/session';
+import { advanceFamilyStatus } from '@/features/payday/cachedStatus';
 import { FamilyPaydayCard } from '@/features/payday/PaydayCards';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { WriteButton } from '@/features/shared/WriteButton';
@@ -33,7 +35,7 @@ export function ParentHomeScreen() {
   return (
     <Screen overline={formatDate(useToday(), 'full')} title={useFamily().name}>
       <QueryBoundary query={homeQuery} fallback={<Skeleton heights={[80, 86, 148, 148]} />}>
-        {(home) => <ParentHome home={home} />}
+        {(home) => (home.children.length > 0 ? <ParentHome home={home} /> : <FirstChildPrompt />)}
       </QueryBoundary>
     </Screen>
   );
@@ -41,6 +43,7 @@ export function ParentHomeScreen() {
 
 function ParentHome({ home }: { home: Schemas['ParentHomeResponse'] }) {
   const navigation = useNavigation();
+  const paydayStatus = advanceFamilyStatus(home.payday, useFamily(), useToday());
   const hasPayday = home.hasChores || home.payday.total > 0 || home.payday.hasRun;
   return (
     <>
@@ -50,7 +53,7 @@ function ParentHome({ home }: { home: Schemas['ParentHomeResponse'] }) {
       <ApprovalsCard counts={home.approvals} />
       <TrialEndingCard />
       {!home.hasChores && <FirstChorePrompt />}
-      {hasPayday && <FamilyPaydayCard status={home.payday} />}
+      {hasPayday && <FamilyPaydayCard status={paydayStatus} />}
       <SectionHeader
         title={translateMessage('home.children')}
         trailing={home.hasChores && <FamilyStreakBadge length={home.familyStreakLength} />}
@@ -78,28 +81,33 @@ function ParentHome({ home }: { home: Schemas['ParentHomeResponse'] }) {
 
 function FirstChorePrompt() {
   const navigation = useNavigation();
-  const [firstChild] = useFamily().children;
   return (
     <EmptyState
       illustration={<IconTiles icons={[BedSingle, Dog, Utensils]} />}
       title={translateMessage('home.firstChore.title')}
-      message={
-        firstChild
-          ? translateMessage('home.firstChore.message', { name: firstChild.name })
-          : translateMessage('home.firstChore.noChildren')
-      }
+      message={translateMessage('home.firstChore.message')}
       action={
-        firstChild ? (
-          <WriteButton
-            label={translateMessage('home.firstChore.action')}
-            onPress={() => navigation.navigate('ChoreEditor')}
-          />
-        ) : (
-          <WriteButton
-            label={translateMessage('home.addChild')}
-            onPress={() => navigation.navigate('ParentTabs', { screen: 'Settings' })}
-          />
-        )
+        <WriteButton
+          label={translateMessage('home.firstChore.action')}
+          onPress={() => navigation.navigate('ChoreEditor')}
+        />
+      }
+    />
+  );
+}
+
+function FirstChildPrompt() {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      illustration={<IconTiles icons={[BedSingle, UserRoundPlus, Dog]} />}
+      title={translateMessage('home.noChildren.title')}
+      message={translateMessage('home.noChildren.message')}
+      action={
+        <WriteButton
+          label={translateMessage('home.addChild')}
+          onPress={() => navigation.navigate('AddChild')}
+        />
       }
     />
   );

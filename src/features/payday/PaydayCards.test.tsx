@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createChildPaydayStatus, createFamilyPaydayStatus } from '@/testing/homeData';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { ChildPaydayCard, FamilyPaydayCard } from './PaydayCards';
@@ -7,15 +8,7 @@ import { ChildPaydayCard, FamilyPaydayCard } from './PaydayCards';
 const nextPaydayAt = new Date(Date.now() + 31.5 * 3_600_000).toISOString();
 
 function renderChildCard(overrides = {}) {
-  const status = {
-    isPayday: false,
-    nextPaydayAt,
-    tokenCount: 85,
-    tokenAmount: 850,
-    unpaidTotal: 850,
-    paidLine: null,
-    ...overrides,
-  };
+  const status = createChildPaydayStatus({ nextPaydayAt, ...overrides });
   return renderScreen(() => <ChildPaydayCard status={status} />, { role: 'child' });
 }
 
@@ -39,11 +32,12 @@ test.each([
 test.each([
   [{}, 'Payday in 1 day 7 hours'],
   [{ isDue: true }, 'Run Payday'],
+  [{ isDue: true, isPayday: true, total: 0 }, 'Nothing to pay yet'],
   [{ isPayday: true, hasRun: true }, 'Payday is done'],
 ])('a parent with status %j reads "%s"', async (overrides, expectedText) => {
-  const defaults = { isPayday: false, isDue: false, hasRun: false, nextPaydayAt, total: 1450 };
+  const status = createFamilyPaydayStatus({ nextPaydayAt, ...overrides });
 
-  await renderScreen(() => <FamilyPaydayCard status={{ ...defaults, ...overrides }} />);
+  await renderScreen(() => <FamilyPaydayCard status={status} />);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -75,7 +75,11 @@ export function FamilyPaydayCard({ status }: { status: Schemas['FamilyPaydayStat
         <Row
           leading={jar}
           title={translateMessage(status.isPayday ? 'payday.hero.title' : 'payday.overdue')}
-          subtitle={translateMessage('payday.readyToPay', { amount })}
+          subtitle={
+            status.total > 0
+              ? translateMessage('payday.readyToPay', { amount })
+              : translateMessage('payday.empty.title')
+          }
         />
         <Button label={translateMessage('payday.run')} onPress={openPreview} />
       </Card>

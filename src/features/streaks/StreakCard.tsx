@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useProfile } from '@/auth/profileHooks';
-import { formatDate } from '@/i18n/dates';
+import { useToday } from '@/auth/session';
+import { addDays, formatDate, getWeekday, type IsoDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { Flame } from '@/ui/Flame';
@@ -26,6 +27,7 @@ interface StreakCardProps {
 export function StreakCard({ childId, streak, isCompact }: StreakCardProps) {
   const navigation = useNavigation();
   const { role } = useProfile();
+  const today = useToday();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const isSmall = isCompact || isNarrow;
   return (
@@ -52,13 +54,13 @@ export function StreakCard({ childId, streak, isCompact }: StreakCardProps) {
       </View>
       {!isCompact && (
         <View className="flex-row justify-between">
-          {streak.week.map(({ date, status }) => (
+          {listWeekDays(streak, today).map(({ date, status }) => (
             <View key={date} accessible role="img" aria-label={getDayLabel(date, status)}>
               <DayMarker
                 status={status}
                 size={isNarrow ? 32 : 37}
                 text={formatDate(date, 'weekdayNarrow')}
-                isToday={date === streak.today}
+                isToday={date === today}
               />
             </View>
           ))}
@@ -67,4 +69,12 @@ export function StreakCard({ childId, streak, isCompact }: StreakCardProps) {
       <StreakNotice notice={streak.notice} />
     </Card>
   );
+}
+
+/** Returns the week of `today`. A summary that was cached in an earlier week has none of its days. */
+function listWeekDays({ week }: StreakSummary, today: IsoDate): StreakSummary['week'] {
+  return week.map((day, weekday) => {
+    const date = addDays(today, weekday - getWeekday(today));
+    return day.date === date ? day : { date, status: 'open' };
+  });
 }

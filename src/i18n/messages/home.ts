@@ -14,9 +14,10 @@ export const homeMessages = {
   'home.pairDetail': 'Or share this phone',
 
   'home.firstChore.title': 'Add your first chore',
-  'home.firstChore.message': 'Pick from ideas for {name}’s age, or write your own.',
-  'home.firstChore.noChildren': 'Add a child in Settings first.',
+  'home.firstChore.message': 'Pick from ideas that suit their age, or write your own.',
   'home.firstChore.action': 'Choose chores',
+  'home.noChildren.title': 'No children yet',
+  'home.noChildren.message': 'Add a child to start chores, streaks and Payday.',
 
   'home.approvals.title': 'waiting for you',
   'home.approvals.list': '{first} and {last}',
