@@ -1,8 +1,8 @@
+import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
 import {
   AccessibilityInfo,
-  Keyboard,
   Modal,
   Platform,
   ScrollView,
@@ -62,13 +62,13 @@ export function CelebrationFrame({
   const Scene = SCENES[kind];
   useCelebrationFeedback(kind);
   useEffect(() => {
-    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
   return (
     <TopLayer title={title} onClose={onClose}>
       <ThemeScope name={kind === 'payday' ? 'gold' : themeName}>
+        {kind === 'payday' && <StatusBar style="dark" />}
         <View
           testID="celebration"
           className={`flex-1 overflow-hidden ${BACKGROUND_CLASS_NAMES[kind]}`}

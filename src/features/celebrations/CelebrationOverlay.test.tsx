@@ -1,6 +1,7 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { DeviceEventEmitter } from 'react-native';
 
 import { usePreferences } from '@/services/preferences';
 import { renderScreen } from '@/testing/renderScreen';
@@ -67,6 +68,35 @@ test('skipping marks only the shown celebration seen', async () => {
   await skipCelebration();
 
   await waitFor(() => expect(requests.at(-1).body).toEqual({ celebrationIds: [APPROVAL.id] }));
+});
+
+test('skipping also skips later ones of the same kind that have no note', async () => {
+  const praisedApproval = { ...APPROVAL, id: 'praised-id', note: 'So tidy' };
+  await renderOverlay([[APPROVAL], [{ ...APPROVAL, id: 'second-id' }], [praisedApproval]]);
+
+  await skipCelebration();
+
+  expect(await screen.findByText('“So tidy”')).toBeOnTheScreen();
+});
+
+test('the main button leads to the next celebration of the same kind', async () => {
+  await renderOverlay([[APPROVAL], [{ ...APPROVAL, id: 'second-id', title: 'Tidy up' }]]);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Brilliant!' }));
+
+  expect(await screen.findByText('Tidy up')).toBeOnTheScreen();
+});
+
+test('a celebration waits until the keyboard closes', async () => {
+  await renderOverlay([[APPROVAL]]);
+  await screen.findByText('Feed Biscuit');
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+  const elementWhileTyping = screen.queryByText('Feed Biscuit');
+
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+
+  expect(elementWhileTyping).toBeNull();
+  expect(screen.getByText('Feed Biscuit')).toBeOnTheScreen();
 });
 
 test('the next celebration plays even if marking the first one seen fails', async () => {

@@ -1,6 +1,8 @@
 import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
 import { use, useEffect, useState } from 'react';
 
+import { useIsKeyboardVisible } from '@/ui/useIsKeyboardVisible';
+
 import { ChoreDoneCelebration } from './ChoreDoneCelebration';
 import { stopCelebration, useLocalCelebration } from './localCelebrations';
 import { MergedCelebration } from './MergedCelebration';
@@ -27,10 +29,11 @@ export function CelebrationOverlay() {
 function StoredCelebrations() {
   const navigation = useNavigation();
   const routeName = useCurrentRouteName();
-  const { celebrations, dismissCelebrations } = useNextCelebrations();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { celebrations, dismissCelebrations, skipCelebrations } = useNextCelebrations();
   const [first] = celebrations;
 
-  if (!first || UNINTERRUPTED_ROUTE_NAMES.includes(routeName)) return null;
+  if (!first || isKeyboardVisible || UNINTERRUPTED_ROUTE_NAMES.includes(routeName)) return null;
   if (celebrations.length > 1)
     return <MergedCelebration celebrations={celebrations} onClose={dismissCelebrations} />;
   return (
@@ -38,6 +41,7 @@ function StoredCelebrations() {
       key={first.id}
       celebration={first}
       onClose={dismissCelebrations}
+      onSkip={skipCelebrations}
       onOpenBank={() => {
         dismissCelebrations();
         navigation.navigate('ChildTabs', { screen: 'Bank' }, { pop: true });

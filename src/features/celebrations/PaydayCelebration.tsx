@@ -45,9 +45,13 @@ export function PaydayCelebration({ payouts, onClose }: PaydayCelebrationProps) 
             key={index}
             leading={<Avatar name={avatar} />}
             title={name}
-            subtitle={translateMessage('celebrations.payday.savedPart', {
-              amount: formatAmount(savedAmount, family),
-            })}
+            subtitle={
+              savedAmount > 0
+                ? translateMessage('celebrations.payday.savedPart', {
+                    amount: formatAmount(savedAmount, family),
+                  })
+                : undefined
+            }
             trailing={<ReceivedAmount amount={amount} />}
           />
         ))}

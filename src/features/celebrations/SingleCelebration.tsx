@@ -17,9 +17,15 @@ interface SingleCelebrationProps {
   celebration: Celebration;
   onOpenBank: () => void;
   onClose: () => void;
+  onSkip: () => void;
 }
 
-export function SingleCelebration({ celebration, onOpenBank, onClose }: SingleCelebrationProps) {
+export function SingleCelebration({
+  celebration,
+  onOpenBank,
+  onClose,
+  onSkip,
+}: SingleCelebrationProps) {
   const family = useFamily();
   const profile = useProfile();
   const name = family.children.find(({ id }) => id === profile.id)?.name ?? profile.name;
@@ -33,7 +39,7 @@ export function SingleCelebration({ celebration, onOpenBank, onClose }: SingleCe
         savedAmount={celebration.savedAmount ?? 0}
         tokenCount={celebration.tokenCount ?? 0}
         onOpenBank={onOpenBank}
-        onClose={onClose}
+        onClose={onSkip}
       />
     );
   }
@@ -45,7 +51,8 @@ export function SingleCelebration({ celebration, onOpenBank, onClose }: SingleCe
       kind={kind}
       title={translateMessage(`celebrations.${kind}.title`, { name })}
       actionLabel={translateMessage('celebrations.action')}
-      onClose={onClose}
+      onAction={onClose}
+      onClose={onSkip}
     >
       {figure && <CelebrationFigure {...figure} />}
       {caption && (

@@ -8,6 +8,8 @@ import type { Celebration } from './celebrationText';
 export function useNextCelebrations(): {
   celebrations: Celebration[];
   dismissCelebrations: () => void;
+  /** Also dismisses later ones of the same kind, unless they carry a parent's note. */
+  skipCelebrations: () => void;
 } {
   const [dismissedIds, setDismissedIds] = useState<string[]>([]);
   const { data, dataUpdatedAt } = useApiQuery(
@@ -33,9 +35,17 @@ export function useNextCelebrations(): {
     groups
       .map((group) => group.filter(({ id }) => !dismissedIds.includes(id)))
       .find((group) => group.length > 0) ?? [];
+  const similarCelebrations = groups
+    .flat()
+    .filter(({ kind, note }) => kind === celebrations[0]?.kind && note === null);
+
+  function dismissItems(items: Celebration[]): void {
+    setDismissedIds([...dismissedIds, ...items.map(({ id }) => id)]);
+  }
+
   return {
     celebrations,
-    dismissCelebrations: () =>
-      setDismissedIds([...dismissedIds, ...celebrations.map(({ id }) => id)]),
+    dismissCelebrations: () => dismissItems(celebrations),
+    skipCelebrations: () => dismissItems([...celebrations, ...similarCelebrations]),
   };
 }

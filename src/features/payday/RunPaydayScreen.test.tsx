@@ -33,6 +33,10 @@ function renderPreview(overrides = {}) {
   });
 }
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 test('paying sends the previewed lines and the chosen method', async () => {
   const { requests } = await renderPreview();
 
@@ -85,5 +89,15 @@ test('allowance and interest are separate lines', async () => {
 
   expect(await screen.findByTestId('payday-line-Maya')).toHaveTextContent(
     /Tokens£10\.00Allowance£5\.00Interest£0\.25/,
+  );
+});
+
+test('the celebration names the part of each payout that went to Savings', async () => {
+  await renderPreview();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Pay £10.00' }));
+
+  expect(await screen.findByTestId('celebration')).toHaveTextContent(
+    /Maya£1\.00 to Savings\+£10\.00/,
   );
 });

@@ -34,7 +34,7 @@ export const celebrationsMessages = {
   'celebrations.payday.parentTitle': 'Payday is done!',
   'celebrations.payday.tokens': { one: 'from {count} token', other: 'from {count} tokens' },
   'celebrations.payday.saved': 'Saved first',
-  'celebrations.payday.savedPart': '{amount} saved first',
+  'celebrations.payday.savedPart': '{amount} to Savings',
   'celebrations.payday.spendable': 'Yours to spend',
   'celebrations.payday.action': 'See my bank',
 } as const;
