@@ -10,16 +10,9 @@ import {
   rejectCompletion,
   submitCompletion,
 } from './support/chores';
-import { getDate, PIN } from './support/family';
-import {
-  expect,
-  getButton,
-  getField,
-  getText,
-  openTab,
-  test,
-  typeDigits,
-} from './support/fixtures';
+import { getDate } from './support/family';
+import { expect, getButton, getField, getText, openTab, test } from './support/fixtures';
+import { startNextDayOffline } from './support/home';
 
 async function getTokenCount(family) {
   return (await family.api.get('/payday/preview')).lines[0]?.tokenCount ?? 0;
@@ -163,21 +156,31 @@ test('a chore with unsaved edits can be deleted', async ({ family, openParentDev
   await expect(getText(page, 'No chores yet')).toBeVisible();
 });
 
+test('a parent adds several chores without leaving the editor', async ({
+  family,
+  openParentDevice,
+}) => {
+  const page = await openParentDevice(family);
+  await getButton(page, 'Choose chores').click();
+  await getButton(page, 'Make your bed').click();
+  await getButton(page, 'Save and add another').click();
+  await expect(getButton(page, 'Make your bed')).toHaveCount(0);
+
+  await getButton(page, 'Feed the pet').click();
+  await getButton(page, 'Save chore').click();
+
+  await expect(getText(page, '0 of 2 chores done today')).toBeVisible();
+});
+
 test('cached chores are right when the next day begins offline', async ({
   family,
   openChildDevice,
 }) => {
   await submitCompletion(family.children[0], await createChore(family));
   const page = await openChildDevice(family);
-  await page.clock.install();
-  await page.reload();
-  await getButton(page, 'Maya').click();
-  await typeDigits(page, PIN);
   await expect(getChoreRow(page, 'Make your bed')).toContainText('Waiting');
-  await page.context().setOffline(true);
 
-  await page.clock.setSystemTime(`${getDate(1)}T12:00:00Z`);
-  await page.clock.fastForward('01:00');
+  await startNextDayOffline(page);
 
   await expect(getButton(page, 'Done: Make your bed')).toBeVisible();
 });

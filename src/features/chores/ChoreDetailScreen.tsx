@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { useToday } from '@/auth/session';
+import { useFamily, useToday } from '@/auth/session';
 import { PhotoCapture } from '@/features/media/PhotoCapture';
 import { RemotePhoto } from '@/features/media/RemotePhoto';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
@@ -18,13 +18,16 @@ import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
+import { IconCircle } from '@/ui/Icon';
+import { Sunburst } from '@/ui/illustrations/Sunburst';
 import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
-import { ChoreIcon, ChoresIllustration } from './ChoreIcon';
+import { CHORE_ICONS, ChoresIllustration } from './ChoreIcon';
 import { canSubmit, type ChoreItem, findChoreItem } from './choreItems';
 import { ChoreStatusCard } from './ChoreStatusCard';
+import { describeTokenValue } from './choreText';
 import { useChoreAgenda } from './queries';
 import { useChoreItems, useSubmitCompletion } from './useChoreItems';
 import { WithdrawButton } from './WithdrawButton';
@@ -104,26 +107,35 @@ function ChoreDetail({ item }: { item: ChoreItem }) {
 }
 
 function ChoreHero({ chore }: { chore: ChoreItem['chore'] }) {
+  const family = useFamily();
+  const { icon, tint } = CHORE_ICONS[chore.icon];
   return (
-    <Card className="grow items-center justify-center py-6">
-      <ChoreIcon name={chore.icon} size={120} />
+    <Card tint={tint} className="grow items-center justify-center overflow-hidden py-6">
+      <Sunburst />
+      <IconCircle icon={icon} tint="surface" size={120} />
       <Text variant="title" role="heading" className="text-center">
         {chore.title}
       </Text>
       <View className="flex-row flex-wrap justify-center gap-2">
         {chore.tokens > 0 && (
           <Badge
+            tint="surface"
             leading={<TokenIllustration size={18} />}
             label={translateMessage('common.tokens', { count: chore.tokens })}
           />
         )}
         {chore.timeOfDay !== 'any_time' && (
-          <Badge tint="blue" label={translateMessage(`chores.time.${chore.timeOfDay}`)} />
+          <Badge tint="surface" label={translateMessage(`chores.time.${chore.timeOfDay}`)} />
         )}
         {chore.sharing !== 'everyone' && (
-          <Badge tint="purple" label={translateMessage(`chores.sharingTag.${chore.sharing}`)} />
+          <Badge tint="surface" label={translateMessage(`chores.sharingTag.${chore.sharing}`)} />
         )}
       </View>
+      {chore.tokens > 0 && (
+        <Text variant="secondary" className="text-center">
+          {describeTokenValue(chore.tokens, family)}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -94,7 +94,10 @@ interface OccurrenceRowProps {
   occurrence: Schemas['ChoreOccurrence'];
 }
 
-function OccurrenceRow({ childId, occurrence: { chore, date, state } }: OccurrenceRowProps) {
+function OccurrenceRow({ childId, occurrence }: OccurrenceRowProps) {
+  const { chore, date, state, photoId } = occurrence;
+  // A photo is approved only in the Approval Queue, where the parent sees it.
+  const isApprovable = state === 'pending' && photoId === null;
   const marking = useMarkChoreDone(childId);
   const isRestricted = useWriteRestriction() !== null;
   return (
@@ -104,11 +107,14 @@ function OccurrenceRow({ childId, occurrence: { chore, date, state } }: Occurren
         subtitle={<TokenCount count={chore.tokens} tone="secondary" />}
         leading={<ChoreRowIcon name={chore.icon} />}
         trailing={
-          state === 'open' || state === 'rejected' ? (
+          state === 'open' || state === 'rejected' || isApprovable ? (
             <Button
               size="medium"
-              label={translateMessage('common.done')}
-              accessibilityLabel={translateMessage('chores.doneItem', { title: chore.title })}
+              label={translateMessage(isApprovable ? 'approvals.approve' : 'common.done')}
+              accessibilityLabel={translateMessage(
+                isApprovable ? 'approvals.approveItem' : 'chores.doneItem',
+                { title: chore.title },
+              )}
               disabled={isRestricted}
               isLoading={marking.isPending}
               onPress={() => marking.mutate({ id: randomUUID(), choreId: chore.id, date })}

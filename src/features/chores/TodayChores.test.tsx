@@ -51,7 +51,7 @@ test('groups follow the order of the day', async () => {
     ),
   );
 
-  const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
+  const headings = (await screen.findAllByRole('heading')).map(({ props }) => props.children);
 
   expect(headings).toEqual(['Today’s chores', 'Morning', 'Evening', 'Any time']);
 });
@@ -59,7 +59,7 @@ test('groups follow the order of the day', async () => {
 test('Done is disabled while the subscription is lapsed', async () => {
   await renderList([createOccurrence()], { family: { isLapsed: true } });
 
-  expect(screen.getByRole('button', { name: 'Done: Make your bed' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Done: Make your bed' })).toBeDisabled();
 });
 
 test('the detail shows the note of a rejection', async () => {
@@ -78,4 +78,16 @@ test('the detail withdraws a pending completion', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Take it back' }));
 
   await waitFor(() => expect(requests.at(-1)?.route).toBe(route));
+});
+
+test('a once-only chore rejected yesterday hides the empty state', async () => {
+  const chore = createChoreSummary({ recurrence: 'once' });
+  const retryUntil = '2099-01-01T12:00:00Z';
+
+  await renderList([
+    createOccurrence({ chore, date: '2027-01-10', state: 'rejected', retryUntil }),
+  ]);
+
+  await screen.findByRole('button', { name: 'Try again: Make your bed' });
+  expect(screen.queryByText('No chores today')).toBeNull();
 });

@@ -10,6 +10,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useToday } from '@/auth/session';
+import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -19,7 +20,7 @@ import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
 
 import { ChoresIllustration } from './ChoreIcon';
-import { type ChoreItem, isDone } from './choreItems';
+import { canSubmit, type ChoreItem, isDone } from './choreItems';
 import { ChoreRow } from './ChoreRow';
 import { TIMES_OF_DAY } from './choreText';
 import { useSeedChoreAgenda } from './queries';
@@ -47,14 +48,7 @@ export function TodayChores({ agenda }: { agenda: Schemas['ChoreAgenda'] }) {
         title={translateMessage('chores.today.title')}
         trailing={<Progress items={todayItems} />}
       />
-      {todayItems.length === 0 && (
-        <EmptyState
-          tint="surface"
-          illustration={<ChoresIllustration />}
-          title={translateMessage('chores.today.emptyTitle')}
-          message={translateMessage('chores.today.emptyMessage')}
-        />
-      )}
+      {todayItems.length === 0 && !items.some(canSubmit) && <NoChoresState />}
       {TIMES_OF_DAY.map((time) => (
         <ChoreGroup
           key={time}
@@ -66,6 +60,28 @@ export function TodayChores({ agenda }: { agenda: Schemas['ChoreAgenda'] }) {
       ))}
       <EarlierChores items={items.filter(({ date }) => date !== today)} onOpen={openItem} />
     </View>
+  );
+}
+
+/** Without a recurring chore there are no rest days, so only a memory keeps the streak. */
+function NoChoresState() {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      tint="surface"
+      illustration={<ChoresIllustration />}
+      title={translateMessage('chores.today.emptyTitle')}
+      message={translateMessage('chores.today.emptyMessage')}
+      action={
+        <WriteButton
+          worksOffline
+          variant="outline"
+          size="medium"
+          label={translateMessage('memories.addLabel')}
+          onPress={() => navigation.navigate('NewMemory')}
+        />
+      }
+    />
   );
 }
 

@@ -4,10 +4,12 @@ import { type TextInput, View } from 'react-native';
 import { fieldLimits } from '@/api/fieldLimits';
 import { useFamily } from '@/auth/session';
 import { createIntegerRule } from '@/features/shared/formRules';
-import { formatAmount, formatNumber } from '@/i18n/numbers';
+import { formatNumber } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Chip } from '@/ui/Chip';
 import { TextField } from '@/ui/TextField';
+
+import { describeTokenValue } from './choreText';
 
 const PRESET_COUNTS = [5, 10, 20, 50];
 
@@ -23,10 +25,7 @@ interface TokenFieldProps {
 /** A number of tokens, typed or picked, with its value at the family's rate. */
 export function TokenField({ ref, value, error, onChange }: TokenFieldProps) {
   const family = useFamily();
-  const amount = Math.round((Number(value) * family.rateAmount) / family.rateTokenCount);
-  const hint = validateTokens(value)
-    ? undefined
-    : translateMessage('chores.tokensHint', { amount: formatAmount(amount, family) });
+  const hint = validateTokens(value) ? undefined : describeTokenValue(Number(value), family);
   return (
     <View className="gap-1 pb-1">
       <TextField

@@ -1,6 +1,7 @@
 import type { Schemas } from '@/api/types';
 import type { Family } from '@/auth/session';
 import { formatWeekday } from '@/i18n/dates';
+import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 
 type Chore = Schemas['ChoreResponse'];
@@ -11,6 +12,11 @@ export function getChildName(family: Family, childId: string | null | undefined)
   return (
     family.children.find(({ id }) => id === childId)?.name ?? translateMessage('chores.someone')
   );
+}
+
+export function describeTokenValue(tokenCount: number, family: Family): string {
+  const amount = Math.round((tokenCount * family.rateAmount) / family.rateTokenCount);
+  return translateMessage('chores.tokensHint', { amount: formatAmount(amount, family) });
 }
 
 export function formatSchedule({ recurrence, weekdays, dayOfMonth }: Chore): string {

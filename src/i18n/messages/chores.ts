@@ -61,7 +61,8 @@ export const choresMessages = {
   'chores.editor.timeOfDay': 'Time of day',
   'chores.editor.icon': 'Icon',
   'chores.editor.save': 'Save chore',
-  'chores.editor.added': 'Chore added',
+  'chores.editor.saveAndContinue': 'Save and add another',
+  'chores.editor.added': '“{title}” added',
   'chores.editor.saved': 'Chore saved',
   'chores.editor.delete': 'Delete chore',
   'chores.editor.deleteTitle': 'Delete “{title}”?',
@@ -72,7 +73,7 @@ export const choresMessages = {
   'chores.today.progress': '{done} of {total} done',
   'chores.today.allDone': 'All done!',
   'chores.today.emptyTitle': 'No chores today',
-  'chores.today.emptyMessage': 'Enjoy your free time! New chores will show up here.',
+  'chores.today.emptyMessage': 'Put a memory in your jar, and today counts for your streak.',
   'chores.today.earlier': 'Earlier',
   'chores.today.earlierPending': {
     one: '{count} earlier chore is waiting',

@@ -1,14 +1,21 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  screen,
+  userEvent,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 
 import { createErrorResponse } from '@/testing/fakeServer';
 import { MAYA, renderScreen } from '@/testing/renderScreen';
 
 import { ChoreEditorScreen } from './ChoreEditorScreen';
 
-function renderEditor(response = {}, children = [MAYA]) {
+const THEO = { ...MAYA, id: 'theo-id', name: 'Theo' };
+
+function renderEditor({ response = (body) => body, children = [MAYA], chores = [] } = {}) {
   return renderScreen(ChoreEditorScreen, {
     family: { children },
-    routes: { 'POST /chores': response },
+    routes: { 'GET /chores': { chores }, 'POST /chores': response },
   });
 }
 
@@ -19,6 +26,10 @@ async function saveChore(requests) {
   await waitFor(() => expect(requests.at(-1)?.route).toBe('POST /chores'));
   return requests.at(-1).body;
 }
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 
 test('an idea and Save create a chore', async () => {
   const { requests } = await renderEditor();
@@ -34,9 +45,9 @@ test('an idea and Save create a chore', async () => {
 });
 
 test('ideas suit the age of the child', async () => {
-  await renderEditor({}, [{ ...MAYA, birthYear: 2013 }]);
+  await renderEditor({ children: [{ ...MAYA, birthYear: 2013 }] });
 
-  expect(screen.getByText('Cook a meal')).toBeOnTheScreen();
+  expect(await screen.findByText('Cook a meal')).toBeOnTheScreen();
   expect(screen.queryByText('Set the table')).toBeNull();
 });
 
@@ -68,7 +79,7 @@ test('a weekly chore needs a day', async () => {
 });
 
 test('taking turns is dropped when one child remains', async () => {
-  const { requests } = await renderEditor({}, [MAYA, { ...MAYA, id: 'theo-id', name: 'Theo' }]);
+  const { requests } = await renderEditor({ children: [MAYA, THEO] });
   await pressControl('button', 'Make your bed');
   await pressControl('button', 'More options');
   await pressControl('radio', 'Take turns');
@@ -79,11 +90,33 @@ test('taking turns is dropped when one child remains', async () => {
 });
 
 test('a refusal keeps the input', async () => {
-  await renderEditor(createErrorResponse('chore_limit_reached', 409, { limit: 200 }));
+  await renderEditor({ response: createErrorResponse('chore_limit_reached', 409, { limit: 200 }) });
   await userEvent.paste(screen.getByLabelText('Chore'), 'Feed Biscuit');
 
   await pressControl('button', 'Save chore');
 
   await screen.findByText(/up to 200 chores/);
   expect(screen.getByLabelText('Chore')).toHaveDisplayValue('Feed Biscuit');
+});
+
+test('ideas omit a chore that the child already has', async () => {
+  await renderEditor({ chores: [{ title: 'Make your bed', childIds: [MAYA.id] }] });
+
+  await waitForElementToBeRemoved(() => screen.queryByText('Make your bed'));
+  expect(screen.getByText('Set the table')).toBeOnTheScreen();
+});
+
+test('Save and add another creates a second chore for the same children', async () => {
+  const { requests } = await renderEditor({ children: [MAYA, THEO] });
+  await pressControl('checkbox', 'Theo');
+  await pressControl('button', 'Make your bed');
+  await pressControl('button', 'Save and add another');
+  await waitFor(() => expect(screen.getByLabelText('Chore')).toHaveDisplayValue(''));
+  const firstId = requests.at(-1).body.id;
+
+  await pressControl('button', 'Set the table');
+  const body = await saveChore(requests);
+
+  expect(body).toMatchObject({ title: 'Set the table', childIds: [MAYA.id] });
+  expect(body.id).not.toBe(firstId);
 });

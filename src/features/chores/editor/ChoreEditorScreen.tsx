@@ -14,11 +14,26 @@ import { ChoreForm } from './ChoreForm';
 
 export function ChoreEditorScreen({ route }: ScreenProps<'ChoreEditor'>) {
   const { choreId, childId } = route.params ?? {};
+  return choreId ? <ExistingChoreEditor choreId={choreId} /> : <NewChoreEditor childId={childId} />;
+}
+
+/** "Save and add another" mounts a new form, with a new record id, for the same children. */
+function NewChoreEditor({ childId }: { childId: string | undefined }) {
   const { children } = useFamily();
   const today = useToday();
-  if (choreId) return <ExistingChoreEditor choreId={choreId} />;
-  const childIds = childId ? [childId] : children.map(({ id }) => id);
-  return <ChoreForm defaultValues={createDefaultValues(childIds, today)} />;
+  const [{ savedCount, childIds }, setProgress] = useState({
+    savedCount: 0,
+    childIds: childId ? [childId] : children.map(({ id }) => id),
+  });
+  return (
+    <ChoreForm
+      key={savedCount}
+      defaultValues={createDefaultValues(childIds, today)}
+      onAddAnother={(savedChildIds) =>
+        setProgress({ savedCount: savedCount + 1, childIds: savedChildIds })
+      }
+    />
+  );
 }
 
 function ExistingChoreEditor({ choreId }: { choreId: string }) {

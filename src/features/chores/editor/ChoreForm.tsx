@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { fieldLimits } from '@/api/fieldLimits';
@@ -11,7 +11,7 @@ import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { FormField } from '@/features/shared/FormField';
 import { createTextRule } from '@/features/shared/formRules';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
-import { WriteButton } from '@/features/shared/WriteButton';
+import { useWriteRestriction, WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -19,6 +19,7 @@ import { IconCircle } from '@/ui/Icon';
 import { SwitchRow } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/Toast';
+import { useIsKeyboardVisible } from '@/ui/useIsKeyboardVisible';
 
 import { useCreateChore, useUpdateChore } from '../queries';
 import { TokenField, validateTokens } from '../TokenField';
@@ -34,9 +35,11 @@ interface ChoreFormProps {
   /** Absent for a new chore. */
   choreId?: string;
   defaultValues: ChoreFormValues;
+  /** Offers a second way to save, which calls this instead of leaving the screen. */
+  onAddAnother?: (childIds: string[]) => void;
 }
 
-export function ChoreForm({ choreId, defaultValues }: ChoreFormProps) {
+export function ChoreForm({ choreId, defaultValues, onAddAnother }: ChoreFormProps) {
   const navigation = useNavigation();
   const form = useForm({ defaultValues });
   const { control } = form;
@@ -45,12 +48,25 @@ export function ChoreForm({ choreId, defaultValues }: ChoreFormProps) {
   const update = useUpdateChore();
   const [isExpanded, setIsExpanded] = useState(hasExtraOptions(defaultValues));
   const [isDeleting, setIsDeleting] = useState(false);
+  const isRestricted = useWriteRestriction() !== null;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isAddingAnother = useRef(false);
   const submission = useFormSubmission(form, async (values) => {
     const body = { ...convertToRequest(values), id: choreId ?? newChoreId };
-    await (choreId ? update : creation).mutateAsync(body);
-    showToast(translateMessage(choreId ? 'chores.editor.saved' : 'chores.editor.added'));
-    navigation.goBack();
+    const { title } = await (choreId ? update : creation).mutateAsync(body);
+    showToast(
+      choreId
+        ? translateMessage('chores.editor.saved')
+        : translateMessage('chores.editor.added', { title }),
+    );
+    if (isAddingAnother.current) onAddAnother?.(values.childIds);
+    else navigation.goBack();
   });
+
+  function saveChore({ addsAnother }: { addsAnother: boolean }): void {
+    isAddingAnother.current = addsAnother;
+    submission.submitForm();
+  }
 
   const footer = (
     <>
@@ -58,8 +74,18 @@ export function ChoreForm({ choreId, defaultValues }: ChoreFormProps) {
       <WriteButton
         label={translateMessage('chores.editor.save')}
         isLoading={submission.isSubmitting}
-        onPress={submission.submitForm}
+        onPress={() => saveChore({ addsAnother: false })}
       />
+      {onAddAnother && !isRestricted && !isKeyboardVisible && (
+        <Button
+          variant="link"
+          size="medium"
+          className="-my-1"
+          label={translateMessage('chores.editor.saveAndContinue')}
+          disabled={submission.isSubmitting}
+          onPress={() => saveChore({ addsAnother: true })}
+        />
+      )}
     </>
   );
 
@@ -77,6 +103,7 @@ export function ChoreForm({ choreId, defaultValues }: ChoreFormProps) {
       }
       footer={footer}
     >
+      <AssigneeField control={control} />
       {!choreId && <IdeaPicker form={form} />}
       <FormField
         control={control}
@@ -95,7 +122,6 @@ export function ChoreForm({ choreId, defaultValues }: ChoreFormProps) {
           <TokenField {...field} error={fieldState.error?.message} />
         )}
       />
-      <AssigneeField control={control} />
       <RecurrenceFields control={control} isExpanded={isExpanded} />
       {isExpanded && <ExtraFields control={control} />}
       <Card className="py-3">

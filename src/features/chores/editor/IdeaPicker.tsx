@@ -8,13 +8,15 @@ import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
 import { ChoreIcon } from '../ChoreIcon';
+import { useChores } from '../queries';
 
 import { type ChoreFormValues, suggestIcon } from './choreForm';
 import { type ChoreIdea, listChoreIdeas } from './choreIdeas';
 
-/** Ideas that suit the youngest assigned child. Picking one fills in the form. */
+/** Ideas that suit the youngest assigned child and that no assigned child has. One fills in the form. */
 export function IdeaPicker({ form }: { form: UseFormReturn<ChoreFormValues> }) {
   const { children } = useFamily();
+  const chores = useChores().data?.chores ?? [];
   const currentYear = Number(useToday().slice(0, 4));
   const [title, childIds] = useWatch({ control: form.control, name: ['title', 'childIds'] });
   const birthYears = children
@@ -22,6 +24,11 @@ export function IdeaPicker({ form }: { form: UseFormReturn<ChoreFormValues> }) {
     .map(({ birthYear }) => birthYear);
   if (birthYears.length === 0) return null;
   const age = currentYear - Math.max(...birthYears);
+  const assignedTitles = chores
+    .filter((chore) => chore.childIds.some((childId) => childIds.includes(childId)))
+    .map((chore) => chore.title);
+  const ideas = listChoreIdeas(age).filter((idea) => !assignedTitles.includes(idea.title));
+  if (ideas.length === 0) return null;
 
   function applyIdea(idea: ChoreIdea): void {
     const options = { shouldDirty: true, shouldValidate: true };
@@ -39,7 +46,7 @@ export function IdeaPicker({ form }: { form: UseFormReturn<ChoreFormValues> }) {
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="gap-2 px-5"
         >
-          {listChoreIdeas(age).map((idea) => (
+          {ideas.map((idea) => (
             <Touchable
               key={idea.title}
               className={`w-28 items-center gap-1.5 rounded-field border-2 bg-surface px-2 py-2.5 ${idea.title === title ? 'border-primary' : 'border-border'}`}
