@@ -58,6 +58,10 @@ function listBodies(requests) {
   return requests.flatMap(({ body }) => body ?? []);
 }
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 describe('the bank', () => {
   test('shows the balances and lifetime earned', async () => {
     await renderBank(KidBankScreen);

@@ -22,6 +22,10 @@ async function switchDailyReminder(reminders, isEnabled) {
   fireEvent(await screen.findByLabelText('Daily reminder'), 'valueChange', isEnabled);
 }
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 test('switching on schedules a daily reminder for a child', async () => {
   const reminders = createReminders();
 
