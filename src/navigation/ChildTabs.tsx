@@ -14,7 +14,6 @@ import { MemoryJarScreen } from '@/features/memories/MemoryJarScreen';
 import type { ChildTabParams } from '@/features/shared/featureDefinition';
 import { translateMessage } from '@/i18n/translate';
 
-
 const TABS: TabDefinition<keyof ChildTabParams>[] = [
   { name: 'Today', label: translateMessage('tabs.today'), icon: House, component: ChildHomeScreen },
   { name: 'Bank', label: translateMessage('tabs.bank'), icon: PiggyBank, component: KidBankScreen },

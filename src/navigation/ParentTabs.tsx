@@ -15,7 +15,6 @@ import type { ParentTabParams } from '@/features/shared/featureDefinition';
 import { WellbeingScreen } from '@/features/wellbeing/WellbeingScreen';
 import { translateMessage } from '@/i18n/translate';
 
-
 export function ParentTabs() {
   const { approvalCount, alertCount } = useParentBadgeCounts();
   const tabs: TabDefinition<keyof ParentTabParams>[] = [

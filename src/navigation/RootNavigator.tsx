@@ -22,7 +22,6 @@ import { translateMessage } from '@/i18n/translate';
 import { ThemeScope, useThemeName } from '@/theme/ThemeScope';
 import { Screen } from '@/ui/Screen';
 
-
 /** Chooses the navigator from the open profile. Changing profile discards all screen state. */
 export function RootNavigator() {
   const store = useProfileStore();

@@ -21,6 +21,7 @@ export function StatusBanner() {
 
   const lapsedNotice = (
     <Notice
+      isPinned
       variant="warning"
       icon={Lock}
       message={translateMessage(`common.lapsedBanner.${role}`)}
@@ -28,7 +29,9 @@ export function StatusBanner() {
   );
   return (
     <View className="gap-2 px-5 pt-2">
-      {!isOnline && <Notice icon={WifiOff} message={translateMessage('common.offlineBanner')} />}
+      {!isOnline && (
+        <Notice isPinned icon={WifiOff} message={translateMessage('common.offlineBanner')} />
+      )}
       {family.isLapsed && role === 'child' && lapsedNotice}
       {family.isLapsed && role === 'parent' && (
         <Touchable className="justify-center" onPress={() => navigation.navigate('Subscription')}>

@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-
 import { Icon } from './Icon';
 import { Text, type TextProps } from './Text';
 import { TokenIllustration } from './illustrations/TokenIllustration';

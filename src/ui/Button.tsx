@@ -2,7 +2,6 @@ import { cva } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
 
-
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

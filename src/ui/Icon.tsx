@@ -6,7 +6,6 @@ import { type Tint, tintClassNames } from './tints';
 import { useThemeColors } from '@/theme/ThemeScope';
 import type { ColorRole } from '@/theme/colors';
 
-
 interface IconProps {
   icon: LucideIcon;
   size?: number;

@@ -19,9 +19,11 @@ interface NoticeProps {
   message: string;
   variant?: keyof typeof NOTICE_STYLES;
   icon?: LucideIcon;
+  /** Limits text scaling, for a notice that does not scroll away. */
+  isPinned?: boolean;
 }
 
-export function Notice({ message, variant = 'info', icon }: NoticeProps) {
+export function Notice({ message, variant = 'info', icon, isPinned }: NoticeProps) {
   const style = NOTICE_STYLES[variant];
   useAnnouncement(variant === 'error' ? message : undefined);
   return (
@@ -34,6 +36,7 @@ export function Notice({ message, variant = 'info', icon }: NoticeProps) {
       <Text
         variant="secondaryStrong"
         tone={variant === 'error' ? 'danger' : 'default'}
+        maxFontSizeMultiplier={isPinned ? 1.4 : 2}
         className="flex-1"
       >
         {message}

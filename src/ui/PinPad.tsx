@@ -1,7 +1,6 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { View } from 'react-native';
 
-
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -2,10 +2,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 
-
 import { Icon } from './Icon';
 import { Text, type TextTone } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 import { useThemeColors } from '@/theme/ThemeScope';
 import { accentColors } from '@/theme/colors';
@@ -43,9 +43,14 @@ export function Row({ title, subtitle, leading, trailing, tone, onPress, testID 
       )}
     </>
   );
-  const contentClassName = 'flex-1 flex-row items-center gap-3';
+  // With large text, a wide `trailing` moves to a line of its own instead of squeezing the title.
+  const isWrapping = useIsTextLarge() && Boolean(trailing);
+  const contentClassName = `flex-row items-center gap-3 ${isWrapping ? 'grow basis-3/4' : 'flex-1'}`;
   return (
-    <View className="min-h-12 flex-row items-center gap-3" testID={testID}>
+    <View
+      className={`min-h-12 flex-row items-center gap-x-3 ${isWrapping ? 'flex-wrap justify-end gap-y-2' : ''}`}
+      testID={testID}
+    >
       {onPress ? (
         <Touchable className={contentClassName} onPress={onPress}>
           {content}

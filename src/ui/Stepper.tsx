@@ -2,7 +2,6 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
-
 import { IconButton } from './Button';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Text } from './Text';

@@ -5,6 +5,7 @@ import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface TileGroupProps<Value> {
   label: string;
@@ -20,15 +21,16 @@ export function TileGroup<Value extends string>({
   value,
   onChange,
 }: TileGroupProps<Value>) {
+  const isStacked = useIsTextLarge();
   return (
     <FieldFrame label={label}>
-      <View role="radiogroup" aria-label={label} className="flex-row gap-2">
+      <View role="radiogroup" aria-label={label} className={`gap-2 ${isStacked ? '' : 'flex-row'}`}>
         {options.map((option) => (
           <Touchable
             key={option.value}
             role="radio"
             aria-checked={option.value === value}
-            className={`flex-1 items-center gap-1 rounded-field bg-surface ${option.value === value ? 'border-[3px] border-primary px-0.5 py-2.5' : 'border border-border px-1 py-3'}`}
+            className={`items-center gap-1 rounded-field bg-surface ${isStacked ? '' : 'flex-1'} ${option.value === value ? 'border-[3px] border-primary px-0.5 py-2.5' : 'border border-border px-1 py-3'}`}
             onPress={() => onChange(option.value)}
           >
             <Icon icon={option.icon} size={24} />
