@@ -25,6 +25,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import DeclarativeBase, QueryableAttribute, mapped_column
 
 from pennyglow.clock import get_current_time
+from pennyglow.connection_pool import IdleCheckingPool
 
 Columns = TypeVarTuple("Columns")
 
@@ -70,7 +71,7 @@ db = SQLAlchemy(
         "pool_size": 20,
         "max_overflow": 0,
         "pool_use_lifo": True,
-        "pool_pre_ping": True,
+        "poolclass": IdleCheckingPool,
     },
 )
 

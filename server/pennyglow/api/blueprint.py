@@ -46,7 +46,7 @@ class FeatureBlueprint(APIBlueprint):
 
         return decorate_view
 
-    def output(
+    def output(  # type: ignore[override]  # The options are passed on unchanged.
         self, schema: Any, status_code: int = 200, *args: Any, **options: Any
     ) -> Callable[[View], View]:
         """APIFlask's decorator, with a model encoded by pydantic, which is faster than jsonify."""

@@ -8,6 +8,7 @@ from datetime import UTC, datetime
 import jwt
 from flask import current_app, g
 from sqlalchemy import bindparam, func, select
+from sqlalchemy.orm.attributes import set_committed_value
 
 from pennyglow.accounts.models import Device, Parent
 from pennyglow.api.errors import ForbiddenError, NotFoundError, UnauthenticatedError
@@ -68,7 +69,10 @@ def authenticate_token(access_token: str) -> Principal:
     row = db.session.execute(PRINCIPAL_QUERY, parameters).one_or_none()
     if row is None:
         raise UnauthenticatedError(f"tokens of device {device_id} are revoked")
-    return Principal(device_id, datetime.fromtimestamp(claims["exp"], UTC), *row)
+    family, parent, child = row
+    if child:
+        set_committed_value(child, "family", family)  # Spares the lazy loader on most requests.
+    return Principal(device_id, datetime.fromtimestamp(claims["exp"], UTC), family, parent, child)
 
 
 def get_principal() -> Principal:
