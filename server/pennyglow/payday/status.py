@@ -3,7 +3,7 @@
 from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import selectinload
 
-from pennyglow.api.pagination import fetch_page
+from pennyglow.api.pagination import CARD_PAGE_SIZE, fetch_page
 from pennyglow.chores.decisions import count_pending_completions
 from pennyglow.chores.tokens import has_unpaid_tokens
 from pennyglow.database import fetch_rows
@@ -94,8 +94,9 @@ def get_payday_preview(family: Family) -> PaydayPreview:
 
 def list_payday_runs(family: Family, cursor: str | None) -> PaydayRunPage:
     statement = select(PaydayRun).where(PaydayRun.family_id == family.id)
+    statement = statement.options(selectinload(PaydayRun.lines))
     runs, next_cursor = fetch_page(
-        statement.options(selectinload(PaydayRun.lines)), PaydayRun.created_at, PaydayRun.id, cursor
+        statement, PaydayRun.created_at, PaydayRun.id, cursor, CARD_PAGE_SIZE
     )
     return PaydayRunPage(
         items=[PaydayRunResponse.model_validate(run) for run in runs], next_cursor=next_cursor
