@@ -7,7 +7,7 @@ import { TextInput, View } from 'react-native';
 import { useFamilyCipher } from '@/auth/familyCipher';
 import { createTextRule } from '@/features/shared/formRules';
 import { translateMessage } from '@/i18n/translate';
-import { useThemeColors } from '@/theme/ThemeScope';
+import { useThemeColors, useThemeName } from '@/theme/ThemeScope';
 import { IconButton } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Touchable } from '@/ui/Touchable';
@@ -27,6 +27,7 @@ interface ComposerProps {
 export function Composer({ restriction, isReady, leading, onSend }: ComposerProps) {
   const navigation = useNavigation();
   const colors = useThemeColors();
+  const themeName = useThemeName();
   const { isLocked } = useFamilyCipher();
   const [draft, setDraft] = useState('');
   const [isFocused, setIsFocused] = useState(false);
@@ -60,6 +61,7 @@ export function Composer({ restriction, isReady, leading, onSend }: ComposerProp
           submitBehavior="submit"
           enterKeyHint="send"
           autoComplete="off"
+          keyboardAppearance={themeName === 'dark' ? 'dark' : 'light'}
           aria-label={translateMessage('compass.input')}
           placeholder={translateMessage('compass.placeholder')}
           placeholderTextColor={colors.textSecondary}

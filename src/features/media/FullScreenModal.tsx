@@ -1,13 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { translateMessage } from '@/i18n/translate';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { IconButton } from '@/ui/Button';
+import { ModalLayer } from '@/ui/ModalLayer';
 import { Text } from '@/ui/Text';
 
 interface FullScreenModalProps {
@@ -20,13 +21,7 @@ interface FullScreenModalProps {
 export function FullScreenModal({ title, onClose, children }: FullScreenModalProps) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <StatusBar style="light" />
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={{ flex: 1 }}>
@@ -45,6 +40,6 @@ export function FullScreenModal({ title, onClose, children }: FullScreenModalPro
           </View>
         </ThemeScope>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalLayer>
   );
 }
