@@ -5,7 +5,6 @@ import { API_PORT } from './environment';
 import { emulateFontScale } from './largeText';
 
 const PHONE = { width: 390, height: 844 };
-const NO_INSETS = { top: 0, bottom: 0 };
 const DEFAULT_VARIANT = {
   colorScheme: 'light',
   viewport: PHONE,
@@ -14,10 +13,10 @@ const DEFAULT_VARIANT = {
 };
 const VARIANTS = [
   { suffix: 'light' },
-  { suffix: 'large-text', fontScale: 2 },
   { suffix: 'dark', colorScheme: 'dark' },
   { suffix: 'narrow', viewport: { width: 320, height: 640 }, insets: { top: 20, bottom: 0 } },
   { suffix: 'tablet', viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
+  { suffix: 'large-text', fontScale: 2 },
 ].map((variant) => ({ ...DEFAULT_VARIANT, ...variant }));
 const LAYOUT_DELAY_MILLISECONDS = 250;
 const MIN_TARGET_SIZE = 48;
@@ -30,18 +29,17 @@ export async function captureScreen(page, name: string) {
   await expect(page.getByTestId('failure-screen')).toHaveCount(0);
   if (test.info().project.name !== 'screenshots') return auditScreen(page, name);
   const session = await page.context().newCDPSession(page);
-  const setInsets = (insets) => session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   for (const { suffix, colorScheme, viewport, insets, fontScale } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
-    await setInsets(insets);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     const fontReset = fontScale > 1 && (await page.evaluateHandle(emulateFontScale, fontScale));
     await page.waitForTimeout(LAYOUT_DELAY_MILLISECONDS);
     await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
     if (fontReset) await fontReset.evaluate((resetFontScale) => resetFontScale());
   }
-  await page.setViewportSize(PHONE);
-  await setInsets(NO_INSETS);
+  // The last variant leaves the phone's viewport, and the next click needs a settled layout.
+  await page.waitForTimeout(LAYOUT_DELAY_MILLISECONDS);
 }
 
 async function auditScreen(page, name: string) {
