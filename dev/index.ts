@@ -2,11 +2,11 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { createFakeBilling } from './standIns/billing';
-import { createBrowserServices } from './standIns/browserServices';
-
 import { createApp } from '@/App';
 import type { AppServices } from '@/services/appServices';
+
+import { createFakeBilling } from './standIns/billing';
+import { createBrowserServices } from './standIns/browserServices';
 
 /** The dev API listens on the host that serves the bundle, one port higher. */
 function deriveApiUrl(bundleHost: string): string {

@@ -1,5 +1,7 @@
 import './switch.css';
 
+import type { AppServices } from '@/services/appServices';
+
 import { createFakeBilling } from './billing';
 import { browserDatePicker } from './datePicker';
 import { browserPhotoFiles } from './photoFiles';
@@ -8,8 +10,6 @@ import { browserPushNotifications } from './pushNotifications';
 import { browserReminders } from './reminders';
 import { browserSecureStorage } from './secureStorage';
 import { browserSharing } from './sharing';
-
-import type { AppServices } from '@/services/appServices';
 
 export function createBrowserServices(apiUrl: string): AppServices {
   return {

@@ -1,6 +1,5 @@
 import { createContext, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 
-
 import type { AccessTokenSource, ApiClient } from './client';
 import type { EventSocket } from './socket';
 

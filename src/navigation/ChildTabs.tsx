@@ -4,8 +4,6 @@ import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Store from 'lucide-react-native/icons/store';
 
-import { type TabDefinition, TabNavigator } from './TabNavigator';
-
 import { KidBankScreen } from '@/features/bank/KidBankScreen';
 import { BusinessScreen } from '@/features/business/BusinessScreen';
 import { CompassScreen } from '@/features/compass/CompassScreen';
@@ -13,6 +11,8 @@ import { ChildHomeScreen } from '@/features/home/ChildHomeScreen';
 import { MemoryJarScreen } from '@/features/memories/MemoryJarScreen';
 import type { ChildTabParams } from '@/features/shared/featureDefinition';
 import { translateMessage } from '@/i18n/translate';
+
+import { type TabDefinition, TabNavigator } from './TabNavigator';
 
 const TABS: TabDefinition<keyof ChildTabParams>[] = [
   { name: 'Today', label: translateMessage('tabs.today'), icon: House, component: ChildHomeScreen },

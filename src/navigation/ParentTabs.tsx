@@ -4,8 +4,6 @@ import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
 
-import { type TabDefinition, TabNavigator } from './TabNavigator';
-
 import { ApprovalQueueScreen } from '@/features/approvals/ApprovalQueueScreen';
 import { ChoreListScreen } from '@/features/chores/ChoreListScreen';
 import { ParentHomeScreen } from '@/features/home/ParentHomeScreen';
@@ -14,6 +12,8 @@ import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import type { ParentTabParams } from '@/features/shared/featureDefinition';
 import { WellbeingScreen } from '@/features/wellbeing/WellbeingScreen';
 import { translateMessage } from '@/i18n/translate';
+
+import { type TabDefinition, TabNavigator } from './TabNavigator';
 
 export function ParentTabs() {
   const { approvalCount, alertCount } = useParentBadgeCounts();

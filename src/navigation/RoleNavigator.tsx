@@ -3,10 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType, ReactNode } from 'react';
 
-import { ErrorBoundary } from './ErrorBoundary';
-import { StatusBanner } from './StatusBanner';
-import { FEATURES } from './features';
-
 import type {
   NavigationRole,
   RouteParams,
@@ -16,6 +12,10 @@ import type {
 import { useThemeColors, useThemeName } from '@/theme/ThemeScope';
 import { ScreenChromeContext } from '@/ui/Screen';
 import { ToastHost } from '@/ui/Toast';
+
+import { ErrorBoundary } from './ErrorBoundary';
+import { FEATURES } from './features';
+import { StatusBanner } from './StatusBanner';
 
 const Stack = createNativeStackNavigator<StackParams>();
 

@@ -1,10 +1,6 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { ChildTabs } from './ChildTabs';
-import { ParentTabs } from './ParentTabs';
-import { RoleNavigator } from './RoleNavigator';
-
 import { ConnectionProvider } from '@/auth/ConnectionProvider';
 import { ActiveProfileContext, useProfile, useProfileStore } from '@/auth/profileHooks';
 import {
@@ -21,6 +17,10 @@ import { getWeekday } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { ThemeScope, useThemeName } from '@/theme/ThemeScope';
 import { Screen } from '@/ui/Screen';
+
+import { ChildTabs } from './ChildTabs';
+import { ParentTabs } from './ParentTabs';
+import { RoleNavigator } from './RoleNavigator';
 
 /** Chooses the navigator from the open profile. Changing profile discards all screen state. */
 export function RootNavigator() {

@@ -3,13 +3,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
 
-import { ErrorBoundary } from './ErrorBoundary';
-import { StatusBanner } from './StatusBanner';
-
 import { Icon } from '@/ui/Icon';
 import { ScreenChromeContext } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
+
+import { ErrorBoundary } from './ErrorBoundary';
+import { StatusBanner } from './StatusBanner';
 
 export interface TabDefinition<Name extends string = string> {
   name: Name;

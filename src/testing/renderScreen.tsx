@@ -3,13 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
 import { Fragment } from 'react';
 
-import { API_URL, createMemoryStorage, installFakeServer } from './fakeServer';
-
 import { ConnectionProvider } from '@/auth/ConnectionProvider';
 import { ActiveProfileContext, ProfileStoreContext } from '@/auth/profileHooks';
 import { ProfileStore } from '@/auth/profileStore';
 import { SessionContext, TodayContext } from '@/auth/session';
 import { ServicesContext } from '@/services/appServices';
+
+import { API_URL, createMemoryStorage, installFakeServer } from './fakeServer';
 
 export const TODAY = '2027-01-11';
 export const MAYA = {

@@ -2,13 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from './Icon';
-import { Text, type TextProps } from './Text';
-import { TokenIllustration } from './illustrations/TokenIllustration';
-import { type Tint, tintClassNames } from './tints';
-
 import { formatNumber } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
+
+import { Icon } from './Icon';
+import { TokenIllustration } from './illustrations/TokenIllustration';
+import { Text, type TextProps } from './Text';
+import { type Tint, tintClassNames } from './tints';
 
 interface BadgeProps {
   label: string;

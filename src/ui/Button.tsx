@@ -2,11 +2,11 @@ import { cva } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
 
+import { useThemeColors } from '@/theme/ThemeScope';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-import { useThemeColors } from '@/theme/ThemeScope';
 
 const buttonVariants = cva('flex-row items-center justify-center gap-2 rounded-full', {
   variants: {

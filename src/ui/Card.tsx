@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Touchable } from './Touchable';
 import { tintClassNames } from './tints';
+import { Touchable } from './Touchable';
 
 const CARD_GROUNDS = {
   ...tintClassNames,

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
-import { type Tint, tintClassNames } from './tints';
-
-import { useThemeColors } from '@/theme/ThemeScope';
 import type { ColorRole } from '@/theme/colors';
+import { useThemeColors } from '@/theme/ThemeScope';
+
+import { type Tint, tintClassNames } from './tints';
 
 interface IconProps {
   icon: LucideIcon;

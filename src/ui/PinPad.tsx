@@ -1,11 +1,11 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { View } from 'react-native';
 
+import { translateMessage } from '@/i18n/translate';
+
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-import { translateMessage } from '@/i18n/translate';
 
 export const PIN_LENGTH = 4;
 

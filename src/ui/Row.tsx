@@ -2,13 +2,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 
+import { accentColors } from '@/theme/colors';
+import { useThemeColors } from '@/theme/ThemeScope';
+
 import { Icon } from './Icon';
 import { Text, type TextTone } from './Text';
 import { Touchable } from './Touchable';
 import { useIsTextLarge } from './useIsTextLarge';
-
-import { useThemeColors } from '@/theme/ThemeScope';
-import { accentColors } from '@/theme/colors';
 
 interface RowProps {
   title: string;
@@ -45,7 +45,7 @@ export function Row({ title, subtitle, leading, trailing, tone, onPress, testID 
   );
   // With large text, a wide `trailing` moves to a line of its own instead of squeezing the title.
   const isWrapping = useIsTextLarge() && Boolean(trailing);
-  const contentClassName = `flex-row items-center gap-3 ${isWrapping ? 'grow basis-3/4' : 'flex-1'}`;
+  const contentClassName = `flex-row items-center gap-3 ${isWrapping ? 'grow basis-4/5' : 'flex-1'}`;
   return (
     <View
       className={`min-h-12 flex-row items-center gap-x-3 ${isWrapping ? 'flex-wrap justify-end gap-y-2' : ''}`}

@@ -3,14 +3,14 @@ import { createContext, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { translateMessage } from '@/i18n/translate';
+import { useThemeName } from '@/theme/ThemeScope';
+
 import { BackInterceptor } from './BackInterceptor';
 import { IconButton } from './Button';
 import { FormScrollView } from './FormScrollView';
-import { Text } from './Text';
 import { Sunburst } from './illustrations/Sunburst';
-
-import { translateMessage } from '@/i18n/translate';
-import { useThemeName } from '@/theme/ThemeScope';
+import { Text } from './Text';
 
 /** What the navigator contributes to each screen. */
 export const ScreenChromeContext = createContext<{

@@ -3,15 +3,15 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { translateMessage } from '@/i18n/translate';
+import { useThemeColors } from '@/theme/ThemeScope';
+
 import { Button } from './Button';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-import { translateMessage } from '@/i18n/translate';
-import { useThemeColors } from '@/theme/ThemeScope';
 
 interface SelectFieldProps<Value> extends Omit<FieldFrameProps, 'children'> {
   options: { value: Value; label: string }[];

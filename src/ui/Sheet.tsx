@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { translateMessage } from '@/i18n/translate';
+import { ThemeScope, useThemeName } from '@/theme/ThemeScope';
+
 import { Button, IconButton } from './Button';
 import { FormScrollView } from './FormScrollView';
 import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
-
-import { translateMessage } from '@/i18n/translate';
-import { ThemeScope, useThemeName } from '@/theme/ThemeScope';
 
 interface SheetProps {
   title: string;
@@ -32,7 +32,12 @@ export function Sheet({ title, onClose, children }: SheetProps) {
               onAccessibilityEscape={onClose}
             >
               <View className="flex-row items-center gap-3 px-5 pb-2 pt-4">
-                <Text variant="heading" role="heading" className="flex-1">
+                <Text
+                  variant="heading"
+                  role="heading"
+                  maxFontSizeMultiplier={1.4}
+                  className="flex-1"
+                >
                   {title}
                 </Text>
                 <IconButton icon={X} label={translateMessage('common.close')} onPress={onClose} />

@@ -2,11 +2,11 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 
+import { translateMessage } from '@/i18n/translate';
+
 import { IconButton } from './Button';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Text } from './Text';
-
-import { translateMessage } from '@/i18n/translate';
 
 interface StepperProps extends Omit<FieldFrameProps, 'children'> {
   value: number;

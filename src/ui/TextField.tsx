@@ -3,12 +3,12 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type Ref, use, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { translateMessage } from '@/i18n/translate';
+import { useThemeColors, useThemeName } from '@/theme/ThemeScope';
+
 import { IconButton } from './Button';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { FieldFocusContext } from './FormScrollView';
-
-import { translateMessage } from '@/i18n/translate';
-import { useThemeColors, useThemeName } from '@/theme/ThemeScope';
 
 export type TextFieldProps = TextInputProps &
   Omit<FieldFrameProps, 'children'> & { ref?: Ref<TextInput> };

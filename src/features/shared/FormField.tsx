@@ -5,7 +5,6 @@ import { createAmountRule, type TextRule } from './formRules';
 import { type Currency, formatAmountInput } from '@/i18n/numbers';
 import { TextField, type TextFieldProps } from '@/ui/TextField';
 
-
 interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
   control: Control<Values>;
   name: FieldPath<Values>;

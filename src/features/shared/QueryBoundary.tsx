@@ -13,7 +13,6 @@ import { Button } from '@/ui/Button';
 import { EmptyState, IconTiles } from '@/ui/EmptyState';
 import { Skeleton } from '@/ui/Skeleton';
 
-
 interface Query<Data> {
   data: Data | undefined;
   error: Error | null;

@@ -2,8 +2,8 @@ import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import { useThemeName } from '@/theme/ThemeScope';
 import { accentColors } from '@/theme/colors';
+import { useThemeName } from '@/theme/ThemeScope';
 
 const RAY_COUNT = 18;
 const CENTER = { x: 195, y: 230 };
