@@ -12,7 +12,10 @@ const STORAGE_KEY = `recoveryCodes.v1.${FAMILY.id}`;
 export async function createKeyStorage(codes) {
   const secureStorage = createMemoryStorage();
   await secureStorage.setItem(STORAGE_KEY, JSON.stringify(codes));
-  return secureStorage;
+  // A native read ends in a later task, by which time the test is waiting for the screen.
+  const getItem = (key) =>
+    new Promise((resolve) => setTimeout(() => resolve(secureStorage.getItem(key))));
+  return { ...secureStorage, getItem };
 }
 
 export async function readRecoveryCodes(secureStorage) {

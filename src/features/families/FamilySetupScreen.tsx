@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, useEffect, useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useFieldArray, useForm, type UseFormReturn } from 'react-hook-form';
-import { BackHandler } from 'react-native';
 
 import { fieldLimits } from '@/api/fieldLimits';
 import { useSignOut } from '@/features/accounts/queries';
@@ -32,15 +31,6 @@ export function FamilySetupScreen() {
   const lastStep = useFormSubmission(childrenForm, ({ children }) =>
     setUpFamily.mutateAsync({ settings: convertToSettings(familyForm.getValues()), children }),
   );
-
-  useEffect(() => {
-    if (stepIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
 
   return (
     <Screen

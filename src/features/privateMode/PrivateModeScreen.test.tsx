@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { openEnvelope } from '@/auth/envelope';
@@ -76,13 +76,12 @@ test('turning on again does not show the earlier count', async () => {
 });
 
 test('an earlier row is sealed with the current key and its own id', async () => {
-  let receiveBatch;
-  const batch = new Promise((resolve) => (receiveBatch = resolve));
-  await renderPrivateMode(createSealingRoutes((body) => void receiveBatch(body)));
-  await screen.findByText('Turning on…');
+  const receiveBatch = jest.fn();
+  await renderPrivateMode(createSealingRoutes(receiveBatch));
 
-  const [{ sealedText }] = (await act(() => batch)).records;
+  await waitFor(() => expect(receiveBatch).toHaveBeenCalled());
 
+  const [{ sealedText }] = receiveBatch.mock.calls[0][0].records;
   expect(openEnvelope([deriveFamilyKey(RECOVERY_CODE)], RECORD.id, sealedText)).toBe(RECORD.text);
 });
 
@@ -107,5 +106,7 @@ test('the key is shown at once after pairing', async () => {
   const routes = { 'GET /private-mode': { plaintextCount: 0 } };
   await renderPrivateMode(routes, { params: { isSharingKey: true } });
 
-  expect(await screen.findByLabelText('QR code of the family key')).toBeOnTheScreen();
+  await screen.findByText('On');
+
+  expect(screen.getByLabelText('QR code of the family key')).toBeOnTheScreen();
 });

@@ -9,7 +9,6 @@ import type { Schemas } from '@/api/types';
 import { useFamilyCipher } from '@/auth/familyCipher';
 import { useFamily } from '@/auth/session';
 
-const PROGRESS_KEY = ['privateMode'];
 const SEAL_MUTATION_KEY = ['sealPlaintextBatch'];
 
 export function usePrivateModeProgress() {
@@ -17,10 +16,11 @@ export function usePrivateModeProgress() {
   const queryClient = useQueryClient();
   // Plaintext accumulates while the switch is off, so an earlier count of 0 must not read as "On".
   useEffect(() => {
-    if (!privateMode) void queryClient.resetQueries({ queryKey: PROGRESS_KEY });
+    if (!privateMode) queryClient.removeQueries({ queryKey: ['privateMode', true] });
   }, [privateMode, queryClient]);
-  return useApiQuery({ key: PROGRESS_KEY, topics: ['privacy'], enabled: privateMode }, (api) =>
-    api.GET('/private-mode'),
+  return useApiQuery(
+    { key: ['privateMode', privateMode], topics: ['privacy'], enabled: privateMode },
+    (api) => api.GET('/private-mode'),
   );
 }
 
