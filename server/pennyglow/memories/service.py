@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 
 from pennyglow.api.errors import NotFoundError
 from pennyglow.api.idempotency import find_replayed_record
-from pennyglow.api.pagination import fetch_page
+from pennyglow.api.pagination import CARD_PAGE_SIZE, PAGE_SIZE, fetch_page
 from pennyglow.database import db
 from pennyglow.families.activity_dates import validate_activity_date
 from pennyglow.families.models import Child
@@ -40,7 +40,11 @@ def create_entry(child: Child, request: NewMemoryRequest) -> MemoryEntry:
 
 def list_entries(child: Child, cursor: str | None) -> MemoryPage:
     statement = select(MemoryEntry).filter_by(child_id=child.id)
-    entries, next_cursor = fetch_page(statement, MemoryEntry.created_at, MemoryEntry.id, cursor)
+    # A short first page opens quickly, and longer ones keep ahead of a fast scroll.
+    page_size = PAGE_SIZE if cursor else CARD_PAGE_SIZE
+    entries, next_cursor = fetch_page(
+        statement, MemoryEntry.created_at, MemoryEntry.id, cursor, page_size
+    )
     return MemoryPage(
         items=[MemoryResponse.model_validate(entry) for entry in entries],
         next_cursor=next_cursor,
