@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Wind from 'lucide-react-native/icons/wind';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useIsSocketConnected } from '@/api/connection';
 import { useIsOnline } from '@/api/network';
@@ -29,6 +29,8 @@ import { FirstUseNotice, NoticePoints } from './PrivacyNotice';
 import { useCompassHistory } from './queries';
 import { useConversation } from './useConversation';
 
+const LARGE_FONT_SCALE = 1.5;
+
 /** Returns why a message cannot be sent right now, in the child's words, or null. */
 function useSendRestriction(isEnabled: boolean | undefined): string | null {
   const { isLapsed } = useFamily();
@@ -45,7 +47,9 @@ export function CompassScreen() {
   const historyQuery = useCompassHistory();
   const conversation = useConversation(historyQuery.data?.pages);
   const restriction = useSendRestriction(isEnabled);
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const { fontScale } = useWindowDimensions();
+  // The keyboard or large text would leave the transcript only a few lines below the full header.
+  const isCompact = useIsKeyboardVisible() || fontScale >= LARGE_FONT_SCALE;
   const [openSheet, setOpenSheet] = useState<'notice' | 'activities' | null>(null);
   const hasAgreed = historyQuery.data?.pages[0]?.hasAgreed;
   // An urgent message is answered even if Compass was switched off while it was on its way.
@@ -60,9 +64,7 @@ export function CompassScreen() {
       title={translateMessage('tabs.compass')}
       subtitle={translateMessage('compass.subtitle')}
       headerLeading={<CompassIllustration size={48} />}
-      headerAction={
-        isKeyboardVisible && <IconButton icon={Eye} label={noticeLabel} onPress={openNotice} />
-      }
+      headerAction={isCompact && <IconButton icon={Eye} label={noticeLabel} onPress={openNotice} />}
       footer={
         (isTranscriptVisible || (isEnabled && hasAgreed !== false)) && (
           <Composer
@@ -80,9 +82,9 @@ export function CompassScreen() {
         )
       }
     >
-      <View className="px-5">
-        <HelpCard isCompact={isKeyboardVisible} />
-        {!isKeyboardVisible && hasAgreed !== false && (
+      <View className={isCompact ? 'px-5 pb-2' : 'px-5'}>
+        <HelpCard isCompact={isCompact || hasAgreed === false} />
+        {!isCompact && hasAgreed !== false && (
           <Touchable className="flex-row items-center justify-center gap-1.5" onPress={openNotice}>
             <Icon icon={Eye} size={16} color="textSecondary" />
             <Text variant="secondary" maxFontSizeMultiplier={1.4}>

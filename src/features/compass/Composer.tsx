@@ -46,11 +46,11 @@ export function Composer({ restriction, isReady, leading, onSend }: ComposerProp
 
   return (
     <>
-      {restriction && <Notice variant="warning" message={restriction} />}
-      {error && <Notice variant="error" message={error} />}
+      {restriction && <Notice isPinned variant="warning" message={restriction} />}
+      {error && <Notice isPinned variant="error" message={error} />}
       {isLocked && isAvailable && !isFocused && (
         <Touchable onPress={() => navigation.navigate('FamilyKey')}>
-          <Notice icon={KeyRound} message={translateMessage('compass.keyless')} />
+          <Notice isPinned icon={KeyRound} message={translateMessage('compass.keyless')} />
         </Touchable>
       )}
       <View className="flex-row items-end gap-2">
@@ -65,7 +65,8 @@ export function Composer({ restriction, isReady, leading, onSend }: ComposerProp
           aria-label={translateMessage('compass.input')}
           placeholder={translateMessage('compass.placeholder')}
           placeholderTextColor={colors.textSecondary}
-          maxFontSizeMultiplier={2}
+          // The placeholder has to fit on one line.
+          maxFontSizeMultiplier={draft === '' ? 1.4 : 2}
           readOnly={!isEditable}
           className={`max-h-32 min-h-12 min-w-0 flex-1 rounded-card border px-4 py-3 font-regular text-body text-text focus:border-primary ${isEditable ? 'border-input-border bg-surface' : 'border-border bg-border'}`}
           value={draft}

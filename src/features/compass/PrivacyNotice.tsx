@@ -38,7 +38,7 @@ export function NoticePoints() {
 /** The button follows the points, so that a small phone must scroll through them to agree. */
 export function FirstUseNotice() {
   return (
-    <View className="gap-3 pt-2">
+    <View className="gap-2 pt-2">
       <SectionHeader title={translateMessage('compass.notice.welcome')} />
       <NoticePoints />
       <AgreeButton />

@@ -32,8 +32,7 @@ export const compassMessages = {
   'compass.notice.alerts.text':
     'Your grown-ups get an alert, usually with that message. If it’s about someone at home, or you ask, Compass tries to leave your words out. It always tells you what it sent.',
   'compass.notice.summary.title': 'Once a week',
-  'compass.notice.summary.text':
-    'They get a short note about how your week seemed. It never has your words in it.',
+  'compass.notice.summary.text': 'They get a short note about your week, without your words.',
   'compass.notice.copy.title': 'If they ask for a copy',
   'compass.notice.copy.text':
     'Chats are kept for 30 days. Your grown-ups can’t scroll through them here, but they can ask for a copy. We tell you if they do.',
