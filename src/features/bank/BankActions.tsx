@@ -6,6 +6,7 @@ import { useWriteRestriction } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
+import { useIsTextLarge } from '@/ui/useIsTextLarge';
 
 import { TRANSACTION_APPEARANCES } from './appearance';
 
@@ -26,13 +27,14 @@ export function BankActions({ childId }: { childId: string }) {
   const navigation = useNavigation();
   const { role } = useProfile();
   const restriction = useWriteRestriction();
+  const isTextLarge = useIsTextLarge();
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap gap-3">
         {ACTIONS[role].map(({ route, type, messageKey }, index) => (
           <Button
             key={route}
-            className="grow basis-2/5"
+            className={isTextLarge ? 'w-full' : 'grow basis-2/5'}
             variant={index === 0 ? 'primary' : 'outline'}
             icon={TRANSACTION_APPEARANCES[type].icon}
             label={translateMessage(messageKey)}

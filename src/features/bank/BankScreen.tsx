@@ -13,6 +13,7 @@ import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Skeleton } from '@/ui/Skeleton';
+import { useIsTextLarge } from '@/ui/useIsTextLarge';
 
 import { BalanceCards } from './BalanceCards';
 import { BankActions } from './BankActions';
@@ -24,6 +25,8 @@ import { TransactionRow } from './TransactionRow';
 /** One child's bank, as that child or a parent sees it. */
 export function BankScreen({ childId, title }: { childId: string; title: string }) {
   const { role } = useProfile();
+  const isTextLarge = useIsTextLarge();
+  const isBadgePinned = role === 'child' && !isTextLarge;
   const bankQuery = useBank(childId);
   const lifetimeBadge = bankQuery.data && <LifetimeBadge amount={bankQuery.data.lifetimeEarned} />;
 
@@ -31,7 +34,7 @@ export function BankScreen({ childId, title }: { childId: string; title: string 
     <Screen
       title={title}
       isScrollable={false}
-      headerAction={role === 'child' && <View className="max-w-[55%]">{lifetimeBadge}</View>}
+      headerAction={isBadgePinned && <View className="max-w-[55%]">{lifetimeBadge}</View>}
     >
       <QueryBoundary
         hasGutter
@@ -45,7 +48,7 @@ export function BankScreen({ childId, title }: { childId: string; title: string 
             renderItem={(transaction) => <TransactionRow transaction={transaction} />}
             header={
               <>
-                {role === 'parent' && <View className="flex-row">{lifetimeBadge}</View>}
+                {!isBadgePinned && <View className="flex-row">{lifetimeBadge}</View>}
                 <BalanceCards balances={bank} />
                 <BankActions childId={childId} />
                 <GoalsSection childId={childId} goals={bank.goals} />
