@@ -27,6 +27,10 @@ function renderQueue(completions, routes = {}, family = {}) {
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 test('a rejection sends its note', async () => {
   const { requests } = await renderQueue([createCompletion('bed')], {
     'POST /completions/bed/reject': {},
