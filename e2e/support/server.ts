@@ -59,6 +59,7 @@ export async function runSql(statement, parameters = {}) {
     ['-m', 'dev.run_sql', statement, JSON.stringify(parameters)],
     {
       cwd: 'server',
+      maxBuffer: Infinity,
       env: { ...process.env, DEV_DATABASE_NAME: DATABASE_NAME },
     },
   );
