@@ -2,12 +2,12 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { randomUUID } from 'expo-crypto';
 
-import type { ProfileStore } from './profileStore';
-import type { ChildProfile } from './profiles';
-
 import { createApiClient, unwrapResponse } from '@/api/client';
 import { ApiError, hasErrorCode, isTransientError } from '@/api/errors';
 import type { Schemas } from '@/api/types';
+
+import type { ChildProfile } from './profiles';
+import type { ProfileStore } from './profileStore';
 
 const MAX_PIN_FAILURE_COUNT = 5;
 const MILLISECONDS_PER_MINUTE = 60_000;

@@ -110,7 +110,9 @@ function PairingCodeCard({
             maxFontSizeMultiplier={1}
             testID="pairing-code"
           >{`${pairing.code.slice(0, 3)} ${pairing.code.slice(3)}`}</Text>
-          <Text variant="secondary">{translateMessage('pairing.expiry', { time })}</Text>
+          <Text variant="secondary" className="text-center">
+            {translateMessage('pairing.expiry', { time })}
+          </Text>
         </View>
       ) : (
         <Text variant="rowTitle" tone="danger">

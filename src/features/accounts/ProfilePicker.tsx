@@ -11,9 +11,11 @@ import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { useIsTextLarge } from '@/ui/useIsTextLarge';
 
 export function ProfilePicker({ profiles }: { profiles: Profile[] }) {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const hasParent = profiles.some(({ role }) => role === 'parent');
   return (
     <Screen
@@ -45,7 +47,7 @@ export function ProfilePicker({ profiles }: { profiles: Profile[] }) {
           {profiles.map((profile) => (
             <Card
               key={profile.id}
-              className="w-[47%] items-center"
+              className={`items-center ${isTextLarge ? 'w-full' : 'w-[47%]'}`}
               onPress={() =>
                 navigation.navigate(profile.role === 'child' ? 'Pin' : 'ParentUnlock', {
                   profileId: profile.id,

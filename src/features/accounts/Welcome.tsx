@@ -46,7 +46,7 @@ export function Welcome() {
         <Text variant="display" role="heading" maxFontSizeMultiplier={1.3}>
           {translateMessage('common.appName')}
         </Text>
-        <Text tone="secondary" className="text-center">
+        <Text tone="secondary" className="max-w-[280px] text-center">
           {translateMessage('welcome.tagline')}
         </Text>
       </View>

@@ -15,6 +15,7 @@ import { EmptyState, IconTiles } from '@/ui/EmptyState';
 import { Icon, IconCircle } from '@/ui/Icon';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
+import { useIsTextLarge } from '@/ui/useIsTextLarge';
 
 import { listBusinessIdeas } from './businessIdeas';
 import { CARD_ICONS, type CardDesign } from './cardDesign';
@@ -33,6 +34,7 @@ interface StartBusinessProps {
 }
 
 export function StartBusiness({ child, onSelect }: StartBusinessProps) {
+  const isTextLarge = useIsTextLarge();
   const age = Number(useToday().slice(0, 4)) - child.birthYear;
   return (
     <ScrollView contentContainerClassName="gap-3 px-5 pb-5">
@@ -47,7 +49,7 @@ export function StartBusiness({ child, onSelect }: StartBusinessProps) {
           <Card
             key={title}
             tint={IDEA_TINTS[index % IDEA_TINTS.length]}
-            className="grow basis-2/5"
+            className={isTextLarge ? 'w-full' : 'grow basis-2/5'}
             onPress={() => onSelect(design)}
           >
             <IconCircle icon={CARD_ICONS[design.icon]} tint="surface" />

@@ -15,9 +15,9 @@ import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/Toast';
 
 import { useRecoveryCodes } from './FamilyKeysProvider';
-import { ScanKeyButton } from './ScanKeyButton';
 import { deriveFamilyKey, parseRecoveryCode } from './recoveryCode';
 import { RecoveryCodeField } from './RecoveryCodeField';
+import { ScanKeyButton } from './ScanKeyButton';
 
 /** Adds the family's key to this device, by QR code or by typing. */
 export function FamilyKeyScreen({ navigation }: ScreenProps<'FamilyKey'>) {

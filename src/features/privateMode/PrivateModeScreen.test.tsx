@@ -1,5 +1,6 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Switch } from 'react-native';
 
 import { openEnvelope } from '@/auth/envelope';
 import { SessionContext, useSession } from '@/auth/session';
@@ -14,15 +15,17 @@ import { deriveFamilyKey } from './recoveryCode';
 
 const RECORD = { id: 'entry-id', kind: 'memory', text: 'My warm bed' };
 
-let setPrivateMode;
+function setPrivateMode(value) {
+  fireEvent(screen.getByTestId('session-switch'), 'valueChange', value);
+}
 
 /** The parent's providers and overlay, in a session whose switch a test can change. */
 function ParentProvider({ children }) {
   const session = useSession();
   const [privateMode, setState] = useState(session.family.privateMode);
-  setPrivateMode = (value) => act(() => setState(value));
   return (
     <SessionContext value={{ ...session, family: { ...session.family, privateMode } }}>
+      <Switch testID="session-switch" value={privateMode} onValueChange={setState} />
       <FamilyKeysProvider>
         {children}
         <ParentPrivateModeOverlay />

@@ -1,5 +1,5 @@
 export const accountsMessages = {
-  'welcome.tagline': 'Chores, pocket money and\ngood days, together.',
+  'welcome.tagline': 'Chores, pocket money and good days, together.',
   'welcome.parent': 'I’m a parent',
   'welcome.child': 'I’m a kid with a code',
   'welcome.trial': '7 days free, no card needed. No ads, ever.',
