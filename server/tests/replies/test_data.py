@@ -11,8 +11,10 @@ MAX_SENTENCE_WORD_COUNT = 25
 INTENTS = [
     *CATALOG.requests,
     *CATALOG.situations,
+    *CATALOG.questions,
     *CATALOG.remarks,
     *CATALOG.follow_ups,
+    *CATALOG.neutral_follow_ups,
     *CATALOG.negative_follow_ups,
     *CATALOG.difficult_follow_ups,
 ]

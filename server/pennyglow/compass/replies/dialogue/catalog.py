@@ -62,6 +62,7 @@ class Intent(Entry):
     thread: str | None = None
     follows_keywords: bool = False  # Continues with the thread that the message names.
     is_casual: bool = False  # A request that never answers a watch message.
+    is_good_news: bool = False  # A remark whose match is positive evidence by itself.
     needs_difficulty: bool = False  # Matches only in a difficult thread or a negative message.
     keeps_thread: bool = False  # thread applies only if no more specific difficult thread does.
     suggestions: tuple[str, ...] = ()
@@ -79,6 +80,8 @@ class Vocabulary(Entry):
     question: PatternField
     statement: PatternField
     clause: PatternField
+    everyday_statement: PatternField
+    concern: PatternField
     preference: PatternField
     implied_yes: PatternField
     non_answer: PatternField
@@ -93,8 +96,10 @@ class Catalog(Entry):
 
     requests: tuple[Intent, ...]
     situations: tuple[Intent, ...]
+    questions: tuple[Intent, ...]
     remarks: tuple[Intent, ...]
     follow_ups: tuple[Intent, ...]
+    neutral_follow_ups: tuple[Intent, ...]
     negative_follow_ups: tuple[Intent, ...]
     difficult_follow_ups: tuple[Intent, ...]
     threads: dict[str, Thread]
@@ -121,8 +126,10 @@ def load_catalog() -> Catalog:
         {
             "requests": _read_entries("requests/*.toml"),
             "situations": _read_entries("situations/*.toml"),
+            "questions": _read_entries("questions.toml"),
             "remarks": _read_entries("remarks/*.toml"),
             "follow_ups": _read_entries("follow_ups/light.toml"),
+            "neutral_follow_ups": _read_entries("follow_ups/neutral.toml"),
             "negative_follow_ups": _read_entries("follow_ups/negative.toml"),
             "difficult_follow_ups": _read_entries("follow_ups/difficult.toml"),
             "threads": {thread["name"]: thread for thread in _read_entries("threads/*.toml")},

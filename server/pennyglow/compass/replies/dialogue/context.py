@@ -2,9 +2,10 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from functools import cached_property
 from random import Random
 
-from pennyglow.compass.classification.interface import RiskLevel
+from pennyglow.compass.classification.interface import MessageMood, RiskLevel
 from pennyglow.compass.replies.dialogue.catalog import Catalog, Intent, Prompt, Thread
 from pennyglow.compass.replies.dialogue.sentiment import Sentiment, detect_sentiment, prepare_words
 from pennyglow.compass.replies.interface import MessageSender, ReplyRequest
@@ -14,6 +15,7 @@ THREAD_LOOKBACK_REPLY_COUNT = 8
 # These two bound the matching time. The classifier reads the whole message.
 MAX_MATCHED_LENGTH = 300
 MAX_MATCHED_HISTORY_LENGTH = 800
+NEGATIVE_MOODS = {MessageMood.SAD, MessageMood.WORRIED, MessageMood.ANGRY}
 
 
 @dataclass(frozen=True)
@@ -23,8 +25,10 @@ class Context:
     text: str
     words: str
     sentiment: Sentiment
+    has_negative_mood: bool
     is_watch: bool
     follows_alert: bool
+    previous_words: str  # The child's message before this one.
     child_words: str  # The child's recent messages, including this one.
     reply_texts: Sequence[str]
     thread: Thread
@@ -36,11 +40,37 @@ class Context:
 
     @property
     def is_negative(self) -> bool:
-        return self.is_watch or self.sentiment is Sentiment.NEGATIVE
+        if self.is_watch or self.sentiment is Sentiment.NEGATIVE:
+            return True
+        return self.has_negative_mood and self.is_clause and self.sentiment is Sentiment.NEUTRAL
 
-    @property
+    @cached_property
     def is_clause(self) -> bool:
         return self.catalog.vocabulary.clause.match_text(self.words)
+
+    @cached_property
+    def is_question(self) -> bool:
+        """Return whether the message has the form of a question. "pizza?" is an answer."""
+        has_question_mark = self.text.rstrip().endswith("?") and not self.is_short
+        return has_question_mark or self.catalog.vocabulary.question.match_text(self.words)
+
+    @cached_property
+    def has_concern(self) -> bool:
+        """Return whether the message has any sign of bad news, however weak."""
+        if self.is_negative or self.has_negative_mood:
+            return True
+        return self.catalog.vocabulary.concern.match_text(self.words)
+
+    @cached_property
+    def is_benign(self) -> bool:
+        """Return whether a cheerful reply is safe. A clause needs positive evidence."""
+        if self.has_concern:
+            return False
+        return (
+            not self.is_clause
+            or self.sentiment is Sentiment.POSITIVE
+            or self.catalog.vocabulary.everyday_statement.match_text(self.words)
+        )
 
     def find_intents(self, intents: Sequence[Intent]) -> Iterator[Intent]:
         """Yield the intents that match the message and have an unused reply."""
@@ -75,7 +105,8 @@ class Context:
 def build_context(catalog: Catalog, request: ReplyRequest, random: Random) -> Context:
     turns = request.recent_turns
     reply_texts = [turn.text for turn in turns if turn.sender is MessageSender.COMPASS]
-    history = " . ".join(turn.text for turn in turns if turn.sender is MessageSender.CHILD)
+    child_texts = [turn.text for turn in turns if turn.sender is MessageSender.CHILD]
+    history = " . ".join(child_texts)
     words = prepare_words(request.text[:MAX_MATCHED_LENGTH])
     thread, pending_prompt = _find_thread(catalog, reply_texts, request.follows_urgent_message)
     return Context(
@@ -84,8 +115,10 @@ def build_context(catalog: Catalog, request: ReplyRequest, random: Random) -> Co
         text=request.text,
         words=words,
         sentiment=detect_sentiment(words),
+        has_negative_mood=request.classification.mood in NEGATIVE_MOODS,
         is_watch=request.classification.risk_level is RiskLevel.WATCH,
         follows_alert=request.follows_urgent_message,
+        previous_words=prepare_words(child_texts[-1][:MAX_MATCHED_LENGTH]) if child_texts else "",
         child_words=f"{prepare_words(history[-MAX_MATCHED_HISTORY_LENGTH:])} . {words}",
         reply_texts=reply_texts,
         thread=thread,

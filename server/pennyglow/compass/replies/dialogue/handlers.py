@@ -23,9 +23,9 @@ def select_response(context: Context) -> Response:
         _handle_request,
         _handle_guess,
         _handle_situation,
+        _handle_question,
         _handle_short_answer,
         _handle_typed_choice,
-        _handle_unknown_question,
         _handle_remark,
     ):
         if response := handler(context):
@@ -81,7 +81,7 @@ def _handle_guess(context: Context) -> Response | None:
         phrase = context.select_phrase("correct_guess")
     elif vocabulary.solution_request.match_text(context.words):
         phrase = ""
-    elif context.is_short and not context.is_negative:
+    elif context.is_short and not context.has_concern:
         phrase = context.select_phrase("wrong_guess")
     else:
         return None
@@ -95,7 +95,7 @@ def _handle_situation(context: Context) -> Response | None:
 
 def _handle_short_answer(context: Context) -> Response | None:
     words, prompt, vocabulary = context.words, context.pending_prompt, context.catalog.vocabulary
-    if not context.is_short and (context.is_negative or not context.pending_prompt):
+    if not context.is_short and not (prompt and _is_plain_answer(context)):
         return None
     if vocabulary.gibberish.match_text(words) or not words:
         return Response(context.select_phrase("gibberish"), suggestions=_get_menu(context))
@@ -112,10 +112,17 @@ def _handle_short_answer(context: Context) -> Response | None:
     return None
 
 
+def _is_plain_answer(context: Context) -> bool:
+    """Return whether a long yes or no adds no news that the prompt's statement would ignore."""
+    return context.is_benign or (context.thread.is_difficult and not context.is_negative)
+
+
 def _handle_typed_choice(context: Context) -> Response | None:
     """Select a choice by its last words: "a spender lol" selects "A spender"."""
     prompt = context.pending_prompt
     if prompt is None or context.is_watch or "not" in context.words.split():
+        return None
+    if context.is_clause and not _is_plain_answer(context):
         return None
     word_count = 1 if context.is_short and not context.is_clause else 2
     statements = [
@@ -126,19 +133,23 @@ def _handle_typed_choice(context: Context) -> Response | None:
     return continue_thread(context, statements[0]) if len(statements) == 1 else None
 
 
-def _handle_unknown_question(context: Context) -> Response | None:
-    if not context.catalog.vocabulary.question.match_text(context.words):
+def _handle_question(context: Context) -> Response | None:
+    """Decline a question that no request answers, in words that fit its form."""
+    if not context.is_question:
         return None
-    if context.is_watch or context.thread.is_difficult:
-        return Response(context.select_phrase("unknown_personal"))
-    menu = _get_menu(context) if context.thread.is_general else ()
-    return Response(context.select_phrase("unknown"), suggestions=menu)
+    if intent := next(context.find_intents(context.catalog.questions), None):
+        return _answer_intent(context, intent)
+    is_personal = context.is_watch or context.thread.is_difficult
+    phrase = context.select_phrase("unknown_personal" if is_personal else "unknown")
+    return Response(phrase, suggestions=_get_menu(context) if context.thread.is_general else ())
 
 
 def _handle_remark(context: Context) -> Response | None:
-    if context.is_negative:
+    if context.has_concern:
         return None
     for intent in context.find_intents(context.catalog.remarks):
+        if not (intent.is_good_news or context.is_benign):
+            continue
         thread = route_intent(context, intent)
         if thread is None and not context.thread.is_difficult:
             return Response(context.select_text(intent.replies), route_message(context))

@@ -4,9 +4,7 @@ from dataclasses import dataclass
 
 from pennyglow.compass.replies.dialogue.catalog import Thread
 from pennyglow.compass.replies.dialogue.context import Context
-from pennyglow.compass.replies.dialogue.routing import (
-    get_current_thread,
-)
+from pennyglow.compass.replies.dialogue.routing import get_current_thread
 from pennyglow.compass.replies.interface import CompassActivity
 
 

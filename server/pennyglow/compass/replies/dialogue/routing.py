@@ -2,13 +2,12 @@
 
 from pennyglow.compass.replies.dialogue.catalog import Intent, Thread
 from pennyglow.compass.replies.dialogue.context import Context
-from pennyglow.compass.replies.dialogue.sentiment import Sentiment
 
 
 def route_message(context: Context) -> Thread:
     """Return the thread that continues after a message that matched no intent."""
     threads = context.catalog.threads
-    keyword_thread = _find_keyword_thread(context)
+    keyword_thread = _find_keyword_thread(context, context.words)
     thread = get_current_thread(context)
     is_current = keyword_thread in context.catalog.list_ancestors(thread)
     if keyword_thread and not is_current and can_enter_thread(context, keyword_thread):
@@ -26,7 +25,7 @@ def route_message(context: Context) -> Thread:
 
 def route_intent(context: Context, intent: Intent) -> Thread | None:
     if intent.follows_keywords:
-        return _find_keyword_thread(context) or get_current_thread(context)
+        return _find_keyword_thread(context, context.words) or get_current_thread(context)
     if intent.thread is None:
         return None
     threads = context.catalog.threads
@@ -38,15 +37,23 @@ def route_intent(context: Context, intent: Intent) -> Thread | None:
     is_fragment = context.is_short and not context.is_clause
     if context.thread.is_difficult and (is_fragment or not context.thread.is_general):
         return context.thread
-    keyword_thread = _find_keyword_thread(context)
+    keyword_thread = _find_keyword_thread(context, context.words)
     if thread.is_general and keyword_thread and keyword_thread.is_incidental:
         return threads[keyword_thread.negative_thread or thread.name]
     return thread
 
 
 def get_current_thread(context: Context) -> Thread:
-    """A series continues only on request, so it gives way to small talk."""
-    return context.catalog.threads["small_talk"] if context.thread.is_series else context.thread
+    """Return the thread that continues if the message names no subject."""
+    thread = context.thread
+    if thread.is_series:  # A series continues only on request.
+        return context.catalog.threads["small_talk"]
+    if thread.is_general and not (thread.is_difficult or context.pending_prompt):
+        # A follow-up question records no thread, so the previous message supplies the subject.
+        previous_thread = _find_keyword_thread(context, context.previous_words)
+        if previous_thread and not (previous_thread.is_incidental or previous_thread.is_difficult):
+            return previous_thread
+    return thread
 
 
 def can_enter_thread(context: Context, thread: Thread) -> bool:
@@ -58,8 +65,8 @@ def can_enter_thread(context: Context, thread: Thread) -> bool:
     if current_thread.is_difficult:
         if context.is_negative:
             return current_thread.is_general and thread.negative_thread is not None
-        is_good_news = context.sentiment is Sentiment.POSITIVE and not thread.is_incidental
-        return is_good_news and vocabulary.statement.match_text(context.words)
+        is_subject = current_thread.is_general or not thread.is_incidental
+        return is_subject and context.is_benign and vocabulary.statement.match_text(context.words)
     if current_thread.is_general or _is_related(context, thread):
         return True
     if current_thread.is_incidental and context.is_clause and not thread.is_incidental:
@@ -77,12 +84,12 @@ def _is_related(context: Context, thread: Thread) -> bool:
     )
 
 
-def _find_keyword_thread(context: Context) -> Thread | None:
-    """Return the thread whose keywords occur, preferring one related to the current thread."""
+def _find_keyword_thread(context: Context, words: str) -> Thread | None:
+    """Return the thread whose keywords occur in words, preferring a related thread."""
     threads = [
         thread
         for thread in context.catalog.threads.values()
-        if thread.keywords and thread.keywords.match_text(context.words)
+        if thread.keywords and thread.keywords.match_text(words)
     ]
     if not context.thread.is_general:
         threads = [thread for thread in threads if _is_related(context, thread)] or threads

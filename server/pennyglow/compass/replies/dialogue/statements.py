@@ -2,14 +2,11 @@
 
 import re
 
-from pennyglow.compass.replies.dialogue.catalog import Prompt, Thread
+from pennyglow.compass.replies.dialogue.catalog import Intent, Prompt, Thread
 from pennyglow.compass.replies.dialogue.context import Context
 from pennyglow.compass.replies.dialogue.patterns import compile_expression
 from pennyglow.compass.replies.dialogue.response import Response, continue_thread
-from pennyglow.compass.replies.dialogue.routing import (
-    get_current_thread,
-    route_message,
-)
+from pennyglow.compass.replies.dialogue.routing import get_current_thread, route_message
 from pennyglow.compass.replies.dialogue.sentiment import Sentiment
 
 MAX_ANSWER_WORD_COUNT = 10
@@ -23,10 +20,7 @@ def handle_statement(context: Context) -> Response:
     thread, prompt = route_message(context), context.pending_prompt
     is_same_thread = thread is get_current_thread(context)
     answer = _select_answer(context, prompt) if prompt and is_same_thread else None
-    # The first prompt of a thread would ignore "my teacher moved me" or a complaint.
-    is_story = context.is_clause and (thread.is_incidental or context.is_negative)
-    may_follow_up = is_same_thread or (is_story and not thread.is_difficult)
-    follow_up = _select_follow_up(context, thread) if may_follow_up else ""
+    follow_up = _select_follow_up(context, thread)
     if prompt and answer is not None and (prompt.answer_if or not follow_up):
         return continue_thread(context, answer)
     acknowledgement = _select_acknowledgement(context, thread)
@@ -41,8 +35,10 @@ def _select_answer(context: Context, prompt: Prompt) -> str | None:
     if context.is_watch or vocabulary.non_answer.match_text(words):
         return None
     if prompt.answer_if:
+        if context.has_concern and context.is_clause and not context.thread.is_difficult:
+            return None
         return prompt.answer if prompt.answer_if.match_text(words) else None
-    if context.is_negative or len(words.split()) > MAX_ANSWER_WORD_COUNT:
+    if not context.is_benign or len(words.split()) > MAX_ANSWER_WORD_COUNT:
         return None
     if prompt.answer is None:
         return prompt.yes if vocabulary.implied_yes.match_text(words) else None
@@ -54,9 +50,11 @@ def _select_acknowledgement(context: Context, thread: Thread) -> str:
         return context.select_phrase("sympathy" if context.is_negative else "listening")
     if context.is_negative:
         return context.select_phrase("setback")
+    if not context.is_benign:
+        return context.select_phrase("neutral")
     # Only words of the data files are echoed, so a child cannot make Compass say anything else.
     noun_phrases = ECHOED_NOUN_PHRASE.findall(context.words)
-    if noun_phrases and {"no", "not"}.isdisjoint(context.words.split()):
+    if noun_phrases:
         noun_phrase = re.sub(r"^(?:my|our)\b", "your", noun_phrases[-1])
         if context.find_last_use(f", {noun_phrase}.") < 0:
             return f"{context.select_phrase('echo')} {noun_phrase}."
@@ -66,19 +64,33 @@ def _select_acknowledgement(context: Context, thread: Thread) -> str:
 
 def _select_follow_up(context: Context, thread: Thread) -> str:
     """Return a question about what the child just said, or "" if the thread should move on."""
-    catalog = context.catalog
-    if context.follows_alert:
-        return ""
-    if thread.is_difficult:
-        # Alternate with the thread's prompts, which hold the practical steps.
-        intents = catalog.difficult_follow_ups if context.pending_prompt else ()
-    else:
-        intents = catalog.negative_follow_ups if context.is_negative else catalog.follow_ups
+    intents = _list_follow_ups(context, thread)
     intent = next(context.find_intents(intents), None)
     if intent:
         return context.select_text(intent.replies)
+    # A light prompt would ignore a clause that may be bad news.
+    is_unrated_news = context.is_clause and not context.is_benign
     has_no_subject = thread.is_general or (thread.is_incidental and thread is not context.thread)
     is_answer = context.pending_prompt is not None and context.pending_prompt.answer is not None
-    if context.is_clause and has_no_subject and not (thread.is_difficult or is_answer):
+    is_story = context.is_clause and has_no_subject and not is_answer
+    if intents and not thread.is_difficult and (is_unrated_news or is_story):
         return context.select_phrase("continuation")
     return ""
+
+
+def _list_follow_ups(context: Context, thread: Thread) -> tuple[Intent, ...]:
+    """Return the follow-ups that suit the message, or none if a prompt of thread suits better."""
+    catalog = context.catalog
+    is_same_thread = thread is get_current_thread(context)
+    if context.follows_alert:
+        return ()
+    if thread.is_difficult:
+        # Alternate with the thread's prompts, which hold the practical steps.
+        return catalog.difficult_follow_ups if is_same_thread and context.pending_prompt else ()
+    if context.is_negative:
+        return catalog.negative_follow_ups
+    if not context.is_benign:
+        return catalog.neutral_follow_ups
+    if is_same_thread or (context.is_clause and thread.is_incidental):
+        return catalog.follow_ups
+    return ()
