@@ -1,9 +1,9 @@
 import { createContext, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 
+import { useRequiredContext } from '@/services/useRequiredContext';
+
 import type { AccessTokenSource, ApiClient } from './client';
 import type { EventSocket } from './socket';
-
-import { useRequiredContext } from '@/services/useRequiredContext';
 
 /** The open profile's link to the server. Without a profile, only `api` is usable. */
 export interface Connection {

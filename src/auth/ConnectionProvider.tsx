@@ -5,16 +5,16 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import Constants from 'expo-constants';
 import { type ReactNode, useState } from 'react';
 
-import { useProfileStore } from './profileHooks';
-import type { ProfileStore } from './profileStore';
-import { getProfileStorageKey } from './profiles';
-import { createTokenSource } from './tokenSource';
-
 import { createApiClient } from '@/api/client';
 import { ConnectionContext } from '@/api/connection';
 import { createQueryClient, invalidateTopics } from '@/api/queryClient';
 import { EventSocket } from '@/api/socket';
 import { useServices } from '@/services/appServices';
+
+import { useProfileStore } from './profileHooks';
+import { getProfileStorageKey } from './profiles';
+import type { ProfileStore } from './profileStore';
+import { createTokenSource } from './tokenSource';
 
 const SIGNED_OUT_ID = 'signed-out';
 const MAX_PERSISTED_PAGE_COUNT = 3;

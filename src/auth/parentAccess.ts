@@ -1,9 +1,9 @@
-import type { ProfileStore } from './profileStore';
-import type { ParentProfile } from './profiles';
-import { createTokenSource } from './tokenSource';
-
 import { createApiClient, unwrapResponse } from '@/api/client';
 import type { Schemas } from '@/api/types';
+
+import type { ParentProfile } from './profiles';
+import type { ProfileStore } from './profileStore';
+import { createTokenSource } from './tokenSource';
 
 export async function openParentProfile(
   store: ProfileStore,

@@ -1,10 +1,10 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 
-import type { ProfileStore } from './profileStore';
-import type { Profile } from './profiles';
-
 import { useRequiredContext } from '@/services/useRequiredContext';
+
+import type { Profile } from './profiles';
+import type { ProfileStore } from './profileStore';
 
 export const ProfileStoreContext = createContext<ProfileStore | null>(null);
 export const ActiveProfileContext = createContext<Profile | null>(null);

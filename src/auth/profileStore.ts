@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand';
 
-import { getProfileStorageKey, type Profile } from './profiles';
-
 import type { SecureStorage } from '@/services/secureStorage';
+
+import { getProfileStorageKey, type Profile } from './profiles';
 
 interface ProfileState {
   isLoaded: boolean;

@@ -1,8 +1,8 @@
-import type { ProfileStore } from './profileStore';
-import type { Profile } from './profiles';
-
 import { type AccessTokenSource, createApiClient, unwrapResponse } from '@/api/client';
 import { ApiError, hasErrorCode } from '@/api/errors';
+
+import type { Profile } from './profiles';
+import type { ProfileStore } from './profileStore';
 
 /** Supplies the access token of one profile. Concurrent callers share one refresh. */
 export function createTokenSource(

@@ -1,9 +1,9 @@
+import { ApiError } from '@/api/errors';
+import { findMessage } from '@/i18n/translate';
+
 import specification from '../../../server/openapi.json';
 
 import { translateError } from './ErrorNotice';
-
-import { ApiError } from '@/api/errors';
-import { findMessage } from '@/i18n/translate';
 
 test('every error code of the server has a message', () => {
   const codes = specification.components.schemas.ErrorResponse.properties.code.enum;

@@ -1,9 +1,9 @@
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
-import { createAmountRule, type TextRule } from './formRules';
-
 import { type Currency, formatAmountInput } from '@/i18n/numbers';
 import { TextField, type TextFieldProps } from '@/ui/TextField';
+
+import { createAmountRule, type TextRule } from './formRules';
 
 interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
   control: Control<Values>;

@@ -5,13 +5,13 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { translateError } from './ErrorNotice';
-
 import { hasErrorCode } from '@/api/errors';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { EmptyState, IconTiles } from '@/ui/EmptyState';
 import { Skeleton } from '@/ui/Skeleton';
+
+import { translateError } from './ErrorNotice';
 
 interface Query<Data> {
   data: Data | undefined;
