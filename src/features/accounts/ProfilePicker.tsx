@@ -59,7 +59,7 @@ export function ProfilePicker({ profiles }: { profiles: Profile[] }) {
               ) : (
                 <IconCircle icon={Lock} size={88} />
               )}
-              <View className="self-stretch">
+              <View className="-mx-3 self-stretch">
                 <Text variant="rowTitle" className="text-center">
                   {profile.name}
                 </Text>
