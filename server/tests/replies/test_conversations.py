@@ -153,3 +153,28 @@ def test_any_text_gets_a_reply(texts):
     conversation = Conversation()
 
     assert all(0 < len(conversation.send_message(text).text) <= 1000 for text in texts)
+
+
+def test_subject_outlasts_a_follow_up_question(conversation):
+    conversation.send_message("my dog has a vest")
+
+    assert conversation.send_message("fine").topic is ConversationTopic.PETS
+
+
+def test_pronoun_refers_to_an_earlier_pet(conversation):
+    conversation.send_message("my fish is acting odd")
+
+    assert "something’s up with a pet" in conversation.send_message("hes not moving").text
+
+
+def test_own_joke_is_not_declined_as_a_question(conversation):
+    conversation.send_message("want to hear a joke")
+
+    assert "What’s the answer?" in conversation.send_message("why did the cow cross the road").text
+
+
+def test_correction_leaves_a_misread_difficult_thread(conversation):
+    conversation.send_message("my nan is ill")
+    conversation.send_message("thats not what i meant")
+
+    assert conversation.send_message("i play football").topic is ConversationTopic.HOBBIES

@@ -26,6 +26,13 @@ from tests.replies.conversation import CATALOG
         ("im not happy", "OK to feel sad"),
         ("ur useless", "don’t always get it right"),
         ("what is the biggest planet", "Jupiter"),
+        ("dad lost his job", "for the adults to sort out"),
+        ("should i tell mum", "is a good idea"),
+        ("ok and whats a shield", "up to 3"),
+        ("will she be ok", "can’t know what will happen"),
+        ("do u think thats fair", "can’t judge"),
+        ("can i eat gum with braces", "can’t give health advice"),
+        ("do u wanna see", "can’t see pictures"),
         ("gtg", "Bye for now"),
     ],
 )
@@ -38,6 +45,10 @@ def test_message_gets_the_reply_of_its_intent(conversation, text, expected_text)
 )
 def test_unknown_input_is_admitted(conversation, text, group_name):
     assert conversation.send_message(text).text in CATALOG.phrases[group_name]
+
+
+def test_future_contraction_is_not_an_illness():
+    assert prepare_words("i'll ask mum") == "i will ask mum"
 
 
 def test_death_in_a_game_is_not_a_bereavement(conversation):

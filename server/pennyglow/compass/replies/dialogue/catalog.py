@@ -23,6 +23,7 @@ class Prompt(Entry):
     answer: str | None = None  # Follows any short answer that is not negative.
     answer_if: PatternField | None = None  # Restricts answer to messages that match.
     invitation: str | None = None  # Follows yes, and has no prompt after it.
+    expects_joke: bool = False  # The child's own joke follows, so any message is its answer.
     solution: str | None = None  # The punchline of a joke or the answer to a riddle.
     guess: PatternField | None = None
     suggestions: tuple[str, ...] = ()  # Quick replies that are matched like typed text.

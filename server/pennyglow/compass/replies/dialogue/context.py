@@ -7,13 +7,20 @@ from random import Random
 
 from pennyglow.compass.classification.interface import MessageMood, RiskLevel
 from pennyglow.compass.replies.dialogue.catalog import Catalog, Intent, Prompt, Thread
-from pennyglow.compass.replies.dialogue.sentiment import Sentiment, detect_sentiment, prepare_words
+from pennyglow.compass.replies.dialogue.sentiment import (
+    Sentiment,
+    detect_sentiment,
+    get_last_clause,
+    prepare_words,
+)
 from pennyglow.compass.replies.interface import MessageSender, ReplyRequest
 
 MAX_SHORT_ANSWER_WORD_COUNT = 5
+MAX_EVERYDAY_STATEMENT_WORD_COUNT = 8
+SUBJECT_LOOKBACK_MESSAGE_COUNT = 3
 THREAD_LOOKBACK_REPLY_COUNT = 8
 # These two bound the matching time. The classifier reads the whole message.
-MAX_MATCHED_LENGTH = 300
+MAX_MATCHED_LENGTH = 240
 MAX_MATCHED_HISTORY_LENGTH = 800
 NEGATIVE_MOODS = {MessageMood.SAD, MessageMood.WORRIED, MessageMood.ANGRY}
 
@@ -28,7 +35,7 @@ class Context:
     has_negative_mood: bool
     is_watch: bool
     follows_alert: bool
-    previous_words: str  # The child's message before this one.
+    previous_words: str  # The child's last few messages before this one.
     child_words: str  # The child's recent messages, including this one.
     reply_texts: Sequence[str]
     thread: Thread
@@ -40,9 +47,7 @@ class Context:
 
     @property
     def is_negative(self) -> bool:
-        if self.is_watch or self.sentiment is Sentiment.NEGATIVE:
-            return True
-        return self.has_negative_mood and self.is_clause and self.sentiment is Sentiment.NEUTRAL
+        return self.is_watch or self.sentiment is Sentiment.NEGATIVE
 
     @cached_property
     def is_clause(self) -> bool:
@@ -63,22 +68,24 @@ class Context:
 
     @cached_property
     def is_benign(self) -> bool:
-        """Return whether a cheerful reply is safe. A clause needs positive evidence."""
+        """Return whether a cheerful reply is safe. The last clause needs positive evidence."""
         if self.has_concern:
             return False
-        return (
-            not self.is_clause
-            or self.sentiment is Sentiment.POSITIVE
-            or self.catalog.vocabulary.everyday_statement.match_text(self.words)
-        )
+        if not self.is_clause:
+            return True
+        clause = get_last_clause(self.words)
+        if detect_sentiment(clause) is Sentiment.POSITIVE:
+            return True
+        is_brief = len(clause.split()) <= MAX_EVERYDAY_STATEMENT_WORD_COUNT
+        return is_brief and self.catalog.vocabulary.everyday_statement.match_text(clause)
 
-    def find_intents(self, intents: Sequence[Intent]) -> Iterator[Intent]:
-        """Yield the intents that match the message and have an unused reply."""
+    def find_intents(self, intents: Sequence[Intent], words: str = "") -> Iterator[Intent]:
+        """Yield the intents that match words, or else the message, and have an unused reply."""
         is_difficult = self.thread.is_difficult or self.is_negative
         for intent in intents:
             if intent.needs_difficulty and not is_difficult:
                 continue
-            if intent.match.match_text(self.words) and any(
+            if intent.match.match_text(words or self.words) and any(
                 self.find_last_use(reply) < 0 for reply in intent.replies
             ):
                 yield intent
@@ -107,6 +114,7 @@ def build_context(catalog: Catalog, request: ReplyRequest, random: Random) -> Co
     reply_texts = [turn.text for turn in turns if turn.sender is MessageSender.COMPASS]
     child_texts = [turn.text for turn in turns if turn.sender is MessageSender.CHILD]
     history = " . ".join(child_texts)
+    previous_text = " . ".join(child_texts[-SUBJECT_LOOKBACK_MESSAGE_COUNT:])
     words = prepare_words(request.text[:MAX_MATCHED_LENGTH])
     thread, pending_prompt = _find_thread(catalog, reply_texts, request.follows_urgent_message)
     return Context(
@@ -118,7 +126,7 @@ def build_context(catalog: Catalog, request: ReplyRequest, random: Random) -> Co
         has_negative_mood=request.classification.mood in NEGATIVE_MOODS,
         is_watch=request.classification.risk_level is RiskLevel.WATCH,
         follows_alert=request.follows_urgent_message,
-        previous_words=prepare_words(child_texts[-1][:MAX_MATCHED_LENGTH]) if child_texts else "",
+        previous_words=prepare_words(previous_text[-MAX_MATCHED_LENGTH:]),
         child_words=f"{prepare_words(history[-MAX_MATCHED_HISTORY_LENGTH:])} . {words}",
         reply_texts=reply_texts,
         thread=thread,

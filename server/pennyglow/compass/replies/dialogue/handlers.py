@@ -3,6 +3,7 @@
 from pennyglow.compass.replies.dialogue.arithmetic import solve_arithmetic
 from pennyglow.compass.replies.dialogue.catalog import Intent, Thread
 from pennyglow.compass.replies.dialogue.context import Context
+from pennyglow.compass.replies.dialogue.references import resolve_pronoun
 from pennyglow.compass.replies.dialogue.response import Response, continue_thread
 from pennyglow.compass.replies.dialogue.routing import (
     can_enter_thread,
@@ -10,7 +11,7 @@ from pennyglow.compass.replies.dialogue.routing import (
     route_intent,
     route_message,
 )
-from pennyglow.compass.replies.dialogue.sentiment import prepare_words
+from pennyglow.compass.replies.dialogue.sentiment import get_last_clause, prepare_words
 from pennyglow.compass.replies.dialogue.statements import handle_statement
 from pennyglow.compass.replies.interface import CompassActivity
 
@@ -23,6 +24,7 @@ def select_response(context: Context) -> Response:
         _handle_request,
         _handle_guess,
         _handle_situation,
+        _handle_own_joke,
         _handle_question,
         _handle_short_answer,
         _handle_typed_choice,
@@ -89,8 +91,18 @@ def _handle_guess(context: Context) -> Response | None:
 
 
 def _handle_situation(context: Context) -> Response | None:
-    intent = next(context.find_intents(context.catalog.situations), None)
+    words = context.words
+    if not context.thread.is_difficult:  # A difficult thread already has its subject.
+        words = resolve_pronoun(words, context.previous_words)
+    intent = next(context.find_intents(context.catalog.situations, words), None)
     return _answer_intent(context, intent) if intent else None
+
+
+def _handle_own_joke(context: Context) -> Response | None:
+    prompt = context.pending_prompt
+    if prompt is None or not prompt.expects_joke or context.is_negative:
+        return None
+    return continue_thread(context, prompt.answer or "")
 
 
 def _handle_short_answer(context: Context) -> Response | None:
@@ -147,8 +159,9 @@ def _handle_question(context: Context) -> Response | None:
 def _handle_remark(context: Context) -> Response | None:
     if context.has_concern:
         return None
+    is_single_clause = get_last_clause(context.words) == context.words
     for intent in context.find_intents(context.catalog.remarks):
-        if not (intent.is_good_news or context.is_benign):
+        if not (context.is_benign or (intent.is_good_news and is_single_clause)):
             continue
         thread = route_intent(context, intent)
         if thread is None and not context.thread.is_difficult:

@@ -49,7 +49,7 @@ def get_current_thread(context: Context) -> Thread:
     if thread.is_series:  # A series continues only on request.
         return context.catalog.threads["small_talk"]
     if thread.is_general and not (thread.is_difficult or context.pending_prompt):
-        # A follow-up question records no thread, so the previous message supplies the subject.
+        # A follow-up question records no thread, so previous messages supply the subject.
         previous_thread = _find_keyword_thread(context, context.previous_words)
         if previous_thread and not (previous_thread.is_incidental or previous_thread.is_difficult):
             return previous_thread

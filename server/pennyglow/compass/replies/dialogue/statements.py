@@ -1,18 +1,13 @@
 """Responses to a message that matches no intent."""
 
-import re
-
 from pennyglow.compass.replies.dialogue.catalog import Intent, Prompt, Thread
 from pennyglow.compass.replies.dialogue.context import Context
-from pennyglow.compass.replies.dialogue.patterns import compile_expression
+from pennyglow.compass.replies.dialogue.references import find_noun_phrase, find_own_subject
 from pennyglow.compass.replies.dialogue.response import Response, continue_thread
 from pennyglow.compass.replies.dialogue.routing import get_current_thread, route_message
 from pennyglow.compass.replies.dialogue.sentiment import Sentiment
 
 MAX_ANSWER_WORD_COUNT = 10
-ECHOED_NOUN_PHRASE = compile_expression(
-    "(?:an?|the|my|our) <noun>|(?:(?:the|my|our) )?<noun>s|<mass_noun>"
-)
 
 
 def handle_statement(context: Context) -> Response:
@@ -35,9 +30,8 @@ def _select_answer(context: Context, prompt: Prompt) -> str | None:
     if context.is_watch or vocabulary.non_answer.match_text(words):
         return None
     if prompt.answer_if:
-        if context.has_concern and context.is_clause and not context.thread.is_difficult:
-            return None
-        return prompt.answer if prompt.answer_if.match_text(words) else None
+        is_safe = context.is_benign or context.thread.is_difficult or not context.is_clause
+        return prompt.answer if is_safe and prompt.answer_if.match_text(words) else None
     if not context.is_benign or len(words.split()) > MAX_ANSWER_WORD_COUNT:
         return None
     if prompt.answer is None:
@@ -52,12 +46,9 @@ def _select_acknowledgement(context: Context, thread: Thread) -> str:
         return context.select_phrase("setback")
     if not context.is_benign:
         return context.select_phrase("neutral")
-    # Only words of the data files are echoed, so a child cannot make Compass say anything else.
-    noun_phrases = ECHOED_NOUN_PHRASE.findall(context.words)
-    if noun_phrases:
-        noun_phrase = re.sub(r"^(?:my|our)\b", "your", noun_phrases[-1])
-        if context.find_last_use(f", {noun_phrase}.") < 0:
-            return f"{context.select_phrase('echo')} {noun_phrase}."
+    noun_phrase = find_noun_phrase(context.words)
+    if noun_phrase and context.find_last_use(f", {noun_phrase}.") < 0:
+        return f"{context.select_phrase('echo')} {noun_phrase}."
     is_positive = context.sentiment is Sentiment.POSITIVE
     return context.select_phrase("good_news" if is_positive else "neutral")
 
@@ -69,13 +60,21 @@ def _select_follow_up(context: Context, thread: Thread) -> str:
     if intent:
         return context.select_text(intent.replies)
     # A light prompt would ignore a clause that may be bad news.
-    is_unrated_news = context.is_clause and not context.is_benign
+    is_unrated_news = not context.is_benign and (context.is_clause or context.is_negative)
     has_no_subject = thread.is_general or (thread.is_incidental and thread is not context.thread)
     is_answer = context.pending_prompt is not None and context.pending_prompt.answer is not None
     is_story = context.is_clause and has_no_subject and not is_answer
     if intents and not thread.is_difficult and (is_unrated_news or is_story):
-        return context.select_phrase("continuation")
+        return _select_continuation(context)
     return ""
+
+
+def _select_continuation(context: Context) -> str:
+    """Ask for more, naming the subject of the message if it is a listed word."""
+    subject = find_own_subject(context.words)
+    if subject and context.find_last_use(f" {subject}.") < 0:
+        return f"{context.select_phrase('subject_continuation')} {subject}."
+    return context.select_phrase("continuation")
 
 
 def _list_follow_ups(context: Context, thread: Thread) -> tuple[Intent, ...]:
