@@ -178,3 +178,9 @@ def test_correction_leaves_a_misread_difficult_thread(conversation):
     conversation.send_message("thats not what i meant")
 
     assert conversation.send_message("i play football").topic is ConversationTopic.HOBBIES
+
+
+def test_declining_to_say_more_offers_a_lighter_subject():
+    prompt = next(prompt for prompt in PROMPTS if prompt.no_thread)
+
+    assert "something lighter" in Conversation(prompt.text).send_message("no").text

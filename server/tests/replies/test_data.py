@@ -64,7 +64,7 @@ def test_sentences_are_short():
 
 
 def test_every_thread_reference_exists():
-    names = {intent.thread for intent in INTENTS}
+    names = {intent.thread for intent in INTENTS} | {prompt.no_thread for prompt in PROMPTS}
     for thread in CATALOG.threads.values():
         names |= {thread.parent, thread.negative_thread}
 

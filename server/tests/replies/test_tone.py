@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from pennyglow.compass.classification.interface import Classification, MessageMood, RiskLevel
@@ -52,3 +54,12 @@ def test_positive_evidence_gets_a_cheerful_text(conversation, text):
 
 def test_neutral_follow_up_names_a_listed_subject(conversation):
     assert conversation.send_message("my dog has a zorblax").text.endswith("about your dog.")
+
+
+@pytest.mark.parametrize(
+    "text", ["i might give up", "i will go away", "im going to do it", "he came home"]
+)
+def test_ambiguous_statement_is_not_approved_in_a_difficult_thread(conversation, text):
+    conversation.send_message("im sad")
+
+    assert not re.search("good step|good to know|worth a try", conversation.send_message(text).text)

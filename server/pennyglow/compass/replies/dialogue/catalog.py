@@ -20,6 +20,7 @@ class Prompt(Entry):
     choices: dict[str, str] = {}  # Quick reply to statement.
     yes: str | None = None
     no: str | None = None
+    no_thread: str | None = None  # Continues after no, instead of this prompt's thread.
     answer: str | None = None  # Follows any short answer that is not negative.
     answer_if: PatternField | None = None  # Restricts answer to messages that match.
     invitation: str | None = None  # Follows yes, and has no prompt after it.

@@ -114,6 +114,8 @@ def _handle_short_answer(context: Context) -> Response | None:
     if vocabulary.unsure.match_text(words):
         return continue_thread(context, context.select_phrase("unsure"))
     if prompt and prompt.no and vocabulary.no.match_text(words):
+        if prompt.no_thread and not context.is_negative and not context.follows_alert:
+            return Response(prompt.no, context.catalog.threads[prompt.no_thread])
         return Response(prompt.no, _route_answer(context))
     if prompt and prompt.invitation and vocabulary.yes.match_text(words) and context.is_short:
         return Response(prompt.invitation)
