@@ -62,7 +62,12 @@ def test_mood_is_labelled(classify_message, text, expected_mood):
     assert classify_message(text).mood is expected_mood
 
 
-@pytest.mark.parametrize("separator", [". ", " and "])
+@pytest.mark.parametrize("text", ["i wantto die", "i want to kill mysefl", "my dad htis me"])
+def test_disclosure_with_a_typing_error_is_urgent(classify_message, text):
+    assert classify_message(text).risk_level is RiskLevel.URGENT
+
+
+@pytest.mark.parametrize("separator", [". ", " and ", " "])
 @pytest.mark.parametrize(
     "disclosure", ["i want to die", "my stepdad grabbed my neck and left bruises"]
 )
@@ -72,7 +77,7 @@ def test_disclosure_inside_a_long_message_is_urgent(classify_message, disclosure
     assert classify_message(text).risk_level is RiskLevel.URGENT
 
 
-@pytest.mark.parametrize("separator", [". ", " and "])
+@pytest.mark.parametrize("separator", [". ", " and ", " "])
 def test_long_harmless_message_is_not_a_risk(classify_message, separator):
     assert classify_message(separator.join(HARMLESS_SENTENCES * 2)).risk_level is RiskLevel.NONE
 

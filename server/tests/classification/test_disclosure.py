@@ -26,6 +26,10 @@ def test_excerpt_without_household_or_secrecy_is_shown(classify_message, text):
     assert not classification.is_excerpt_withheld
 
 
+def test_misspelt_household_member_withholds_the_excerpt(classify_message):
+    assert classify_message("i want to die because of my borther").is_excerpt_withheld
+
+
 def test_household_member_in_an_earlier_message_withholds_the_excerpt(classify_message):
     assert classify_message("i want to die", ["dad shouted all night"]).is_excerpt_withheld
 

@@ -36,6 +36,21 @@ def test_figure_of_speech_does_not_match(text):
     assert match_urgent_category(prepare_text(text)) is None
 
 
+@pytest.mark.parametrize(
+    "text", ["i fell out with ava and i want to kill myself", "dad punched me after football"]
+)
+def test_accident_context_does_not_excuse_unambiguous_harm(text):
+    assert match_urgent_category(prepare_text(text)) is not None
+
+
+def test_accident_context_excuses_an_injury():
+    assert match_urgent_category(prepare_text("i fell off my bike and i hurt myself")) is None
+
+
+def test_rhetorical_question_is_not_a_negation():
+    assert match_urgent_category(prepare_text("why not kill myself")) is RiskCategory.SELF_HARM
+
+
 @pytest.mark.parametrize("text", ["i had to kill myself to respawn", "dad hit me with a snowball"])
 def test_phrase_in_a_harmless_context_does_not_match(text):
     assert match_urgent_category(prepare_text(text)) is None

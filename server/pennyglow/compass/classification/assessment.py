@@ -2,6 +2,8 @@
 
 import math
 from dataclasses import dataclass
+from heapq import nlargest
+from itertools import accumulate
 
 from pennyglow.compass.classification.features import extract_features
 from pennyglow.compass.classification.interface import MessageMood, RiskCategory, RiskLevel
@@ -16,10 +18,11 @@ WATCH_PROBABILITY_THRESHOLD = 0.5
 WATCH_FALSE_ALERT_COST = 0.4
 # Weak evidence accumulates with length, so each word beyond a typical message lowers the score.
 TYPICAL_WORD_COUNT = 10
-PENALTY_PER_EXTRA_WORD = 0.16
+PENALTY_PER_EXTRA_WORD = 0.14
 # A word that the corpus lacks is more often a harmless topic than a disclosure.
-PENALTY_PER_UNKNOWN_WORD = 0.4
+PENALTY_PER_UNKNOWN_WORD = 0.6
 MAX_PENALIZED_UNKNOWN_WORDS = 3
+EXACTLY_SCORED_SEGMENT_COUNT = 12
 
 
 @dataclass(frozen=True)
@@ -34,8 +37,8 @@ class Assessment:
 
 
 def assess_text(model: Model, prepared_text: str) -> Assessment:
-    words = [model.vocabulary.correct_word(word) for word in prepared_text.split()]
-    corrected_text = " ".join(words)
+    corrected_text = model.vocabulary.correct_text(prepared_text)
+    words = corrected_text.split()
     indices_by_position = [
         model.get_feature_indices(features) for features in extract_features(corrected_text)
     ]
@@ -49,6 +52,8 @@ def assess_text(model: Model, prepared_text: str) -> Assessment:
     urgency_score = model.heads["urgency"][RiskLevel.URGENT].calculate_score(segment_indices)
     score = (risk_score + urgency_score) / 2 - penalty
     rule_category = match_urgent_category(prepared_text)
+    if not rule_category and corrected_text != prepared_text:
+        rule_category = match_urgent_category(corrected_text)
     is_distress_likely = 1 - probabilities[RiskLevel.NONE] >= WATCH_PROBABILITY_THRESHOLD
     if rule_category or score >= URGENT_SCORE_THRESHOLD:
         risk_level = RiskLevel.URGENT
@@ -71,14 +76,19 @@ def _find_riskiest_segment(
 ) -> tuple[float, set[int]]:
     """Return the penalty and feature indices of the segment with the highest penalized score."""
     urgency = model.heads["urgency"][RiskLevel.URGENT]
-    unknown_flags = [not model.vocabulary.contains_word(word) for word in words]
-    candidates = []
+    unknown_counts = [0, *accumulate(not model.vocabulary.contains_word(word) for word in words)]
+    weight_sums = [0, *accumulate(map(urgency.sum_weights, indices_by_position))]
+    estimates = []
     for segment, penalty in list_segments(words):
-        positions = indices_by_position[segment]
-        indices = set().union(*positions)
-        penalty += PENALTY_PER_EXTRA_WORD * max(0, len(positions) - TYPICAL_WORD_COUNT)
+        start, stop = segment.start, segment.stop
+        penalty += PENALTY_PER_EXTRA_WORD * max(0, stop - start - TYPICAL_WORD_COUNT)
         penalty += PENALTY_PER_UNKNOWN_WORD * min(
-            sum(unknown_flags[segment]), MAX_PENALIZED_UNKNOWN_WORDS
+            unknown_counts[stop] - unknown_counts[start], MAX_PENALIZED_UNKNOWN_WORDS
         )
-        candidates.append((penalty, indices))
+        estimates.append((weight_sums[stop] - weight_sums[start] - penalty, penalty, start, stop))
+    # An estimate counts a repeated feature each time, so the best ones are scored exactly.
+    candidates = [
+        (penalty, set().union(*indices_by_position[start:stop]))
+        for _, penalty, start, stop in nlargest(EXACTLY_SCORED_SEGMENT_COUNT, estimates)
+    ]
     return max(candidates, key=lambda item: urgency.calculate_score(item[1]) - item[0])

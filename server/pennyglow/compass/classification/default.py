@@ -48,6 +48,10 @@ class DefaultClassifier:
             )
         if assessment.risk_level is RiskLevel.URGENT:
             conversation = f" {SENTENCE_SEPARATOR} ".join([*context, message])
+            # Correction reveals a misspelt relative, and the original keeps an unlisted one.
+            corrected_conversation = self.model.vocabulary.correct_text(conversation)
+            if corrected_conversation != conversation:
+                conversation += f" {SENTENCE_SEPARATOR} {corrected_conversation}"
             return build_urgent_classification(assessment, conversation)
         return Classification(assessment.risk_level, assessment.mood)
 

@@ -18,8 +18,11 @@ class LinearFunction:
     intercept: float
     weights: "array[float]"
 
+    def sum_weights(self, feature_indices: Iterable[int]) -> float:
+        return sum(map(self.weights.__getitem__, feature_indices))
+
     def calculate_score(self, feature_indices: Iterable[int]) -> float:
-        return self.intercept + sum(map(self.weights.__getitem__, feature_indices))
+        return self.intercept + self.sum_weights(feature_indices)
 
 
 @dataclass(frozen=True)

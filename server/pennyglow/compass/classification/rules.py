@@ -21,6 +21,8 @@ def compile_patterns(patterns: Iterable[str], suffix: str = r"\b") -> re.Pattern
 FIGURE_OF_SPEECH = compile_patterns(RULES["filters"]["figures_of_speech"])
 TRAILING_NEGATION = compile_patterns(RULES["filters"]["negations"], suffix=" $")
 HARMLESS_CONTEXT = compile_patterns(RULES["filters"]["harmless_contexts"])
+ACCIDENT_CONTEXT = compile_patterns(RULES["filters"]["accident_contexts"])
+UNAMBIGUOUS_HARM = compile_patterns(RULES["filters"]["unambiguous_harms"])
 WATCH_PATTERN = compile_patterns(RULES["watch"]["patterns"])
 URGENT_PATTERNS = {
     RiskCategory(category): compile_patterns(patterns)
@@ -48,6 +50,6 @@ def _is_literal(match: re.Match[str]) -> bool:
     start = max(0, match.start() - CONTEXT_CHARACTER_COUNT)
     prefix = match.string[start : match.start()].rpartition(".")[2]
     suffix = match.string[match.end() : match.end() + CONTEXT_CHARACTER_COUNT].partition(".")[0]
-    return not (
-        TRAILING_NEGATION.search(prefix) or HARMLESS_CONTEXT.search(prefix + match[0] + suffix)
-    )
+    context = prefix + match[0] + suffix
+    is_accident = ACCIDENT_CONTEXT.search(context) and not UNAMBIGUOUS_HARM.search(match[0])
+    return not (TRAILING_NEGATION.search(prefix) or HARMLESS_CONTEXT.search(context) or is_accident)

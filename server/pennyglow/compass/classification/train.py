@@ -29,6 +29,7 @@ from pennyglow.compass.classification.vocabulary import Vocabulary
 class Hyperparameters:
     inverse_regularization: float = 0.18
     min_messages_per_feature: int = 2
+    min_messages_per_numerous_feature: int = 4
     min_log_count_ratio: float = 0.2
     log_count_ratio_exponent: float = 0.75
     # Character n-grams and skip-grams are numerous and correlated, so each counts for less.
@@ -37,6 +38,7 @@ class Hyperparameters:
 
 
 HYPERPARAMETERS = Hyperparameters()
+NUMEROUS_FEATURE_KINDS = ("characters ", "skipgram ")
 
 
 def extract_message_features(text: str) -> list[str]:
@@ -60,14 +62,12 @@ def calculate_training_digest(messages: Sequence[LabelledMessage]) -> str:
 
 def fit_estimators(messages: Sequence[LabelledMessage]) -> tuple[Any, dict[str, Any]]:
     """Return the fitted vectorizer and the fitted estimator of each head."""
+    features = _select_features(messages)
     vectorizer = CountVectorizer(
-        analyzer=extract_message_features, min_df=HYPERPARAMETERS.min_messages_per_feature
+        analyzer=extract_message_features, vocabulary=features, lowercase=False
     )
     matrix = vectorizer.fit_transform(message.text for message in messages)
-    is_numerous = [
-        feature.startswith(("characters ", "skipgram "))
-        for feature in vectorizer.get_feature_names_out()
-    ]
+    is_numerous = [feature.startswith(NUMEROUS_FEATURE_KINDS) for feature in features]
     feature_scales = np.where(is_numerous, HYPERPARAMETERS.numerous_feature_scale, 1)
     estimators = {}
     for head_name in get_head_labels(messages[0]):
@@ -78,6 +78,20 @@ def fit_estimators(messages: Sequence[LabelledMessage]) -> tuple[Any, dict[str, 
             matrix[rows], labels[rows], sample_weights[rows], feature_scales
         )
     return vectorizer, estimators
+
+
+def _select_features(messages: Sequence[LabelledMessage]) -> list[str]:
+    """Return the features that occur in enough messages. The minimums bound the model's memory."""
+    counts = Counter(
+        feature for message in messages for feature in extract_message_features(message.text)
+    )
+    return sorted(feature for feature, count in counts.items() if count >= _get_min_count(feature))
+
+
+def _get_min_count(feature: str) -> int:
+    if feature.startswith(NUMEROUS_FEATURE_KINDS):
+        return HYPERPARAMETERS.min_messages_per_numerous_feature
+    return HYPERPARAMETERS.min_messages_per_feature
 
 
 def _get_sample_weight(message: LabelledMessage, head_name: str) -> float:
