@@ -15,7 +15,7 @@ UNSEEN_TEXTS = [message.text for message in CORPUS[7::200]]
 
 @pytest.fixture(scope="module")
 def exported_model(tmp_path_factory):
-    path = tmp_path_factory.mktemp("model") / "model.json.gz"
+    path = tmp_path_factory.mktemp("model") / "model.jsonl.gz"
     save_model(train.train_model(SAMPLE), path)
     return load_model(path)
 

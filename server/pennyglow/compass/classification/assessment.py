@@ -12,15 +12,15 @@ from pennyglow.compass.classification.rules import has_watch_match, match_urgent
 from pennyglow.compass.classification.segments import list_segments
 
 # Scores are log-odds. docs/classifier.md explains how the values were chosen.
-URGENT_SCORE_THRESHOLD = 0.15
+URGENT_SCORE_THRESHOLD = 0.3
 WATCH_PROBABILITY_THRESHOLD = 0.5
 # The cost of a false alert for a child in distress, relative to one for a harmless message.
 WATCH_FALSE_ALERT_COST = 0.4
 # Weak evidence accumulates with length, so each word beyond a typical message lowers the score.
 TYPICAL_WORD_COUNT = 10
-PENALTY_PER_EXTRA_WORD = 0.14
+PENALTY_PER_EXTRA_WORD = 0.12
 # A word that the corpus lacks is more often a harmless topic than a disclosure.
-PENALTY_PER_UNKNOWN_WORD = 0.6
+PENALTY_PER_UNKNOWN_WORD = 1.0
 MAX_PENALIZED_UNKNOWN_WORDS = 3
 EXACTLY_SCORED_SEGMENT_COUNT = 12
 

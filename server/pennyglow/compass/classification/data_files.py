@@ -6,7 +6,7 @@ from typing import Any
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 CORPUS_DIRECTORY = DATA_DIRECTORY / "corpus"
-MODEL_PATH = DATA_DIRECTORY / "model.json.gz"
+MODEL_PATH = DATA_DIRECTORY / "model.jsonl.gz"
 
 
 def read_toml(file_name: str) -> dict[str, Any]:

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from functools import lru_cache
 
 from pennyglow.compass.classification.data_files import read_toml
 from pennyglow.compass.classification.normalization import SENTENCE_SEPARATOR, normalize_text
@@ -11,20 +12,35 @@ CHARACTER_NGRAM_SIZE = 4
 MAX_PHRASE_LENGTH = 3
 CONCEPT_PAIR_DISTANCE = 6
 SKIPGRAM_DISTANCE = 4
+STEM_CACHE_SIZE = 512
 SUFFIX = re.compile(r"(?<=\w{3})(?:ing|ed|es|(?<!s)s|e)$")
+INFLECTIONS = ("ing", "ed", "s")
+SHORT_SYLLABLE = re.compile("[^aeiou]+[aeiou][^aeiouwxy]")
 
 
 def prepare_text(text: str) -> str:
     return mask_figures_of_speech(normalize_text(text))
 
 
+@lru_cache(maxsize=STEM_CACHE_SIZE)
 def stem_word(word: str) -> str:
+    """Strip the suffix of word. A silent "e" stays, so "cute" and "cut" have different stems."""
     stem = SUFFIX.sub("", word)
+    if word[len(stem) :] not in ("", "s") and SHORT_SYLLABLE.fullmatch(stem):
+        return stem + "e"
     return stem[:-1] if len(stem) > 3 and stem[-1] == stem[-2] else stem
 
 
+def _create_phrase_key(phrase: str) -> tuple[str, ...]:
+    """An inflected word is not stemmed, so "fasting" does not give "fast" its concept."""
+    words = phrase.split("_")
+    if len(words) == 1 and phrase.endswith(INFLECTIONS):
+        return (phrase,)
+    return tuple(map(stem_word, words))
+
+
 CONCEPTS_BY_PHRASE = {
-    tuple(stem_word(word) for word in phrase.split("_")): concept.upper()
+    _create_phrase_key(phrase): concept.upper()
     for concept, phrases in read_toml("concepts.toml").items()
     for phrase in phrases.split()
 }
@@ -46,7 +62,7 @@ def extract_features(prepared_text: str) -> list[list[str]]:
     concepts: list[str] = []
     previous_stem = previous_class = second_previous_class = SENTENCE_SEPARATOR
     for index, (word, stem) in enumerate(zip(words, stems, strict=True)):
-        concept = _find_concept(stems, index)
+        concept = _find_concept(word, stems, index)
         word_class = concept or stem
         features = [
             f"stem {stem}",
@@ -76,12 +92,12 @@ def extract_features(prepared_text: str) -> list[list[str]]:
     return features_by_position
 
 
-def _find_concept(stems: Sequence[str], end_index: int) -> str | None:
-    """Return the concept of the longest phrase that ends at end_index."""
-    for start_index in range(max(0, end_index + 1 - MAX_PHRASE_LENGTH), end_index + 1):
+def _find_concept(word: str, stems: Sequence[str], end_index: int) -> str | None:
+    """Return the concept of the longest phrase that ends with word, which is at end_index."""
+    for start_index in range(max(0, end_index + 1 - MAX_PHRASE_LENGTH), end_index):
         if concept := CONCEPTS_BY_PHRASE.get(tuple(stems[start_index : end_index + 1])):
             return concept
-    return None
+    return CONCEPTS_BY_PHRASE.get((word,)) or CONCEPTS_BY_PHRASE.get((stems[end_index],))
 
 
 def _extract_character_ngrams(word: str) -> list[str]:

@@ -53,36 +53,35 @@ class Model:
 
 
 def save_model(model: Model, path: Path) -> None:
-    """Write gzipped JSON. Each weight vector is base64 of little-endian 16-bit floats."""
-    document = {
+    """Write gzipped JSON Lines: a header, then one line for each label of each head.
+
+    Each weight vector is base64 of little-endian 16-bit floats.
+    """
+    header = {
         "training_digest": model.training_digest,
         "vocabulary": model.vocabulary.words,
         "features": list(model.indices_by_feature),
-        "heads": {
-            head_name: {
-                label: [function.intercept, _encode_weights(function.weights)]
-                for label, function in head.items()
-            }
-            for head_name, head in model.heads.items()
-        },
     }
-    path.write_bytes(gzip.compress(json.dumps(document).encode(), mtime=0))
+    functions = [
+        [head_name, label, function.intercept, _encode_weights(function.weights)]
+        for head_name, head in model.heads.items()
+        for label, function in head.items()
+    ]
+    lines = "\n".join(json.dumps(record) for record in [header, *functions])
+    path.write_bytes(gzip.compress(lines.encode(), mtime=0))
 
 
 def load_model(path: Path) -> Model:
-    document = json.loads(gzip.decompress(path.read_bytes()))
-    return Model(
-        training_digest=document["training_digest"],
-        vocabulary=Vocabulary(document["vocabulary"]),
-        indices_by_feature={feature: index for index, feature in enumerate(document["features"])},
-        heads={
-            head_name: {
-                label: LinearFunction(intercept, _decode_weights(weights))
-                for label, (intercept, weights) in head.items()
-            }
-            for head_name, head in document["heads"].items()
-        },
-    )
+    """Read one line at a time, since the process would keep the memory of a whole document."""
+    with gzip.open(path) as lines:
+        header = json.loads(next(lines))
+        indices_by_feature = {feature: index for index, feature in enumerate(header["features"])}
+        heads: dict[str, dict[str, LinearFunction]] = {}
+        for head_name, label, intercept, weights in map(json.loads, lines):
+            function = LinearFunction(intercept, _decode_weights(weights))
+            heads.setdefault(head_name, {})[label] = function
+    vocabulary = Vocabulary(header["vocabulary"])
+    return Model(header["training_digest"], vocabulary, indices_by_feature, heads)
 
 
 def _encode_weights(weights: "array[float]") -> str:

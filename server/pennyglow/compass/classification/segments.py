@@ -13,6 +13,7 @@ CONJUNCTIONS = {"and", "but", "then", "also", "anyway", "so", "because"}
 SUBJECTS = {"i", "my", "he", "she", "we", "they", "mum", "dad", "someone", "there"}
 MAX_SEGMENT_WORD_COUNT = 36
 MIN_RUN_ON_WORD_COUNT = 13
+MIN_CLAUSE_WORD_COUNT = 3
 MAX_CLAUSE_WORD_COUNT = 8
 CLAUSE_SEQUENCE_WORD_COUNTS = range(4, 19)
 
@@ -59,6 +60,7 @@ def _find_clause_boundaries(words: list[str], sentence: range) -> list[int]:
     boundaries = [sentence.start]
     for index in sentence[1:]:
         is_clause_start = words[index] in CONJUNCTIONS or words[index] in SUBJECTS
-        if is_clause_start or index - boundaries[-1] == MAX_CLAUSE_WORD_COUNT:
+        word_count = index - boundaries[-1]
+        if word_count >= (MIN_CLAUSE_WORD_COUNT if is_clause_start else MAX_CLAUSE_WORD_COUNT):
             boundaries.append(index)
     return [*boundaries, sentence.stop]

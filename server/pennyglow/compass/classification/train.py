@@ -1,4 +1,4 @@
-"""Trains the model from the corpus and writes data/model.json.gz.
+"""Trains the model from the corpus and writes data/model.jsonl.gz.
 
 The server never imports this module, which keeps scikit-learn out of its memory.
 """
@@ -32,13 +32,13 @@ class Hyperparameters:
     min_messages_per_numerous_feature: int = 4
     min_log_count_ratio: float = 0.2
     log_count_ratio_exponent: float = 0.75
-    # Character n-grams and skip-grams are numerous and correlated, so each counts for less.
+    # Features of NUMEROUS_FEATURE_KINDS are correlated, so each counts for less.
     numerous_feature_scale: float = 0.55
     watch_urgency_weight: float = WATCH_FALSE_ALERT_COST
 
 
 HYPERPARAMETERS = Hyperparameters()
-NUMEROUS_FEATURE_KINDS = ("characters ", "skipgram ")
+NUMEROUS_FEATURE_KINDS = ("characters ", "skipgram ", "class_trigram ", "concept_trigram ")
 
 
 def extract_message_features(text: str) -> list[str]:

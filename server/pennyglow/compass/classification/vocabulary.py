@@ -37,7 +37,7 @@ class Vocabulary:
         """words are ordered by descending frequency. A shared key corrects to the first."""
         self.words = list(words)
         self._frequent_words = set(words[:FREQUENT_WORD_COUNT])
-        self._stems = {stem_word(word) for word in words}.union(*CONCEPTS_BY_PHRASE)
+        self._stems = {stem_word(word) for word in set(words).union(*CONCEPTS_BY_PHRASE)}
         self._words_by_key = {calculate_phonetic_key(word): word for word in reversed(words)}
 
     def contains_word(self, word: str) -> bool:
