@@ -5,7 +5,7 @@ import { openSetting } from './support/settings';
 const PARENT_BANNER = 'Read-only until you subscribe';
 const CHILD_BANNER = 'You can look around, but not add things for now';
 
-async function subscribe(page) {
+async function purchaseSubscription(page) {
   await getButton(page, 'Subscribe').click();
   await expect(page.getByRole('heading', { name: 'You’re subscribed' })).toBeVisible();
 }
@@ -21,7 +21,7 @@ test('a parent subscribes to the chosen plan', async ({ family, openParentDevice
   const page = await openParentDevice(family);
   await openSetting(page, 'Free trial');
   await page.getByRole('radio', { name: /Monthly/ }).click();
-  await subscribe(page);
+  await purchaseSubscription(page);
 
   expect((await family.api.get('/subscription')).purchase.productId).toBe('pennyglow_monthly');
 });
@@ -29,7 +29,7 @@ test('a parent subscribes to the chosen plan', async ({ family, openParentDevice
 test('a cancelled subscription works until it ends', async ({ family, openParentDevice }) => {
   const page = await openParentDevice(family);
   await openSetting(page, 'Free trial');
-  await subscribe(page);
+  await purchaseSubscription(page);
   await getButton(page, 'Cancel subscription').click();
   await getButton(page, 'Cancel in the App Store').click();
 
@@ -75,7 +75,7 @@ test('subscribing ends the read-only state on both sides', async ({
   await expect(getText(childPage, CHILD_BANNER)).toBeVisible();
   const page = await openParentDevice(family);
   await getButton(page, PARENT_BANNER).click();
-  await subscribe(page);
+  await purchaseSubscription(page);
 
   await expect(getText(page, PARENT_BANNER)).toHaveCount(0);
   await expect(getText(childPage, CHILD_BANNER)).toHaveCount(0);

@@ -42,8 +42,23 @@ export async function captureScreen(page, name: string) {
   await page.waitForTimeout(LAYOUT_DELAY_MILLISECONDS);
 }
 
+/** A sheet that is still fading in has neither its final colours nor its dialog role. */
+function waitForTransitions(page) {
+  return page.waitForFunction(
+    () =>
+      !document.querySelector('[aria-modal]:not([role])') &&
+      document
+        .getAnimations()
+        .every(
+          ({ playState, effect }) =>
+            playState !== 'running' || effect.getTiming().iterations === Infinity,
+        ),
+  );
+}
+
 async function auditScreen(page, name: string) {
   await page.waitForTimeout(LAYOUT_DELAY_MILLISECONDS);
+  await waitForTransitions(page);
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     // A keyboard rule for web pages; a phone's scroll views need no focus stop.

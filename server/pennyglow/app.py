@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from apiflask import APIFlask
 from celery import Celery
+from flask import Response
 from flask_jwt_extended import JWTManager
 from flask_mail import Mail
 from redis import Redis
@@ -38,6 +39,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     register_error_handlers(app)
     app.spec_processor(finalize_specification)
     app.after_request(add_changed_topics_header)
+    app.after_request(_forbid_caching)
     db.init_app(app)
     limiter.init_app(app)
     JWTManager(app)
@@ -59,6 +61,12 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
         **services,
     }
     return app
+
+
+def _forbid_caching(response: Response) -> Response:
+    """iOS keeps responses in a disk cache that would outlast sign-out."""
+    response.headers["Cache-Control"] = "no-store"
+    return response
 
 
 def _create_flask_config(settings: Settings) -> dict[str, object]:

@@ -53,5 +53,5 @@ def _send_image(photo_id: uuid.UUID, variant: ImageVariant) -> Response:
     photo = service.get_visible_photo(photo_id, get_current_family().id, get_principal().child)
     with service.open_photo(photo, variant) as file:
         # An HTTP cache on a shared device would serve a parent's copy to a child.
-        headers = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
+        headers = {"X-Content-Type-Options": "nosniff"}
         return Response(file.read(), mimetype="image/jpeg", headers=headers)

@@ -32,9 +32,7 @@ blueprint = FeatureBlueprint("privacy", __name__)
 def export_child(child_id: uuid.UUID, body: PasswordRequest) -> Response:
     require_password(body.password)
     archive_file = exports.export_child(get_accessible_child(child_id), get_current_parent())
-    response = send_file(archive_file, mimetype="application/zip")
-    response.headers["Cache-Control"] = "no-store"
-    return response
+    return send_file(archive_file, mimetype="application/zip")
 
 
 @blueprint.get("/exports/unseen")
