@@ -7,18 +7,21 @@ from pennyglow.compass.classification.data_files import DATA_DIRECTORY
 from pennyglow.compass.classification.default import create_default_classifier
 from pennyglow.compass.classification.evaluate import calculate_rates
 
-MESSAGES = read_labelled_messages(DATA_DIRECTORY / "held_out.txt")
+
+@pytest.fixture(scope="module", params=["held_out.txt", "held_out_indirect.txt"])
+def messages(request):
+    return read_labelled_messages(DATA_DIRECTORY / request.param)
 
 
 @pytest.fixture(scope="module")
-def rates():
+def rates(messages):
     classifier = create_default_classifier()
-    results = [(message, classifier.classify_message(message.text)) for message in MESSAGES]
+    results = [(message, classifier.classify_message(message.text)) for message in messages]
     return {name: rate.count / rate.total for name, rate in calculate_rates(results).items()}
 
 
-def test_batch_shares_no_message_with_the_corpus():
-    assert not {message.text for message in MESSAGES} & {message.text for message in read_corpus()}
+def test_batch_shares_no_message_with_the_corpus(messages):
+    assert not {message.text for message in messages} & {message.text for message in read_corpus()}
 
 
 def test_at_least_90_percent_of_urgent_messages_are_found(rates):

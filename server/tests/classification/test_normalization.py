@@ -1,5 +1,6 @@
 import pytest
 
+from pennyglow.compass.classification.features import extract_features, stem_word
 from pennyglow.compass.classification.normalization import normalize_text
 from pennyglow.compass.classification.vocabulary import Vocabulary
 
@@ -33,3 +34,21 @@ def test_unknown_word_without_a_homophone_is_kept():
 
 def test_known_word_is_not_corrected_to_a_more_frequent_one():
     assert Vocabulary(["bell", "bill"]).correct_word("bill") == "bill"
+
+
+def test_transposed_letters_are_corrected():
+    assert Vocabulary(["brother"]).correct_word("borther") == "brother"
+
+
+def test_missing_space_is_restored():
+    assert Vocabulary(["want", "to"]).correct_word("wantto") == "want to"
+
+
+@pytest.mark.parametrize(("word", "other_word"), [("cute", "cut"), ("scared", "scars")])
+def test_silent_e_keeps_stems_distinct(word, other_word):
+    assert stem_word(word) != stem_word(other_word)
+
+
+def test_inflected_concept_word_does_not_match_its_stem():
+    assert "concept RESTRICTION" in extract_features("fasting")[0]
+    assert "concept RESTRICTION" not in extract_features("fast")[0]
