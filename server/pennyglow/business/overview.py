@@ -3,7 +3,7 @@
 from sqlalchemy import func, select
 from sqlalchemy.orm import joinedload
 
-from pennyglow.api.pagination import fetch_page
+from pennyglow.api.pagination import CARD_PAGE_SIZE, fetch_page
 from pennyglow.bank.models import GoalKind
 from pennyglow.bank.summary import list_goal_responses
 from pennyglow.business.models import Booking, Business, BusinessCard, Invoice, InvoiceState
@@ -41,7 +41,9 @@ def find_business_summary(child: Child) -> BusinessSummary | None:
 
 def get_business_page(child: Child, cursor: str | None) -> BusinessPage:
     statement = select(Booking).filter_by(child_id=child.id).options(joinedload(Booking.invoice))
-    bookings, next_cursor = fetch_page(statement, Booking.created_at, Booking.id, cursor)
+    bookings, next_cursor = fetch_page(
+        statement, Booking.created_at, Booking.id, cursor, CARD_PAGE_SIZE
+    )
     return BusinessPage(
         business=find_business_summary(child),
         bookings=[BookingResponse.model_validate(booking) for booking in bookings],
@@ -51,7 +53,9 @@ def get_business_page(child: Child, cursor: str | None) -> BusinessPage:
 
 def get_invoice_page(child: Child, cursor: str | None) -> InvoicePage:
     statement = select(Invoice).filter_by(child_id=child.id)
-    invoices, next_cursor = fetch_page(statement, Invoice.created_at, Invoice.id, cursor)
+    invoices, next_cursor = fetch_page(
+        statement, Invoice.created_at, Invoice.id, cursor, CARD_PAGE_SIZE
+    )
     return InvoicePage(
         invoices=[InvoiceResponse.model_validate(invoice) for invoice in invoices],
         next_cursor=next_cursor,

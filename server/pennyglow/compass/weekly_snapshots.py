@@ -71,7 +71,6 @@ def _list_due_child_ids(week: Week) -> Sequence[uuid.UUID]:
         .join(Family)
         .where(
             Family.time_zone == week.zone.key,
-            ~exists().where(Snapshot.child_id == Child.id, Snapshot.week_of == week.week_of),
             # An open conversation may yet be withheld, so its child waits for a later run.
             ~exists().where(
                 Conversation.child_id == Child.id,
@@ -86,7 +85,9 @@ def _list_due_child_ids(week: Week) -> Sequence[uuid.UUID]:
         )
         .order_by(Child.family_id)
     )
-    return db.session.scalars(statement).all()
+    # An anti-join would be quadratic while the planner's statistics lack the new week.
+    done_ids = set(db.session.scalars(select(Snapshot.child_id).filter_by(week_of=week.week_of)))
+    return [child_id for child_id in db.session.scalars(statement) if child_id not in done_ids]
 
 
 def _create_batch(week: Week, child_ids: Sequence[uuid.UUID]) -> None:

@@ -1,4 +1,3 @@
-import random
 import uuid
 
 from sqlalchemy import func, select
@@ -59,11 +58,15 @@ def count_entries(child: Child) -> int:
 
 def pick_random_entry(child: Child, excluded_id: uuid.UUID | None) -> MemoryEntry:
     """Choose uniformly among the child's entries. excluded_id is chosen only if it is alone."""
-    entry_ids = list(db.session.scalars(select(MemoryEntry.id).filter_by(child_id=child.id)))
-    if not entry_ids:
+    entry_id = db.session.scalar(
+        select(MemoryEntry.id)
+        .filter_by(child_id=child.id)
+        .order_by(MemoryEntry.id.is_not_distinct_from(excluded_id), func.random())
+        .limit(1)
+    )
+    if entry_id is None:
         raise NotFoundError(f"child {child.id} has no entries")
-    other_ids = [entry_id for entry_id in entry_ids if entry_id != excluded_id]
-    return _get_entry(child, random.choice(other_ids or entry_ids))
+    return _get_entry(child, entry_id)
 
 
 def delete_entry(child: Child, entry_id: uuid.UUID) -> None:

@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import select
 
-from pennyglow.api.pagination import PAGE_SIZE
+from pennyglow.api.pagination import CARD_PAGE_SIZE
 from pennyglow.business.approvals import build_pending_counts, list_pending_approvals
 from pennyglow.business.models import InvoiceState
 from pennyglow.database import db
@@ -42,7 +42,7 @@ def test_booking_omits_void_invoice(child_client, child):
 
 
 def test_bookings_continue_on_next_page(child_client, child):
-    oldest_id, *_ = [str(create_booking(child).id) for _ in range(PAGE_SIZE + 1)]
+    oldest_id, *_ = [str(create_booking(child).id) for _ in range(CARD_PAGE_SIZE + 1)]
     path = f"/children/{child.id}/business"
 
     cursor = child_client.get(path).json["nextCursor"]
