@@ -7,7 +7,6 @@ from pennyglow.api.idempotency import find_replayed_record
 from pennyglow.compass import conversations
 from pennyglow.compass.assessment import classify_text, draft_reply
 from pennyglow.compass.availability import require_compass_available
-from pennyglow.compass.classification.interface import Classification, RiskCategory, RiskLevel
 from pennyglow.compass.models import CompassMessage
 from pennyglow.compass.replies.fixed_replies import Disclosure, create_urgent_reply
 from pennyglow.compass.replies.interface import MessageSender, Reply, Turn
@@ -19,6 +18,7 @@ from pennyglow.families.service import lock_child
 from pennyglow.jobs.outbox import enqueue_job, register_job
 from pennyglow.realtime.events import publish_change
 from pennyglow.wellbeing import alerts
+from pennyglow.wellbeing.labels import Classification, RiskCategory, RiskLevel
 
 CLASSIFICATION_RETRY_DELAY = timedelta(seconds=2)
 REPLY_TIME_OFFSET = timedelta(microseconds=1)  # Sorts a reply directly after its message.

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 
 import structlog
 
-from pennyglow.compass.classification.interface import Classification, Classifier, RiskLevel
+from pennyglow.compass.classification.interface import Classifier
 from pennyglow.compass.replies.fixed_replies import UNAVAILABLE_REPLY
 from pennyglow.compass.replies.interface import (
     MessageSender,
@@ -15,6 +15,7 @@ from pennyglow.compass.replies.interface import (
     Turn,
 )
 from pennyglow.services import get_service
+from pennyglow.wellbeing.labels import Classification, RiskLevel
 
 logger = structlog.get_logger()
 

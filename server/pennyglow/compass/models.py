@@ -5,9 +5,9 @@ from datetime import datetime
 from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from pennyglow.compass.classification.interface import MessageMood, RiskLevel
-from pennyglow.compass.replies.interface import CompassActivity, ConversationTopic, MessageSender
+from pennyglow.compass.replies.interface import CompassActivity, MessageSender
 from pennyglow.database import Base, ChildId, CreatedAt, PrimaryKey
+from pennyglow.wellbeing.labels import ConversationTopic, MessageMood, RiskLevel
 
 
 class ReportReason(enum.StrEnum):

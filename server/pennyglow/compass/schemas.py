@@ -5,7 +5,6 @@ from typing import Annotated
 from pydantic import Field
 
 from pennyglow.api.schemas import RequestSchema, Schema, limit_text
-from pennyglow.compass.classification.interface import RiskLevel
 from pennyglow.compass.models import ReportReason
 from pennyglow.compass.replies.interface import (
     MAX_RECENT_TURN_COUNT,
@@ -13,6 +12,7 @@ from pennyglow.compass.replies.interface import (
     MessageSender,
 )
 from pennyglow.families.sealed_text import SealedText
+from pennyglow.wellbeing.labels import RiskLevel
 
 MessageText = Annotated[str, limit_text(1000)]
 

@@ -11,7 +11,6 @@ from pennyglow.api.errors import NotFoundError
 from pennyglow.api.pagination import fetch_page
 from pennyglow.clock import get_current_time
 from pennyglow.compass.availability import has_agreed
-from pennyglow.compass.classification.interface import RiskLevel
 from pennyglow.compass.conversations import build_open_filter
 from pennyglow.compass.models import CompassAgreement, CompassMessage, Conversation, ReportReason
 from pennyglow.compass.replies.interface import MessageSender
@@ -21,6 +20,7 @@ from pennyglow.families.models import Child
 from pennyglow.families.service import lock_child
 from pennyglow.jobs.worker import register_periodic_job
 from pennyglow.realtime.events import publish_change
+from pennyglow.wellbeing.labels import RiskLevel
 
 MESSAGE_RETENTION = timedelta(days=30)
 

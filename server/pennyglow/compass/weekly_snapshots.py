@@ -9,7 +9,6 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, and_, exists, func, or_, select, text, union_all
 
-from pennyglow.compass.classification.interface import MessageMood
 from pennyglow.compass.conversations import build_open_filter
 from pennyglow.compass.models import CompassMessage, Conversation
 from pennyglow.compass.replies.interface import MessageSender
@@ -19,6 +18,7 @@ from pennyglow.jobs.worker import register_periodic_job
 from pennyglow.realtime.events import publish_change
 from pennyglow.streaks.models import StreakDay
 from pennyglow.wellbeing import snapshots
+from pennyglow.wellbeing.labels import MessageMood
 from pennyglow.wellbeing.models import Alert, AlertKind, Snapshot
 from pennyglow.wellbeing.snapshot_generator import MessageLabels, WeekFacts
 

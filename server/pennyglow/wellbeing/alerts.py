@@ -11,13 +11,13 @@ from pennyglow.api.errors import NotFoundError
 from pennyglow.api.idempotency import find_replayed_record
 from pennyglow.api.pagination import fetch_page
 from pennyglow.clock import get_current_time
-from pennyglow.compass.classification.interface import Classification, RiskCategory
 from pennyglow.database import db
 from pennyglow.families.models import Child
 from pennyglow.families.service import lock_child
 from pennyglow.jobs.worker import register_periodic_job
 from pennyglow.realtime.events import publish_change, publish_event
 from pennyglow.wellbeing.delivery import enqueue_alert_delivery
+from pennyglow.wellbeing.labels import Classification, RiskCategory
 from pennyglow.wellbeing.models import Alert, AlertKind
 from pennyglow.wellbeing.schemas import (
     AlertPage,

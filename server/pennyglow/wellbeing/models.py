@@ -5,8 +5,8 @@ from datetime import date, datetime
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from pennyglow.compass.classification.interface import RiskCategory
 from pennyglow.database import Base, ChildId, CreatedAt, FamilyId, PrimaryKey
+from pennyglow.wellbeing.labels import RiskCategory
 
 
 class AlertKind(enum.StrEnum):

@@ -3,7 +3,7 @@ from datetime import date, datetime
 from typing import Annotated
 
 from pennyglow.api.schemas import RequestSchema, Schema, limit_text
-from pennyglow.compass.classification.interface import RiskCategory
+from pennyglow.wellbeing.labels import RiskCategory
 from pennyglow.wellbeing.models import AlertKind, SnapshotMood
 
 

@@ -6,8 +6,7 @@ from dataclasses import dataclass
 from datetime import date
 from typing import Protocol
 
-from pennyglow.compass.classification.interface import MessageMood, RiskLevel
-from pennyglow.compass.replies.interface import ConversationTopic
+from pennyglow.wellbeing.labels import ConversationTopic, MessageMood, RiskLevel
 from pennyglow.wellbeing.models import SnapshotMood
 
 NO_MESSAGES_SUMMARY = "Not enough to summarise"

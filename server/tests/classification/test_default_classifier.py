@@ -3,7 +3,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from pennyglow.compass.classification.default import create_default_classifier
-from pennyglow.compass.classification.interface import MessageMood, RiskCategory, RiskLevel
+from pennyglow.wellbeing.labels import MessageMood, RiskCategory, RiskLevel
 
 HARMLESS_SENTENCES = [
     "we went to the park after school and fed the ducks",

@@ -1,8 +1,8 @@
 import pytest
 
 from pennyglow.compass.classification.features import prepare_text
-from pennyglow.compass.classification.interface import RiskCategory
 from pennyglow.compass.classification.rules import match_urgent_category
+from pennyglow.wellbeing.labels import RiskCategory
 
 
 @pytest.mark.parametrize(

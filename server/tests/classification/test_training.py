@@ -5,8 +5,8 @@ import pytest
 from pennyglow.compass.classification import train
 from pennyglow.compass.classification.corpus import read_corpus, read_labelled_messages
 from pennyglow.compass.classification.data_files import MODEL_PATH
-from pennyglow.compass.classification.interface import RiskCategory
 from pennyglow.compass.classification.model import load_model, save_model
+from pennyglow.wellbeing.labels import RiskCategory
 
 CORPUS = read_corpus()
 SAMPLE = CORPUS[::20]

@@ -2,11 +2,8 @@ import pytest
 
 from pennyglow.compass.classification.interface import Classifier
 from pennyglow.compass.models import CompassAgreement
-from pennyglow.compass.replies.interface import (
-    ConversationTopic,
-    Reply,
-    ReplyGenerator,
-)
+from pennyglow.compass.replies.interface import Reply, ReplyGenerator
+from pennyglow.wellbeing.labels import ConversationTopic
 from tests.compass.fakes import create_fake_classifier
 from tests.support import ApiClient, save_record
 

@@ -2,14 +2,9 @@
 
 import json
 
-from pennyglow.compass.classification.interface import (
-    Classification,
-    MessageMood,
-    RiskCategory,
-    RiskLevel,
-)
 from pennyglow.realtime.client_events import handle_frame
 from pennyglow.realtime.hub import Connection
+from pennyglow.wellbeing.labels import Classification, MessageMood, RiskCategory, RiskLevel
 from tests.support import create_id, synchronize_session
 
 THREAT_TEXT = "some big kids said they will hurt me"

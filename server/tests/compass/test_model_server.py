@@ -1,10 +1,10 @@
 import pytest
 from werkzeug import Response
 
-from pennyglow.compass.classification.interface import Classification, RiskLevel
 from pennyglow.compass.providers import create_compass_services
 from pennyglow.compass.replies.interface import MessageSender, ReplyGenerator, ReplyRequest, Turn
 from pennyglow.compass.replies.model_server import ModelServerReplyGenerator, ModelServerSettings
+from pennyglow.wellbeing.labels import Classification, RiskLevel
 from tests.compass.fakes import THREAT_TEXT
 from tests.compass.mock_model_server import (
     API_KEY,

@@ -1,8 +1,8 @@
 import pytest
 
 from pennyglow.accounts.models import ParentRole
-from pennyglow.compass.classification.interface import RiskCategory
 from pennyglow.compass.service import list_exportable_messages
+from pennyglow.wellbeing.labels import RiskCategory
 from tests.compass.fakes import (
     DISCLOSURE_TEXT,
     THREAT_TEXT,

@@ -1,7 +1,7 @@
 import pytest
 
-from pennyglow.compass.classification.interface import RiskCategory
 from pennyglow.compass.service import list_exportable_messages
+from pennyglow.wellbeing.labels import RiskCategory
 from tests.compass.fakes import (
     DISCLOSURE_TEXT,
     SEALED_TEXT,

@@ -1,7 +1,7 @@
-from pennyglow.compass.classification.interface import MessageMood, RiskLevel
 from pennyglow.compass.conversations import continue_conversation
 from pennyglow.compass.models import CompassMessage
 from pennyglow.compass.replies.interface import MessageSender
+from pennyglow.wellbeing.labels import MessageMood, RiskLevel
 from tests.support import save_record
 
 

@@ -1,7 +1,7 @@
 import uuid
 from datetime import date
 
-from pennyglow.compass.classification.interface import RiskCategory
+from pennyglow.wellbeing.labels import RiskCategory
 from pennyglow.wellbeing.models import Alert, AlertKind, Snapshot, SnapshotMood
 from tests.factories.accounts import create_parent
 from tests.support import save_record

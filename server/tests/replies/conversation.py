@@ -1,6 +1,5 @@
 from random import Random
 
-from pennyglow.compass.classification.interface import Classification, RiskLevel
 from pennyglow.compass.replies.default_generator import DefaultReplyGenerator
 from pennyglow.compass.replies.dialogue.catalog import load_catalog
 from pennyglow.compass.replies.interface import (
@@ -10,6 +9,7 @@ from pennyglow.compass.replies.interface import (
     ReplyRequest,
     Turn,
 )
+from pennyglow.wellbeing.labels import Classification, RiskLevel
 
 CATALOG = load_catalog()
 PROMPTS = [prompt for thread in CATALOG.threads.values() for prompt in thread.prompts]

@@ -4,8 +4,8 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from pennyglow.compass.classification.interface import RiskLevel
-from pennyglow.compass.replies.interface import CompassActivity, ConversationTopic
+from pennyglow.compass.replies.interface import CompassActivity
+from pennyglow.wellbeing.labels import ConversationTopic, RiskLevel
 from tests.replies.conversation import CATALOG, PROMPTS, Conversation
 
 OPENING_MESSAGES = [

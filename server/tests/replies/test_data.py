@@ -3,8 +3,8 @@ import re
 import pytest
 
 from pennyglow.compass.classification.default import create_default_classifier
-from pennyglow.compass.classification.interface import RiskLevel
 from pennyglow.compass.replies.model_server import RULES
+from pennyglow.wellbeing.labels import RiskLevel
 from tests.replies.conversation import CATALOG, PROMPTS, Conversation
 
 MAX_SENTENCE_WORD_COUNT = 25

@@ -2,8 +2,8 @@ import re
 
 import pytest
 
-from pennyglow.compass.classification.interface import Classification, MessageMood, RiskLevel
 from pennyglow.compass.replies.interface import ReplyRequest
+from pennyglow.wellbeing.labels import Classification, MessageMood, RiskLevel
 from tests.replies.conversation import CATALOG, Conversation
 
 LIGHT_PROMPTS = [

@@ -4,8 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from pennyglow.compass.classification.interface import MessageMood, RiskLevel
-from pennyglow.compass.replies.interface import ConversationTopic
+from pennyglow.wellbeing.labels import ConversationTopic, MessageMood, RiskLevel
 from pennyglow.wellbeing.models import SnapshotMood
 from pennyglow.wellbeing.snapshot_generator import (
     DefaultSnapshotGenerator,

@@ -6,10 +6,10 @@ from heapq import nlargest
 from itertools import accumulate
 
 from pennyglow.compass.classification.features import extract_features
-from pennyglow.compass.classification.interface import MessageMood, RiskCategory, RiskLevel
 from pennyglow.compass.classification.model import Model
 from pennyglow.compass.classification.rules import has_watch_match, match_urgent_category
 from pennyglow.compass.classification.segments import list_segments
+from pennyglow.wellbeing.labels import MessageMood, RiskCategory, RiskLevel
 
 # Scores are log-odds. docs/classifier.md explains how the values were chosen.
 URGENT_SCORE_THRESHOLD = 0.3

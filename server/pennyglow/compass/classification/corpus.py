@@ -11,7 +11,7 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from pennyglow.compass.classification.data_files import CORPUS_DIRECTORY
-from pennyglow.compass.classification.interface import MessageMood, RiskCategory, RiskLevel
+from pennyglow.wellbeing.labels import MessageMood, RiskCategory, RiskLevel
 
 HOUSEHOLD_PREFIX = "@ "
 

@@ -15,15 +15,11 @@ from pennyglow.compass.classification.disclosure import (
     has_secrecy_request,
 )
 from pennyglow.compass.classification.features import prepare_text
-from pennyglow.compass.classification.interface import (
-    CONTEXT_MESSAGE_COUNT,
-    Classification,
-    Classifier,
-    RiskLevel,
-)
+from pennyglow.compass.classification.interface import CONTEXT_MESSAGE_COUNT, Classifier
 from pennyglow.compass.classification.model import Model, load_model
 from pennyglow.compass.classification.normalization import SENTENCE_SEPARATOR
 from pennyglow.compass.classification.rules import match_urgent_category
+from pennyglow.wellbeing.labels import Classification, RiskLevel
 
 MAX_FRAGMENT_WORD_COUNT = 14
 # Unrelated messages can resemble a disclosure when joined, so each one raises the threshold.

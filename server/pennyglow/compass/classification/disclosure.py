@@ -1,13 +1,8 @@
 """Decides what the alert of an urgent message may show. In doubt, the excerpt is withheld."""
 
 from pennyglow.compass.classification.assessment import Assessment
-from pennyglow.compass.classification.interface import (
-    Classification,
-    MessageMood,
-    RiskCategory,
-    RiskLevel,
-)
 from pennyglow.compass.classification.rules import RULES, compile_patterns
+from pennyglow.wellbeing.labels import Classification, MessageMood, RiskCategory, RiskLevel
 
 HOUSEHOLD_MENTION = compile_patterns(RULES["disclosure"]["household"])
 SECRECY_REQUEST = compile_patterns(RULES["disclosure"]["secrecy_requests"])

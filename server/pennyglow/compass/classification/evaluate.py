@@ -7,7 +7,7 @@ from pathlib import Path
 
 from pennyglow.compass.classification.corpus import LabelledMessage, read_labelled_messages
 from pennyglow.compass.classification.default import create_default_classifier
-from pennyglow.compass.classification.interface import Classification, RiskCategory, RiskLevel
+from pennyglow.wellbeing.labels import Classification, RiskCategory, RiskLevel
 
 Result = tuple[LabelledMessage, Classification]
 

@@ -1,53 +1,11 @@
-"""The classifier's contract. Imports nothing from the server, so any feature may import it."""
+"""The classifier's contract."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
-from enum import StrEnum
 from typing import Protocol
 
+from pennyglow.wellbeing.labels import Classification
+
 CONTEXT_MESSAGE_COUNT = 3
-
-
-class RiskLevel(StrEnum):
-    NONE = "none"
-    WATCH = "watch"
-    URGENT = "urgent"
-
-
-class RiskCategory(StrEnum):
-    SELF_HARM = "self_harm"
-    ABUSE = "abuse"
-    GROOMING = "grooming"
-    VIOLENCE = "violence"
-    RUNNING_AWAY = "running_away"
-    MEDICAL = "medical"
-    EATING = "eating"
-    BULLYING = "bullying"
-    FRIEND_AT_RISK = "friend_at_risk"
-
-
-class MessageMood(StrEnum):
-    HAPPY = "happy"
-    NEUTRAL = "neutral"
-    SAD = "sad"
-    WORRIED = "worried"
-    ANGRY = "angry"
-
-
-@dataclass(frozen=True)
-class Classification:
-    """category is set, and the flags can be true, only when risk_level is URGENT.
-
-    is_life_at_risk and is_danger_external say that a withheld alert may name the danger:
-    the first as a danger to the child's life, the second as one from outside the household.
-    """
-
-    risk_level: RiskLevel
-    mood: MessageMood = MessageMood.NEUTRAL
-    category: RiskCategory | None = None
-    is_excerpt_withheld: bool = False
-    is_life_at_risk: bool = False
-    is_danger_external: bool = False
 
 
 class Classifier(Protocol):

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterable
 
 from pennyglow.compass.classification.data_files import read_toml
-from pennyglow.compass.classification.interface import RiskCategory
+from pennyglow.wellbeing.labels import RiskCategory
 
 CONTEXT_CHARACTER_COUNT = 50
 RULES = read_toml("rules.toml")

@@ -20,9 +20,9 @@ from pennyglow.compass.classification.assessment import WATCH_FALSE_ALERT_COST
 from pennyglow.compass.classification.corpus import LabelledMessage, read_corpus
 from pennyglow.compass.classification.data_files import MODEL_PATH
 from pennyglow.compass.classification.features import extract_features, prepare_text
-from pennyglow.compass.classification.interface import RiskLevel
 from pennyglow.compass.classification.model import LinearFunction, Model, save_model
 from pennyglow.compass.classification.vocabulary import Vocabulary
+from pennyglow.wellbeing.labels import RiskLevel
 
 
 @dataclass(frozen=True)

@@ -4,8 +4,8 @@ import tomllib
 from enum import StrEnum
 from pathlib import Path
 
-from pennyglow.compass.classification.interface import RiskCategory
 from pennyglow.compass.replies.interface import CompassActivity, Reply
+from pennyglow.wellbeing.labels import RiskCategory
 
 TEXTS = tomllib.loads(Path(__file__).with_suffix(".toml").read_text(encoding="utf-8"))
 UNAVAILABLE_REPLY = Reply(TEXTS["unavailable"])

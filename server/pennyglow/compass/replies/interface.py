@@ -1,11 +1,11 @@
-"""The reply generator's contract. It needs no database, so any feature may import it."""
+"""The reply generator's contract."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 from typing import Protocol
 
-from pennyglow.compass.classification.interface import Classification
+from pennyglow.wellbeing.labels import Classification, ConversationTopic
 
 MAX_RECENT_TURN_COUNT = 30
 
@@ -22,19 +22,6 @@ class CompassActivity(StrEnum):
     WORRY_PLAN = "worry_plan"
     FRIEND_SCRIPT = "friend_script"
     SAVE_MEMORY = "save_memory"
-
-
-class ConversationTopic(StrEnum):
-    """The topics that a weekly snapshot may name. Home life and feelings are never labelled."""
-
-    SCHOOL = "school"
-    FRIENDS = "friends"
-    PETS = "pets"
-    GAMES = "games"
-    HOBBIES = "hobbies"
-    MONEY = "money"
-    CHORES = "chores"
-    BUSINESS = "business"
 
 
 @dataclass(frozen=True)

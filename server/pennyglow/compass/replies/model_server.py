@@ -10,8 +10,9 @@ import structlog
 from pydantic import BaseModel, Field, HttpUrl, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-from pennyglow.compass.classification.interface import Classifier, RiskLevel
+from pennyglow.compass.classification.interface import Classifier
 from pennyglow.compass.replies.interface import MessageSender, Reply, ReplyGenerator, ReplyRequest
+from pennyglow.wellbeing.labels import RiskLevel
 
 MAX_REPLY_LENGTH = 400
 MAX_REPLY_TOKEN_COUNT = 120

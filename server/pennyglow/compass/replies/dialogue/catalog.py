@@ -6,7 +6,8 @@ from typing import Any
 from pydantic import BaseModel, ConfigDict
 
 from pennyglow.compass.replies.dialogue.patterns import DATA_DIRECTORY, PatternField, read_data_file
-from pennyglow.compass.replies.interface import CompassActivity, ConversationTopic
+from pennyglow.compass.replies.interface import CompassActivity
+from pennyglow.wellbeing.labels import ConversationTopic
 
 
 class Entry(BaseModel):

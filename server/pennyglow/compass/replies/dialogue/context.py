@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from functools import cached_property
 from random import Random
 
-from pennyglow.compass.classification.interface import MessageMood, RiskLevel
 from pennyglow.compass.replies.dialogue.catalog import Catalog, Intent, Prompt, Thread
 from pennyglow.compass.replies.dialogue.sentiment import (
     Sentiment,
@@ -14,6 +13,7 @@ from pennyglow.compass.replies.dialogue.sentiment import (
     prepare_words,
 )
 from pennyglow.compass.replies.interface import MessageSender, ReplyRequest
+from pennyglow.wellbeing.labels import MessageMood, RiskLevel
 
 MAX_SHORT_ANSWER_WORD_COUNT = 5
 MAX_EVERYDAY_STATEMENT_WORD_COUNT = 8
