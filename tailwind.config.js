@@ -13,7 +13,7 @@ module.exports = {
       transparent: 'transparent',
       // Tailwind's reset colours placeholders with gray.400.
       gray: { 400: 'var(--color-text-secondary)' },
-      scrim: 'rgba(25, 21, 18, 0.55)',
+      scrim: 'rgba(10, 8, 6, 0.55)',
       ...Object.fromEntries(colorNames.map((name) => [name, `var(--color-${name})`])),
     },
     fontFamily: {

@@ -35,6 +35,7 @@ export async function captureScreen(page, name: string) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     const fontReset = fontScale > 1 && (await page.evaluateHandle(emulateFontScale, fontScale));
     await page.waitForTimeout(LAYOUT_DELAY_MILLISECONDS);
+    await waitForTransitions(page);
     await page.screenshot({ path: `screenshots/${name}.${suffix}.png` });
     if (fontReset) await fontReset.evaluate((resetFontScale) => resetFontScale());
   }

@@ -27,7 +27,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: insets.top + 24 }}>
             <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
             <View
-              className="w-full max-w-content shrink self-center rounded-t-card bg-background"
+              className="w-full max-w-content shrink self-center rounded-t-card border-x border-t border-border bg-background"
               style={{ paddingBottom: insets.bottom }}
               onAccessibilityEscape={onClose}
             >

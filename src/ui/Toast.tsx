@@ -27,9 +27,12 @@ export function ToastHost() {
 
   if (message === null) return null;
   return (
-    <View className="pointer-events-none absolute inset-x-5 items-center" style={{ top: top + 8 }}>
+    <View className="pointer-events-none absolute inset-x-4" style={{ top: top + 8 }}>
       <Animated.View key={message} entering={FadeInUp}>
-        <View role="status" className="rounded-field bg-primary px-5 py-3">
+        <View
+          role="status"
+          className="min-h-14 w-full max-w-content justify-center self-center rounded-field bg-primary px-5 py-3"
+        >
           <Text variant="label" tone="onPrimary" className="text-center">
             {message}
           </Text>
