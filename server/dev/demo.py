@@ -85,7 +85,8 @@ class DemoFamily:
                         "/completions", choreId=chore_id, date=str(day)
                     )
                     self._parent.send_request("POST", f"/completions/{completion_id}/approve")
-        if day.weekday() == FRIDAY:
+        # The current Payday week is left open, so that Payday can be tried on any day.
+        if day.weekday() == FRIDAY and day_index <= HISTORY_DAY_COUNT - 7:
             lines = self._parent.send_request("GET", "/payday/preview")["lines"]
             self._parent.create_record("/payday/runs", method="cash", lines=lines)
         for name, action, body in content.MONEY_EVENTS.get(day_index, []):
