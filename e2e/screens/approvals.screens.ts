@@ -46,6 +46,7 @@ test('a parent decides', async ({ openParentDevice, openChildDevice }) => {
   await captureScreen(page, 'approvals/reject');
   await getButton(page, 'Reject').click();
   await getButton(page, 'Add praise: Feed Biscuit').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'approvals/praise');
   await getButton(page, 'Approve').click();
   await expect(getApprovalCard(page, 'Feed Biscuit')).toBeHidden();

@@ -58,6 +58,7 @@ test('a child browses the jar', async ({ family, openChildDevice, openParentDevi
   await getButton(page, 'Keep it').click();
   await closeDialog(page);
   await getButton(page, 'Pick one for me').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'memories/picked');
   await closeDialog(page);
 

@@ -130,6 +130,7 @@ test('a parent reviews privacy and data', async ({ family, openParentDevice }) =
   await captureScreen(page, 'privacy/delete-family-refused');
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Withdraw consent').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'privacy/withdraw');
   await getButton(page, 'Withdraw and sign them out').click();
   await expect(getText(page, 'No consent')).toBeVisible();

@@ -44,6 +44,7 @@ test('a reset and a pause', async ({ family, openChildDevice, openParentDevice }
   await captureScreen(page, 'streaks/pause-form');
   await getButton(page, 'Pause').click();
   await getButton(page, /^End the pause/).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'streaks/pause-end');
   await getButton(page, 'Cancel').click();
 

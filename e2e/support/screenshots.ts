@@ -19,6 +19,8 @@ const VARIANTS = [
   { suffix: 'large-text', fontScale: 2 },
 ].map((variant) => ({ ...DEFAULT_VARIANT, ...variant }));
 const LAYOUT_DELAY_MILLISECONDS = 250;
+// A sheet opens up to 400 ms late when another has just closed.
+const SHEET_DELAY_MILLISECONDS = 500;
 const MIN_TARGET_SIZE = 48;
 
 /**
@@ -58,7 +60,7 @@ function waitForTransitions(page) {
 }
 
 async function auditScreen(page, name: string) {
-  await page.waitForTimeout(LAYOUT_DELAY_MILLISECONDS);
+  await page.waitForTimeout(SHEET_DELAY_MILLISECONDS);
   await waitForTransitions(page);
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
