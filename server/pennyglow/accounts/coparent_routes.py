@@ -20,7 +20,7 @@ blueprint = FeatureBlueprint("coparents", __name__)
 
 
 @blueprint.get("/parents")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(ParentListResponse)
 def list_family_parents() -> ParentListResponse:
     family = get_current_family()
@@ -43,7 +43,7 @@ def list_family_parents() -> ParentListResponse:
 
 @blueprint.post("/invitations")
 @limit_authentication_rate
-@blueprint.allow(Role.OWNER)
+@blueprint.allow_roles(Role.OWNER)
 @blueprint.input(EmailRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def invite_coparent(body: EmailRequest) -> None:
@@ -51,7 +51,7 @@ def invite_coparent(body: EmailRequest) -> None:
 
 
 @blueprint.delete("/invitations/<uuid:invitation_id>")
-@blueprint.allow(Role.OWNER, when_lapsed=True)
+@blueprint.allow_roles(Role.OWNER, when_lapsed=True)
 @blueprint.output({}, status_code=204)
 def cancel_invitation(invitation_id: uuid.UUID) -> None:
     coparents.cancel_invitation(get_current_family(), invitation_id)
@@ -59,7 +59,7 @@ def cancel_invitation(invitation_id: uuid.UUID) -> None:
 
 @blueprint.post("/auth/accept-invitation")
 @limit_authentication_rate
-@blueprint.allow(Role.ANONYMOUS)
+@blueprint.allow_roles(Role.ANONYMOUS)
 @blueprint.input(SignUpRequest, arg_name="body")
 @blueprint.output(SignInResponse, status_code=201)
 def accept_invitation(body: SignUpRequest) -> SignInResponse:
@@ -68,7 +68,7 @@ def accept_invitation(body: SignUpRequest) -> SignInResponse:
 
 @blueprint.post("/coparents/<uuid:coparent_id>/removal")
 @limit_authentication_rate
-@blueprint.allow(Role.OWNER, when_lapsed=True)
+@blueprint.allow_roles(Role.OWNER, when_lapsed=True)
 @blueprint.input(PasswordRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def remove_coparent(coparent_id: uuid.UUID, body: PasswordRequest) -> None:
@@ -78,7 +78,7 @@ def remove_coparent(coparent_id: uuid.UUID, body: PasswordRequest) -> None:
 
 @blueprint.post("/account/deletion")
 @limit_authentication_rate
-@blueprint.allow(Role.COPARENT, when_lapsed=True)
+@blueprint.allow_roles(Role.COPARENT, when_lapsed=True)
 @blueprint.input(PasswordRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def delete_coparent_account(body: PasswordRequest) -> None:

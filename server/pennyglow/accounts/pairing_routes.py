@@ -25,14 +25,14 @@ blueprint = FeatureBlueprint("pairing", __name__)
 
 @blueprint.post("/consent/code")
 @limit_authentication_rate
-@blueprint.allow(*PARENT_ROLES, when_lapsed=True)
+@blueprint.allow_roles(*PARENT_ROLES, when_lapsed=True)
 @blueprint.output({}, status_code=204)
 def request_consent_code() -> None:
     request_email_code(get_current_parent().auth_subject, EmailCodePurpose.CONSENT)
 
 
 @blueprint.post("/consent")
-@blueprint.allow(*PARENT_ROLES, when_lapsed=True)
+@blueprint.allow_roles(*PARENT_ROLES, when_lapsed=True)
 @blueprint.input(ConsentRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def record_consent(body: ConsentRequest) -> None:
@@ -40,14 +40,14 @@ def record_consent(body: ConsentRequest) -> None:
 
 
 @blueprint.delete("/consent")
-@blueprint.allow(*PARENT_ROLES, when_lapsed=True)
+@blueprint.allow_roles(*PARENT_ROLES, when_lapsed=True)
 @blueprint.output({}, status_code=204)
 def withdraw_consent() -> None:
     consent.withdraw_consent(get_current_family())
 
 
 @blueprint.post("/pair/code")
-@blueprint.allow(*PARENT_ROLES, when_lapsed=True)
+@blueprint.allow_roles(*PARENT_ROLES, when_lapsed=True)
 @blueprint.input(PairingCodeRequest, arg_name="body")
 @blueprint.output(PairingCodeResponse, status_code=201)
 def create_pairing_code(body: PairingCodeRequest) -> PairingCodeResponse:
@@ -56,7 +56,7 @@ def create_pairing_code(body: PairingCodeRequest) -> PairingCodeResponse:
 
 @blueprint.post("/pair/claim")
 @limit_authentication_rate
-@blueprint.allow(Role.ANONYMOUS)
+@blueprint.allow_roles(Role.ANONYMOUS)
 @blueprint.input(PairingClaimRequest, arg_name="body")
 @blueprint.output(PairingClaimResponse, status_code=201)
 def claim_pairing_code(body: PairingClaimRequest) -> PairingClaimResponse:
@@ -64,7 +64,7 @@ def claim_pairing_code(body: PairingClaimRequest) -> PairingClaimResponse:
 
 
 @blueprint.post("/pair/unlock")
-@blueprint.allow(Role.ANONYMOUS)
+@blueprint.allow_roles(Role.ANONYMOUS)
 @blueprint.input(UnlockRequest, arg_name="body")
 @blueprint.output(TokenResponse)
 def unlock_profile(body: UnlockRequest) -> TokenResponse:

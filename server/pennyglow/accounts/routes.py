@@ -38,7 +38,7 @@ blueprint.register_blueprint(security_blueprint)
 
 @blueprint.post("/auth/sign-up-code")
 @limit_authentication_rate
-@blueprint.allow(Role.ANONYMOUS)
+@blueprint.allow_roles(Role.ANONYMOUS)
 @blueprint.input(EmailRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def request_sign_up_code(body: EmailRequest) -> None:
@@ -47,7 +47,7 @@ def request_sign_up_code(body: EmailRequest) -> None:
 
 @blueprint.post("/auth/sign-up")
 @limit_authentication_rate
-@blueprint.allow(Role.ANONYMOUS)
+@blueprint.allow_roles(Role.ANONYMOUS)
 @blueprint.input(SignUpRequest, arg_name="body")
 @blueprint.output(SignInResponse, status_code=201)
 def sign_up_parent(body: SignUpRequest) -> SignInResponse:
@@ -56,7 +56,7 @@ def sign_up_parent(body: SignUpRequest) -> SignInResponse:
 
 @blueprint.post("/auth/sign-in")
 @limit_authentication_rate
-@blueprint.allow(Role.ANONYMOUS)
+@blueprint.allow_roles(Role.ANONYMOUS)
 @blueprint.input(SignInRequest, arg_name="body")
 @blueprint.output(SignInResponse)
 def sign_in_parent(body: SignInRequest) -> SignInResponse:
@@ -64,7 +64,7 @@ def sign_in_parent(body: SignInRequest) -> SignInResponse:
 
 
 @blueprint.post("/auth/refresh")
-@blueprint.allow(Role.ANONYMOUS)
+@blueprint.allow_roles(Role.ANONYMOUS)
 @blueprint.input(RefreshRequest, arg_name="body")
 @blueprint.output(TokenResponse)
 def refresh_tokens(body: RefreshRequest) -> TokenResponse:
@@ -72,7 +72,7 @@ def refresh_tokens(body: RefreshRequest) -> TokenResponse:
 
 
 @blueprint.post("/auth/sign-out")
-@blueprint.allow(*SIGNED_IN_ROLES, when_lapsed=True)
+@blueprint.allow_roles(*SIGNED_IN_ROLES, when_lapsed=True)
 @blueprint.output({}, status_code=204)
 def sign_out_device() -> None:
     if device := db.session.get(Device, get_principal().device_id, with_for_update=True):
@@ -81,7 +81,7 @@ def sign_out_device() -> None:
 
 @blueprint.post("/auth/verify-password")
 @limit_authentication_rate
-@blueprint.allow(*PARENT_ROLES, when_lapsed=True)
+@blueprint.allow_roles(*PARENT_ROLES, when_lapsed=True)
 @blueprint.input(PasswordRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def verify_parent_password(body: PasswordRequest) -> None:
@@ -89,7 +89,7 @@ def verify_parent_password(body: PasswordRequest) -> None:
 
 
 @blueprint.get("/session")
-@blueprint.allow(*SIGNED_IN_ROLES)
+@blueprint.allow_roles(*SIGNED_IN_ROLES)
 @blueprint.output(SessionResponse)
 def get_session() -> SessionResponse:
     principal = get_principal()
@@ -104,7 +104,7 @@ def get_session() -> SessionResponse:
 
 
 @blueprint.post("/family")
-@blueprint.allow(Role.NEW_PARENT, Role.OWNER)
+@blueprint.allow_roles(Role.NEW_PARENT, Role.OWNER)
 @blueprint.input(FamilySetupRequest, arg_name="body")
 @blueprint.output(FamilyResponse, status_code=201)
 def set_up_family(body: FamilySetupRequest) -> FamilyResponse:
@@ -112,7 +112,7 @@ def set_up_family(body: FamilySetupRequest) -> FamilyResponse:
 
 
 @blueprint.put("/account")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(AccountRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def update_account(body: AccountRequest) -> None:

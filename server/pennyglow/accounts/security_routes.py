@@ -28,7 +28,7 @@ blueprint = FeatureBlueprint("security", __name__)
 
 @blueprint.post("/auth/password-reset-code")
 @limit_authentication_rate
-@blueprint.allow(Role.ANONYMOUS)
+@blueprint.allow_roles(Role.ANONYMOUS)
 @blueprint.input(EmailRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def request_password_reset_code(body: EmailRequest) -> None:
@@ -37,7 +37,7 @@ def request_password_reset_code(body: EmailRequest) -> None:
 
 @blueprint.post("/auth/password-reset")
 @limit_authentication_rate
-@blueprint.allow(Role.ANONYMOUS)
+@blueprint.allow_roles(Role.ANONYMOUS)
 @blueprint.input(PasswordResetRequest, arg_name="body")
 @blueprint.output(SignInResponse)
 def reset_password(body: PasswordResetRequest) -> SignInResponse:
@@ -46,7 +46,7 @@ def reset_password(body: PasswordResetRequest) -> SignInResponse:
 
 @blueprint.put("/account/password")
 @limit_authentication_rate
-@blueprint.allow(*PARENT_ROLES, when_lapsed=True)
+@blueprint.allow_roles(*PARENT_ROLES, when_lapsed=True)
 @blueprint.input(PasswordChangeRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def change_password(body: PasswordChangeRequest) -> None:
@@ -55,7 +55,7 @@ def change_password(body: PasswordChangeRequest) -> None:
 
 
 @blueprint.put("/children/<uuid:child_id>/pin")
-@blueprint.allow(*PARENT_ROLES, when_lapsed=True)
+@blueprint.allow_roles(*PARENT_ROLES, when_lapsed=True)
 @blueprint.input(PinRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def reset_pin(child_id: uuid.UUID, body: PinRequest) -> None:
@@ -63,14 +63,14 @@ def reset_pin(child_id: uuid.UUID, body: PinRequest) -> None:
 
 
 @blueprint.get("/devices")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(DeviceListResponse)
 def list_devices() -> DeviceListResponse:
     return DeviceListResponse(devices=devices.list_managed_devices(get_current_parent()))
 
 
 @blueprint.delete("/devices/<uuid:device_id>")
-@blueprint.allow(*PARENT_ROLES, when_lapsed=True)
+@blueprint.allow_roles(*PARENT_ROLES, when_lapsed=True)
 @blueprint.output({}, status_code=204)
 def remove_device(device_id: uuid.UUID) -> None:
     devices.remove_managed_device(get_current_parent(), device_id)

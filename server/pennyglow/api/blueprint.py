@@ -18,7 +18,7 @@ View = Callable[..., Any]
 
 
 class FeatureBlueprint(APIBlueprint):
-    def allow(self, *roles: Role, when_lapsed: bool = False) -> Callable[[View], View]:
+    def allow_roles(self, *roles: Role, when_lapsed: bool = False) -> Callable[[View], View]:
         """Authorize the caller, run the view and commit. Goes directly below the route decorator.
 
         A lapsed family may use GET routes, and other routes only if when_lapsed is true.

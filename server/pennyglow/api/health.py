@@ -10,14 +10,14 @@ blueprint = FeatureBlueprint("health", __name__)
 
 
 @blueprint.get("/health")
-@blueprint.allow(Role.ANONYMOUS)
+@blueprint.allow_roles(Role.ANONYMOUS)
 @blueprint.output({}, status_code=204)
 def check_health() -> None:
     """Succeeds while the process serves requests."""
 
 
 @blueprint.get("/ready")
-@blueprint.allow(Role.ANONYMOUS)
+@blueprint.allow_roles(Role.ANONYMOUS)
 @blueprint.output({}, status_code=204)
 def check_readiness() -> None:
     """Succeeds while PostgreSQL and Redis answer."""

@@ -9,14 +9,14 @@ blueprint = FeatureBlueprint("approvals", __name__)
 
 
 @blueprint.get("/approvals")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(ApprovalQueueResponse)
 def get_approval_queue() -> ApprovalQueueResponse:
     return service.build_approval_queue(get_current_family())
 
 
 @blueprint.get("/decisions")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(DecisionPage)
 def list_recent_decisions(query: PageQuery) -> DecisionPage:

@@ -19,7 +19,7 @@ blueprint = FeatureBlueprint("goals", __name__)
 
 
 @blueprint.post("/children/<uuid:child_id>/goals")
-@blueprint.allow(*FAMILY_ROLES)
+@blueprint.allow_roles(*FAMILY_ROLES)
 @blueprint.input(NewGoalRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def create_goal(child_id: uuid.UUID, body: NewGoalRequest) -> None:
@@ -27,7 +27,7 @@ def create_goal(child_id: uuid.UUID, body: NewGoalRequest) -> None:
 
 
 @blueprint.put("/goals/<uuid:goal_id>")
-@blueprint.allow(*FAMILY_ROLES)
+@blueprint.allow_roles(*FAMILY_ROLES)
 @blueprint.input(GoalRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def update_goal(goal_id: uuid.UUID, body: GoalRequest) -> None:
@@ -35,7 +35,7 @@ def update_goal(goal_id: uuid.UUID, body: GoalRequest) -> None:
 
 
 @blueprint.put("/goals/<uuid:goal_id>/position")
-@blueprint.allow(*FAMILY_ROLES)
+@blueprint.allow_roles(*FAMILY_ROLES)
 @blueprint.input(GoalPositionRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def move_goal(goal_id: uuid.UUID, body: GoalPositionRequest) -> None:
@@ -43,14 +43,14 @@ def move_goal(goal_id: uuid.UUID, body: GoalPositionRequest) -> None:
 
 
 @blueprint.delete("/goals/<uuid:goal_id>")
-@blueprint.allow(*FAMILY_ROLES)
+@blueprint.allow_roles(*FAMILY_ROLES)
 @blueprint.output({}, status_code=204)
 def delete_goal(goal_id: uuid.UUID) -> None:
     goals.delete_goal(_get_goal_owner(goal_id), goal_id)
 
 
 @blueprint.post("/goals/<uuid:goal_id>/purchase")
-@blueprint.allow(*FAMILY_ROLES)
+@blueprint.allow_roles(*FAMILY_ROLES)
 @blueprint.input(GoalPurchaseRequest, arg_name="body")
 @blueprint.output(TransactionResponse, status_code=201)
 def purchase_goal(goal_id: uuid.UUID, body: GoalPurchaseRequest) -> TransactionResponse:

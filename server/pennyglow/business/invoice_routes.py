@@ -25,7 +25,7 @@ blueprint = FeatureBlueprint("invoices", __name__)
 
 
 @blueprint.get("/children/<uuid:child_id>/invoices")
-@blueprint.allow(*FAMILY_ROLES)
+@blueprint.allow_roles(*FAMILY_ROLES)
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(InvoicePage)
 def list_invoices(child_id: uuid.UUID, query: PageQuery) -> InvoicePage:
@@ -33,7 +33,7 @@ def list_invoices(child_id: uuid.UUID, query: PageQuery) -> InvoicePage:
 
 
 @blueprint.post("/invoices")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.input(NewInvoiceRequest, arg_name="body")
 @blueprint.output(InvoiceResponse, status_code=201)
 def create_invoice(body: NewInvoiceRequest) -> InvoiceResponse:
@@ -41,14 +41,14 @@ def create_invoice(body: NewInvoiceRequest) -> InvoiceResponse:
 
 
 @blueprint.get("/invoices/<uuid:invoice_id>")
-@blueprint.allow(*FAMILY_ROLES)
+@blueprint.allow_roles(*FAMILY_ROLES)
 @blueprint.output(InvoiceResponse)
 def get_invoice(invoice_id: uuid.UUID) -> InvoiceResponse:
     return InvoiceResponse.model_validate(get_accessible_record(Invoice, invoice_id))
 
 
 @blueprint.put("/invoices/<uuid:invoice_id>")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.input(InvoiceItemsRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def update_invoice(invoice_id: uuid.UUID, body: InvoiceItemsRequest) -> None:
@@ -56,28 +56,28 @@ def update_invoice(invoice_id: uuid.UUID, body: InvoiceItemsRequest) -> None:
 
 
 @blueprint.post("/invoices/<uuid:invoice_id>/send")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.output({}, status_code=204)
 def send_invoice(invoice_id: uuid.UUID) -> None:
     invoices.send_invoice(get_accessible_record(Invoice, invoice_id))
 
 
 @blueprint.post("/invoices/<uuid:invoice_id>/void")
-@blueprint.allow(*FAMILY_ROLES)
+@blueprint.allow_roles(*FAMILY_ROLES)
 @blueprint.output({}, status_code=204)
 def void_invoice(invoice_id: uuid.UUID) -> None:
     invoices.void_invoice(get_accessible_record(Invoice, invoice_id))
 
 
 @blueprint.post("/invoices/<uuid:invoice_id>/payment-report")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.output({}, status_code=204)
 def report_invoice_payment(invoice_id: uuid.UUID) -> None:
     payments.report_payment(get_accessible_record(Invoice, invoice_id))
 
 
 @blueprint.post("/invoices/<uuid:invoice_id>/payment-decision")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(BusinessDecisionRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def decide_invoice_payment(invoice_id: uuid.UUID, body: BusinessDecisionRequest) -> None:
@@ -85,7 +85,7 @@ def decide_invoice_payment(invoice_id: uuid.UUID, body: BusinessDecisionRequest)
 
 
 @blueprint.post("/invoices/<uuid:invoice_id>/payment")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output({}, status_code=204)
 def mark_invoice_paid(invoice_id: uuid.UUID) -> None:
     payments.mark_invoice_paid(get_accessible_record(Invoice, invoice_id), get_current_parent())

@@ -28,7 +28,7 @@ blueprint.register_blueprint(invoice_blueprint)
 
 
 @blueprint.get("/children/<uuid:child_id>/business")
-@blueprint.allow(*FAMILY_ROLES)
+@blueprint.allow_roles(*FAMILY_ROLES)
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(BusinessPage)
 def get_business(child_id: uuid.UUID, query: PageQuery) -> BusinessPage:
@@ -36,7 +36,7 @@ def get_business(child_id: uuid.UUID, query: PageQuery) -> BusinessPage:
 
 
 @blueprint.post("/business-cards")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.input(BusinessCardRequest, arg_name="body")
 @blueprint.output(BusinessCardResponse, status_code=201)
 def submit_business_card(body: BusinessCardRequest) -> BusinessCardResponse:
@@ -44,7 +44,7 @@ def submit_business_card(body: BusinessCardRequest) -> BusinessCardResponse:
 
 
 @blueprint.post("/business-cards/<uuid:business_card_id>/decision")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(BusinessDecisionRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def decide_business_card(business_card_id: uuid.UUID, body: BusinessDecisionRequest) -> None:
@@ -53,7 +53,7 @@ def decide_business_card(business_card_id: uuid.UUID, body: BusinessDecisionRequ
 
 
 @blueprint.post("/bookings")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.input(BookingRequest, arg_name="body")
 @blueprint.output(BookingSummary, status_code=201)
 def request_booking(body: BookingRequest) -> BookingSummary:
@@ -61,7 +61,7 @@ def request_booking(body: BookingRequest) -> BookingSummary:
 
 
 @blueprint.post("/bookings/<uuid:booking_id>/decision")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(BusinessDecisionRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def decide_booking(booking_id: uuid.UUID, body: BusinessDecisionRequest) -> None:
@@ -69,7 +69,7 @@ def decide_booking(booking_id: uuid.UUID, body: BusinessDecisionRequest) -> None
 
 
 @blueprint.post("/bookings/<uuid:booking_id>/cancel")
-@blueprint.allow(*FAMILY_ROLES)
+@blueprint.allow_roles(*FAMILY_ROLES)
 @blueprint.output({}, status_code=204)
 def cancel_booking(booking_id: uuid.UUID) -> None:
     bookings.cancel_booking(get_accessible_record(Booking, booking_id))

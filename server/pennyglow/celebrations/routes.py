@@ -11,7 +11,7 @@ blueprint = FeatureBlueprint("celebrations", __name__)
 
 
 @blueprint.get("/celebrations")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.output(UnseenCelebrationsResponse)
 def list_unseen_celebrations() -> UnseenCelebrationsResponse:
     groups = service.list_unseen_groups(get_current_child())
@@ -21,7 +21,7 @@ def list_unseen_celebrations() -> UnseenCelebrationsResponse:
 
 
 @blueprint.post("/celebrations/seen")
-@blueprint.allow(Role.CHILD, when_lapsed=True)
+@blueprint.allow_roles(Role.CHILD, when_lapsed=True)
 @blueprint.input(SeenCelebrationsRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def mark_celebrations_seen(body: SeenCelebrationsRequest) -> None:

@@ -24,7 +24,7 @@ blueprint = FeatureBlueprint("completions", __name__)
 
 
 @blueprint.post("/completions")
-@blueprint.allow(Role.CHILD, when_lapsed=True)
+@blueprint.allow_roles(Role.CHILD, when_lapsed=True)
 @blueprint.input(CompletionRequest, arg_name="body")
 @blueprint.output(CompletionResponse, status_code=201)
 def submit_completion(body: CompletionRequest) -> CompletionResponse:
@@ -33,14 +33,14 @@ def submit_completion(body: CompletionRequest) -> CompletionResponse:
 
 
 @blueprint.delete("/completions/<uuid:completion_id>")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.output({}, status_code=204)
 def withdraw_completion(completion_id: uuid.UUID) -> None:
     completions.withdraw_completion(get_current_child(), completion_id)
 
 
 @blueprint.post("/children/<uuid:child_id>/completions")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(MarkDoneRequest, arg_name="body")
 @blueprint.output(CompletionResponse, status_code=201)
 def mark_chore_done(child_id: uuid.UUID, body: MarkDoneRequest) -> CompletionResponse:
@@ -50,7 +50,7 @@ def mark_chore_done(child_id: uuid.UUID, body: MarkDoneRequest) -> CompletionRes
 
 
 @blueprint.post("/completions/<uuid:completion_id>/approve")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(DecisionRequest, arg_name="body")
 @blueprint.output(CompletionResponse)
 def approve_completion(completion_id: uuid.UUID, body: DecisionRequest) -> CompletionResponse:
@@ -58,7 +58,7 @@ def approve_completion(completion_id: uuid.UUID, body: DecisionRequest) -> Compl
 
 
 @blueprint.post("/completions/<uuid:completion_id>/reject")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(DecisionRequest, arg_name="body")
 @blueprint.output(CompletionResponse)
 def reject_completion(completion_id: uuid.UUID, body: DecisionRequest) -> CompletionResponse:
@@ -66,14 +66,14 @@ def reject_completion(completion_id: uuid.UUID, body: DecisionRequest) -> Comple
 
 
 @blueprint.post("/completions/<uuid:completion_id>/undo")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output({}, status_code=204)
 def undo_completion_decision(completion_id: uuid.UUID) -> None:
     decisions.undo_decision(get_current_family(), completion_id)
 
 
 @blueprint.post("/completions/approve")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(BulkApprovalRequest, arg_name="body")
 @blueprint.output(BulkApprovalResponse)
 def approve_completions(body: BulkApprovalRequest) -> BulkApprovalResponse:

@@ -26,7 +26,7 @@ blueprint.register_blueprint(completions_blueprint)
 
 
 @blueprint.get("/chores")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(ChoreListResponse)
 def list_chores() -> ChoreListResponse:
     family = get_current_family()
@@ -35,7 +35,7 @@ def list_chores() -> ChoreListResponse:
 
 
 @blueprint.post("/chores")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(NewChoreRequest, arg_name="body")
 @blueprint.output(ChoreResponse, status_code=201)
 def create_chore(body: NewChoreRequest) -> ChoreResponse:
@@ -44,7 +44,7 @@ def create_chore(body: NewChoreRequest) -> ChoreResponse:
 
 
 @blueprint.put("/chores/<uuid:chore_id>")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(ChoreRequest, arg_name="body")
 @blueprint.output(ChoreResponse)
 def update_chore(chore_id: uuid.UUID, body: ChoreRequest) -> ChoreResponse:
@@ -53,21 +53,21 @@ def update_chore(chore_id: uuid.UUID, body: ChoreRequest) -> ChoreResponse:
 
 
 @blueprint.delete("/chores/<uuid:chore_id>")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output({}, status_code=204)
 def archive_chore(chore_id: uuid.UUID) -> None:
     service.archive_chore(get_current_family(), chore_id)
 
 
 @blueprint.get("/agenda")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.output(ChoreAgenda)
 def get_chore_agenda() -> ChoreAgenda:
     return agenda.build_chore_agenda(get_current_child())
 
 
 @blueprint.get("/children/<uuid:child_id>/occurrences")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(OccurrenceListResponse)
 def list_markable_occurrences(child_id: uuid.UUID) -> OccurrenceListResponse:
     child = get_accessible_child(child_id)
@@ -75,7 +75,7 @@ def list_markable_occurrences(child_id: uuid.UUID) -> OccurrenceListResponse:
 
 
 @blueprint.post("/children/<uuid:child_id>/bonuses")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(BonusRequest, arg_name="body")
 @blueprint.output(BonusResponse, status_code=201)
 def award_bonus(child_id: uuid.UUID, body: BonusRequest) -> BonusResponse:

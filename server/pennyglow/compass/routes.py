@@ -24,7 +24,7 @@ def receive_compass_message(data: dict[str, Any]) -> tuple[str, dict[str, Any]]:
 
 
 @blueprint.get("/compass/messages")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(CompassHistoryPage)
 def list_compass_messages(query: PageQuery) -> CompassHistoryPage:
@@ -32,14 +32,14 @@ def list_compass_messages(query: PageQuery) -> CompassHistoryPage:
 
 
 @blueprint.put("/compass/agreement")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.output({}, status_code=204)
 def agree_to_compass_notice() -> None:
     service.record_agreement(get_current_child())
 
 
 @blueprint.put("/compass/replies/<uuid:compass_reply_id>/sealed-text")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.input(SealedReplyRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def seal_compass_reply(compass_reply_id: uuid.UUID, body: SealedReplyRequest) -> None:
@@ -47,7 +47,7 @@ def seal_compass_reply(compass_reply_id: uuid.UUID, body: SealedReplyRequest) ->
 
 
 @blueprint.put("/compass/replies/<uuid:compass_reply_id>/report")
-@blueprint.allow(Role.CHILD, when_lapsed=True)
+@blueprint.allow_roles(Role.CHILD, when_lapsed=True)
 @blueprint.input(ReplyReportRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def report_compass_reply(compass_reply_id: uuid.UUID, body: ReplyReportRequest) -> None:

@@ -15,7 +15,7 @@ blueprint = FeatureBlueprint("families", __name__)
 
 
 @blueprint.post("/children")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(NewChildRequest, arg_name="body")
 @blueprint.output(ChildProfile, status_code=201)
 def create_child(body: NewChildRequest) -> ChildProfile:
@@ -23,7 +23,7 @@ def create_child(body: NewChildRequest) -> ChildProfile:
 
 
 @blueprint.put("/children/<uuid:child_id>")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(ChildProfileRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def update_child(child_id: uuid.UUID, body: ChildProfileRequest) -> None:
@@ -31,7 +31,7 @@ def update_child(child_id: uuid.UUID, body: ChildProfileRequest) -> None:
 
 
 @blueprint.put("/children/<uuid:child_id>/compass-access")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(CompassAccessRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def set_compass_access(child_id: uuid.UUID, body: CompassAccessRequest) -> None:
@@ -39,7 +39,7 @@ def set_compass_access(child_id: uuid.UUID, body: CompassAccessRequest) -> None:
 
 
 @blueprint.put("/family")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(FamilySettingsRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def update_family(body: FamilySettingsRequest) -> None:

@@ -32,7 +32,7 @@ class InsightsResponse(Schema):
 
 
 @blueprint.get("/children/<uuid:child_id>/insights")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(InsightsResponse)
 def get_insights(child_id: uuid.UUID) -> InsightsResponse:
     return InsightsResponse(weeks=list_insights_weeks(get_accessible_child(child_id)))

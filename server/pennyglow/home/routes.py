@@ -15,14 +15,14 @@ blueprint.register_blueprint(insights_blueprint)
 
 
 @blueprint.get("/home/child")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.output(ChildHomeResponse)
 def get_child_home() -> ChildHomeResponse:
     return service.build_child_home(get_current_child())
 
 
 @blueprint.get("/home/parent")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(ParentHomeResponse)
 def get_parent_home() -> ParentHomeResponse:
     return service.build_parent_home(get_current_family(), get_current_parent())

@@ -28,7 +28,7 @@ def raise_body_limit() -> None:
 
 @blueprint.post("/media")
 # A lapsed family still syncs items dated before the lapse, and those can have a photo.
-@blueprint.allow(Role.CHILD, when_lapsed=True)
+@blueprint.allow_roles(Role.CHILD, when_lapsed=True)
 @blueprint.input(PhotoUploadRequest, location="form_and_files", arg_name="body")
 @blueprint.output(PhotoSummary, status_code=201)
 def upload_photo(body: PhotoUploadRequest) -> PhotoSummary:
@@ -36,14 +36,14 @@ def upload_photo(body: PhotoUploadRequest) -> PhotoSummary:
 
 
 @blueprint.get("/media/<uuid:photo_id>")
-@blueprint.allow(*FAMILY_ROLES)
+@blueprint.allow_roles(*FAMILY_ROLES)
 @blueprint.output(FileSchema(), content_type="image/jpeg")
 def get_photo(photo_id: uuid.UUID) -> Response:
     return _send_image(photo_id, ImageVariant.FULL)
 
 
 @blueprint.get("/media/<uuid:photo_id>/thumbnail")
-@blueprint.allow(*FAMILY_ROLES)
+@blueprint.allow_roles(*FAMILY_ROLES)
 @blueprint.output(FileSchema(), content_type="image/jpeg")
 def get_photo_thumbnail(photo_id: uuid.UUID) -> Response:
     return _send_image(photo_id, ImageVariant.THUMBNAIL)

@@ -24,7 +24,7 @@ blueprint = FeatureBlueprint("memories", __name__)
 
 
 @blueprint.get("/memories")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(MemoryPage)
 def list_memories(query: PageQuery) -> MemoryPage:
@@ -32,7 +32,7 @@ def list_memories(query: PageQuery) -> MemoryPage:
 
 
 @blueprint.get("/memories/random")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.input(RandomMemoryQuery, location="query", arg_name="query")
 @blueprint.output(MemoryResponse)
 def pick_random_memory(query: RandomMemoryQuery) -> MemoryResponse:
@@ -41,7 +41,7 @@ def pick_random_memory(query: RandomMemoryQuery) -> MemoryResponse:
 
 
 @blueprint.post("/memories")
-@blueprint.allow(Role.CHILD, when_lapsed=True)
+@blueprint.allow_roles(Role.CHILD, when_lapsed=True)
 @blueprint.input(NewMemoryRequest, arg_name="body")
 @blueprint.output(MemoryResponse, status_code=201)
 def create_memory(body: NewMemoryRequest) -> MemoryResponse:
@@ -49,14 +49,14 @@ def create_memory(body: NewMemoryRequest) -> MemoryResponse:
 
 
 @blueprint.delete("/memories/<uuid:memory_id>")
-@blueprint.allow(Role.CHILD, when_lapsed=True)
+@blueprint.allow_roles(Role.CHILD, when_lapsed=True)
 @blueprint.output({}, status_code=204)
 def delete_memory(memory_id: uuid.UUID) -> None:
     service.delete_entry(get_current_child(), memory_id)
 
 
 @blueprint.post("/memories/<uuid:memory_id>/photo/approve")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(DecisionRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def approve_memory_photo(memory_id: uuid.UUID, body: DecisionRequest) -> None:
@@ -65,7 +65,7 @@ def approve_memory_photo(memory_id: uuid.UUID, body: DecisionRequest) -> None:
 
 
 @blueprint.post("/memories/<uuid:memory_id>/photo/reject")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(DecisionRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def reject_memory_photo(memory_id: uuid.UUID, body: DecisionRequest) -> None:

@@ -22,14 +22,14 @@ blueprint = FeatureBlueprint("payday", __name__)
 
 
 @blueprint.get("/payday/preview")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(PaydayPreview)
 def get_payday_preview() -> PaydayPreview:
     return status.get_payday_preview(get_current_family())
 
 
 @blueprint.post("/payday/runs")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(RunPaydayRequest, arg_name="body")
 @blueprint.output(PaydayRunResponse, status_code=201)
 def run_payday(body: RunPaydayRequest) -> PaydayRunResponse:
@@ -38,7 +38,7 @@ def run_payday(body: RunPaydayRequest) -> PaydayRunResponse:
 
 
 @blueprint.get("/payday/runs")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(PaydayRunPage)
 def list_payday_runs(query: PageQuery) -> PaydayRunPage:
@@ -46,14 +46,14 @@ def list_payday_runs(query: PageQuery) -> PaydayRunPage:
 
 
 @blueprint.get("/children/<uuid:child_id>/payday-extras")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(PaydayExtrasResponse)
 def get_payday_extras(child_id: uuid.UUID) -> PaydayExtrasResponse:
     return service.get_payday_extras(get_accessible_child(child_id))
 
 
 @blueprint.put("/children/<uuid:child_id>/payday-extras")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(PaydayExtrasRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def update_payday_extras(child_id: uuid.UUID, body: PaydayExtrasRequest) -> None:

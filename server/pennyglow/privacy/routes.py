@@ -26,7 +26,7 @@ blueprint = FeatureBlueprint("privacy", __name__)
 
 @blueprint.post("/children/<uuid:child_id>/export")
 @limit_authentication_rate
-@blueprint.allow(*PARENT_ROLES, when_lapsed=True)
+@blueprint.allow_roles(*PARENT_ROLES, when_lapsed=True)
 @blueprint.input(PasswordRequest, arg_name="body")
 @blueprint.output(ARCHIVE_SCHEMA, content_type="application/zip", schema_name="ExportArchive")
 def export_child(child_id: uuid.UUID, body: PasswordRequest) -> Response:
@@ -36,14 +36,14 @@ def export_child(child_id: uuid.UUID, body: PasswordRequest) -> Response:
 
 
 @blueprint.get("/exports/unseen")
-@blueprint.allow(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD)
 @blueprint.output(UnseenExportResponse)
 def get_unseen_export() -> UnseenExportResponse:
     return UnseenExportResponse(export=exports.find_unseen_export(get_current_child()))
 
 
 @blueprint.post("/exports/seen")
-@blueprint.allow(Role.CHILD, when_lapsed=True)
+@blueprint.allow_roles(Role.CHILD, when_lapsed=True)
 @blueprint.output({}, status_code=204)
 def mark_exports_seen() -> None:
     exports.mark_exports_seen(get_current_child())
@@ -51,7 +51,7 @@ def mark_exports_seen() -> None:
 
 @blueprint.post("/children/<uuid:child_id>/deletion")
 @limit_authentication_rate
-@blueprint.allow(Role.OWNER, when_lapsed=True)
+@blueprint.allow_roles(Role.OWNER, when_lapsed=True)
 @blueprint.input(PasswordRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def delete_child(child_id: uuid.UUID, body: PasswordRequest) -> None:
@@ -61,7 +61,7 @@ def delete_child(child_id: uuid.UUID, body: PasswordRequest) -> None:
 
 @blueprint.post("/family/deletion")
 @limit_authentication_rate
-@blueprint.allow(Role.OWNER, when_lapsed=True)
+@blueprint.allow_roles(Role.OWNER, when_lapsed=True)
 @blueprint.input(PasswordRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def delete_family(body: PasswordRequest) -> None:

@@ -16,7 +16,7 @@ blueprint = FeatureBlueprint("private_mode", __name__, url_prefix="/private-mode
 
 
 @blueprint.get("")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(PrivateModeProgress)
 def get_private_mode_progress() -> PrivateModeProgress:
     return PrivateModeProgress(
@@ -25,7 +25,7 @@ def get_private_mode_progress() -> PrivateModeProgress:
 
 
 @blueprint.post("/enable")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(EnableRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def enable_private_mode(body: EnableRequest) -> None:
@@ -34,7 +34,7 @@ def enable_private_mode(body: EnableRequest) -> None:
 
 @blueprint.post("/replace-key")
 @limit_authentication_rate
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(ReplaceKeyRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def replace_family_key(body: ReplaceKeyRequest) -> None:
@@ -44,7 +44,7 @@ def replace_family_key(body: ReplaceKeyRequest) -> None:
 
 @blueprint.post("/disable")
 @limit_authentication_rate
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(PasswordRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def disable_private_mode(body: PasswordRequest) -> None:
@@ -53,14 +53,14 @@ def disable_private_mode(body: PasswordRequest) -> None:
 
 
 @blueprint.get("/plaintext")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(PlaintextBatchResponse)
 def list_plaintext_records() -> PlaintextBatchResponse:
     return PlaintextBatchResponse(records=service.list_plaintext_records(get_current_family()))
 
 
 @blueprint.post("/sealed")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(SealedBatchRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def store_sealed_records(body: SealedBatchRequest) -> None:

@@ -15,7 +15,7 @@ blueprint = FeatureBlueprint("streaks", __name__)
 
 
 @blueprint.get("/children/<uuid:child_id>/streak")
-@blueprint.allow(*FAMILY_ROLES)
+@blueprint.allow_roles(*FAMILY_ROLES)
 @blueprint.input(StreakQuery, location="query", arg_name="query")
 @blueprint.output(StreakDetails)
 def get_streak(child_id: uuid.UUID, query: StreakQuery) -> StreakDetails:
@@ -24,7 +24,7 @@ def get_streak(child_id: uuid.UUID, query: StreakQuery) -> StreakDetails:
 
 
 @blueprint.post("/children/<uuid:child_id>/streak-pauses")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(StreakPauseRequest, arg_name="body")
 @blueprint.output(StreakPauseResponse, status_code=201)
 def create_streak_pause(child_id: uuid.UUID, body: StreakPauseRequest) -> StreakPauseResponse:
@@ -33,7 +33,7 @@ def create_streak_pause(child_id: uuid.UUID, body: StreakPauseRequest) -> Streak
 
 
 @blueprint.delete("/children/<uuid:child_id>/streak-pauses/<uuid:streak_pause_id>")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output({}, status_code=204)
 def end_streak_pause(child_id: uuid.UUID, streak_pause_id: uuid.UUID) -> None:
     pauses.end_pause(get_accessible_child(child_id), streak_pause_id)

@@ -8,7 +8,7 @@ blueprint = FeatureBlueprint("subscriptions", __name__)
 
 
 @blueprint.get("/subscription")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(SubscriptionResponse)
 def get_subscription() -> SubscriptionResponse:
     return service.get_subscription(get_current_family())
@@ -16,7 +16,7 @@ def get_subscription() -> SubscriptionResponse:
 
 @blueprint.post("/subscription/purchases")
 @limit_authentication_rate
-@blueprint.allow(*PARENT_ROLES, when_lapsed=True)
+@blueprint.allow_roles(*PARENT_ROLES, when_lapsed=True)
 @blueprint.input(PurchaseRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def submit_store_purchase(body: PurchaseRequest) -> None:

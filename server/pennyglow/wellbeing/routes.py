@@ -28,7 +28,7 @@ blueprint = FeatureBlueprint("wellbeing", __name__)
 
 
 @blueprint.get("/wellbeing")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(WellbeingResponse)
 def get_wellbeing() -> WellbeingResponse:
     open_alerts, alert_count = alerts.list_open_alerts(get_current_parent(), MAX_OPEN_ALERT_COUNT)
@@ -40,7 +40,7 @@ def get_wellbeing() -> WellbeingResponse:
 
 
 @blueprint.get("/alerts")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.input(PageQuery, location="query", arg_name="query")
 @blueprint.output(AlertPage)
 def list_alerts(query: PageQuery) -> AlertPage:
@@ -48,21 +48,21 @@ def list_alerts(query: PageQuery) -> AlertPage:
 
 
 @blueprint.get("/alerts/<uuid:alert_id>")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(AlertResponse)
 def get_alert(alert_id: uuid.UUID) -> AlertResponse:
     return AlertResponse.model_validate(alerts.get_visible_alert(get_current_parent(), alert_id))
 
 
 @blueprint.post("/alerts/<uuid:alert_id>/handle")
-@blueprint.allow(*PARENT_ROLES, when_lapsed=True)
+@blueprint.allow_roles(*PARENT_ROLES, when_lapsed=True)
 @blueprint.output(AlertResponse)
 def mark_alert_handled(alert_id: uuid.UUID) -> AlertResponse:
     return AlertResponse.model_validate(alerts.mark_alert_handled(get_current_parent(), alert_id))
 
 
 @blueprint.get("/children/<uuid:child_id>/snapshots")
-@blueprint.allow(*PARENT_ROLES)
+@blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(SnapshotList)
 def list_snapshots(child_id: uuid.UUID) -> SnapshotList:
     records = snapshots.list_snapshots(get_accessible_child(child_id))
@@ -70,7 +70,7 @@ def list_snapshots(child_id: uuid.UUID) -> SnapshotList:
 
 
 @blueprint.post("/talk-requests")
-@blueprint.allow(Role.CHILD, when_lapsed=True)
+@blueprint.allow_roles(Role.CHILD, when_lapsed=True)
 @blueprint.input(TalkRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def create_talk_request(body: TalkRequest) -> None:
@@ -78,7 +78,7 @@ def create_talk_request(body: TalkRequest) -> None:
 
 
 @blueprint.put("/push-token")
-@blueprint.allow(*PARENT_ROLES, when_lapsed=True)
+@blueprint.allow_roles(*PARENT_ROLES, when_lapsed=True)
 @blueprint.input(PushTokenRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
 def register_push_token(body: PushTokenRequest) -> None:
