@@ -1,4 +1,4 @@
-import { convertToLocalDate, formatRelativeDate, getWeekday } from './dates';
+import { convertToLocalDate, formatRelativeDate, getStartOfDay, getWeekday } from './dates';
 
 test.each([
   ['America/New_York', '2027-01-11'],
@@ -19,4 +19,12 @@ test.each([
   ['2026-12-25', '25 December 2026'],
 ])('%s reads as %s', (date, expectedText) => {
   expect(formatRelativeDate(date, '2027-01-13')).toBe(expectedText);
+});
+
+test.each([
+  ['Pacific/Kiritimati', '2027-01-15', '2027-01-14T10:00:00Z'],
+  ['Asia/Kathmandu', '2027-01-15', '2027-01-14T18:15:00Z'],
+  ['America/Havana', '2027-03-14', '2027-03-14T05:00:00Z'],
+])('in %s, %s starts at %s', (timeZone, date, expectedTime) => {
+  expect(getStartOfDay(date, timeZone)).toBe(Date.parse(expectedTime));
 });

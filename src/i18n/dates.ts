@@ -6,6 +6,8 @@ import { translateMessage } from './translate';
 export type IsoDate = string;
 
 const MILLISECONDS_PER_DAY = 86_400_000;
+const MAX_UTC_OFFSET_MILLISECONDS = 14 * 3_600_000;
+const UTC_OFFSET_STEP_MILLISECONDS = 15 * 60_000;
 const FIRST_MONDAY = '2024-01-01';
 
 const DATE_STYLES = {
@@ -83,4 +85,11 @@ export function formatTime(time: number | string, timeZone: string): string {
   return getDateFormat(dateLocale, { timeZone, hour: 'numeric', minute: '2-digit' }).format(
     new Date(time),
   );
+}
+
+/** Returns the first timestamp of `date` in `timeZone`, which a clock change can move off 00:00. */
+export function getStartOfDay(date: IsoDate, timeZone: string): number {
+  let time = Date.parse(date) - MAX_UTC_OFFSET_MILLISECONDS;
+  while (convertToLocalDate(time, timeZone) < date) time += UTC_OFFSET_STEP_MILLISECONDS;
+  return time;
 }

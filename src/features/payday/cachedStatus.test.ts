@@ -49,3 +49,15 @@ test.each([
 
   expect(status.isDue).toBe(expectedIsDue);
 });
+
+test.each([
+  ['2027-03-26T00:00:00Z', '2027-03-27', '2027-04-01T23:00:00.000Z'],
+  ['2027-10-28T23:00:00Z', '2027-10-30', '2027-11-05T00:00:00.000Z'],
+])(
+  'the Payday after %s starts at local midnight despite a clock change',
+  (nextPaydayAt, today, expectedTime) => {
+    const status = createChildPaydayStatus({ nextPaydayAt });
+
+    expect(advanceChildStatus(status, SCHEDULE, today).nextPaydayAt).toBe(expectedTime);
+  },
+);

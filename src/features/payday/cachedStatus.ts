@@ -2,14 +2,20 @@
 
 import type { Schemas } from '@/api/types';
 import type { Family } from '@/auth/session';
-import { convertToLocalDate, countDaysBetween, getWeekday, type IsoDate } from '@/i18n/dates';
+import {
+  addDays,
+  convertToLocalDate,
+  countDaysBetween,
+  getStartOfDay,
+  getWeekday,
+  type IsoDate,
+} from '@/i18n/dates';
 
 type ChildStatus = Schemas['ChildPaydayStatus'];
 type FamilyStatus = Schemas['FamilyPaydayStatus'];
 type Schedule = Pick<Family, 'timeZone' | 'paydayWeekday'>;
 
 const DAYS_PER_WEEK = 7;
-const MILLISECONDS_PER_WEEK = DAYS_PER_WEEK * 86_400_000;
 
 export function advanceChildStatus(
   status: ChildStatus,
@@ -34,17 +40,17 @@ export function advanceFamilyStatus(
   return { ...status, ...week, hasRun, isDue: !hasRun && (week.isPayday || isOverdue) };
 }
 
-/** `nextPaydayAt` moves by whole 168-hour weeks, so a clock change shifts it until the next fetch. */
 function advanceWeek(status: ChildStatus | FamilyStatus, schedule: Schedule, today: IsoDate) {
   const nextPaydayDate = convertToLocalDate(status.nextPaydayAt, schedule.timeZone);
   const elapsedDays = countDaysBetween(nextPaydayDate, today);
   const weekCount = Math.max(0, Math.floor(elapsedDays / DAYS_PER_WEEK) + 1);
   const isLaterWeek = weekCount > 0;
+  const nextPaydayTime = isLaterWeek
+    ? getStartOfDay(addDays(nextPaydayDate, weekCount * DAYS_PER_WEEK), schedule.timeZone)
+    : status.nextPaydayAt;
   return {
     isLaterWeek,
     isPayday: (status.isPayday || isLaterWeek) && getWeekday(today) === schedule.paydayWeekday,
-    nextPaydayAt: new Date(
-      Date.parse(status.nextPaydayAt) + weekCount * MILLISECONDS_PER_WEEK,
-    ).toISOString(),
+    nextPaydayAt: new Date(nextPaydayTime).toISOString(),
   };
 }
