@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -13,6 +14,17 @@ const PULSE_ANIMATION = {
 /** Placeholder cards. `heights` outlines the screen that is loading. */
 export function Skeleton({ heights = [120, 72, 72, 72] }: { heights?: number[] }) {
   return (
+    <SkeletonFrame>
+      {heights.map((height, index) => (
+        <View key={index} className="rounded-card bg-border" style={{ height }} />
+      ))}
+    </SkeletonFrame>
+  );
+}
+
+/** Animates placeholder shapes, and labels them for screen readers. */
+export function SkeletonFrame({ children }: { children: ReactNode }) {
+  return (
     <Animated.View style={useReducedMotion() ? { opacity: 0.6 } : PULSE_ANIMATION}>
       <View
         accessible
@@ -20,9 +32,7 @@ export function Skeleton({ heights = [120, 72, 72, 72] }: { heights?: number[] }
         aria-label={translateMessage('common.loading')}
         className="gap-3"
       >
-        {heights.map((height, index) => (
-          <View key={index} className="rounded-card bg-border" style={{ height }} />
-        ))}
+        {children}
       </View>
     </Animated.View>
   );
