@@ -230,3 +230,35 @@ test('the app contacts only its own server', async ({ family, openDevice }) => {
 
   expect([...hostnames]).toEqual([new URL(page.url()).hostname]);
 });
+
+const listDeviceNames = async (family) =>
+  (await family.api.get('/devices')).devices.map(({ name }) => name);
+
+test('an offline sign-out clears the device and reaches the server later', async ({
+  family,
+  openParentDevice,
+}) => {
+  const page = await openParentDevice(family);
+  await openSetting(page, 'Sign out');
+  await page.context().setOffline(true);
+
+  await getButton(page, 'Sign out of this device').click();
+  await expect(getButton(page, 'I’m a parent')).toBeVisible();
+  await expect.poll(() => readStorage(page)).not.toContain(family.email);
+  await page.context().setOffline(false);
+
+  await expect.poll(() => listDeviceNames(family)).not.toContain('Browser');
+});
+
+test('a phone that is paired twice is listed once', async ({ family, openChildDevice }) => {
+  const page = await openChildDevice(family);
+  const expectedNames = await listDeviceNames(family);
+  const { code } = await family.api.post('/pair/code', { childId: family.children[0].id });
+  await page.reload();
+
+  await getButton(page, 'Add a kid with a code').click();
+  await enterPairingCode(page, code);
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+
+  await expect.poll(() => listDeviceNames(family)).toEqual(expectedNames);
+});

@@ -7,7 +7,7 @@ import { openPairing, openSetting, openSignIn } from '../support/settings';
 
 const LONG_NAMED_CHILD = { ...THEO, name: 'Maximiliana-Alexandra Beatrice' };
 
-test('a parent signs in, and fails to sign out offline', async ({ family, openDevice }) => {
+test('a parent signs in, then signs out offline', async ({ family, openDevice }) => {
   const page = await openDevice();
   await openSignIn(page);
   await captureScreen(page, 'accounts/sign-in');
@@ -21,8 +21,7 @@ test('a parent signs in, and fails to sign out offline', async ({ family, openDe
   await getButton(page, 'Sign in').click();
   await openSetting(page, 'Sign out');
   await page.context().setOffline(true);
-  await getButton(page, 'Sign out of this device').click();
-  await expect(getButton(page, 'Lock my side for now')).toBeVisible();
+  await expect(getText(page, 'may still get alerts')).toBeVisible();
   await captureScreen(page, 'settings/sign-out-offline');
 });
 

@@ -28,6 +28,7 @@ def create_dev_settings(database_name: str | None = None) -> Settings:
         trusted_proxy_count=0,
         bcrypt_rounds=4,
         authentication_rate_limit="10000/minute",
+        token_rate_limit="1000000/minute",
         device_requests_per_minute=100_000,
     )
 

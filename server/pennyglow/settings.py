@@ -27,6 +27,7 @@ class Settings(BaseSettings):
     trusted_proxy_count: int = Field(default=1, ge=0)
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
     authentication_rate_limit: str = "10/minute;60/hour"
+    token_rate_limit: str = "120/minute"
     device_requests_per_minute: int = Field(default=600, ge=1)
 
     @property

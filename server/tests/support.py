@@ -18,6 +18,7 @@ from websockets.sync.client import connect
 from pennyglow.accounts.models import Device
 from pennyglow.database import db
 from pennyglow.families.models import Child
+from pennyglow.hashing import hash_token
 from pennyglow.jobs.outbox import list_due_job_ids, run_job
 
 SOCKET_TIMEOUT_SECONDS = 10
@@ -52,7 +53,11 @@ class ApiClient:
         self.access_token = None
         if user is not None:
             owner = {"child": user} if isinstance(user, Child) else {"parent": user}
-            self.device = save_record(Device(name="Test phone", **owner))
+            self.refresh_token = create_id()
+            token_hash = hash_token(self.refresh_token)
+            self.device = save_record(
+                Device(name="Test phone", refresh_token_hash=token_hash, **owner)
+            )
             self.access_token = create_access_token(
                 str(self.device.id),
                 additional_claims={"version": 0, "iat": 0, "nbf": 0, "exp": 2**32},
@@ -64,6 +69,9 @@ class ApiClient:
         synchronize_session()
         with self.app.app_context():
             return self.app.test_client().open(path, method=method, **options)
+
+    def sign_out(self):
+        return self.post("/auth/sign-out", json={"token": self.refresh_token})
 
     get = partialmethod(send_request, "GET")
     post = partialmethod(send_request, "POST")

@@ -146,6 +146,9 @@ export const fieldLimits = {
     deviceName: {"maxLength":100,"minLength":1},
     password: {"maxLength":200,"minLength":1},
   },
+  SignOutRequest: {
+    token: {"maxLength":200,"minLength":1},
+  },
   SignUpRequest: {
     deviceName: {"maxLength":100,"minLength":1},
     displayName: {"maxLength":40,"minLength":1},

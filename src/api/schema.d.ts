@@ -3715,6 +3715,11 @@ export interface components {
             /** Refreshtoken */
             refreshToken: string;
         };
+        /** SignOutRequest */
+        SignOutRequest: {
+            /** Token */
+            token: string;
+        };
         /** SignUpRequest */
         SignUpRequest: {
             /**
@@ -4451,7 +4456,11 @@ export interface operations {
             path?: never;
             cookie?: never;
         };
-        requestBody?: never;
+        requestBody?: {
+            content: {
+                "application/json": components["schemas"]["SignOutRequest"];
+            };
+        };
         responses: {
             /** @description Successful response */
             204: {

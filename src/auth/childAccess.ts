@@ -35,6 +35,7 @@ export async function openPairedProfile(
   pin: string,
 ): Promise<void> {
   const { child, country, deviceSecret, accessToken, refreshToken } = claim;
+  await store.enqueueRevocation(child.id);
   await store.saveProfile({
     role: 'child',
     ...child,

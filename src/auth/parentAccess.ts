@@ -10,6 +10,7 @@ export async function openParentProfile(
   response: Schemas['SignInResponse'],
 ): Promise<void> {
   const { parent, accessToken, refreshToken } = response;
+  await store.enqueueRevocation(parent.id);
   await store.saveProfile({
     role: 'parent',
     id: parent.id,
@@ -32,4 +33,10 @@ export async function unlockParentProfile(
   });
   await unwrapResponse(api.POST('/auth/verify-password', { body: { password } }));
   await store.activateProfile(profile.id);
+}
+
+/** Clears the profile without the server, which `useRevocationSender` informs when it can. */
+export async function signOutParent(store: ProfileStore, profileId: string): Promise<void> {
+  await store.enqueueRevocation(profileId);
+  await store.removeProfile(profileId);
 }

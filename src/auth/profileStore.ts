@@ -9,11 +9,14 @@ interface ProfileState {
   isLoaded: boolean;
   profiles: Profile[];
   activeProfileId: string | null;
+  /** Refresh tokens and device secrets that no profile uses and the server has yet to revoke. */
+  pendingRevocations: string[];
 }
 
 type RemovalListener = (profile: Profile) => Promise<void> | void;
 
 const INDEX_KEY = 'profiles.v1';
+const REVOCATIONS_KEY = 'revocations.v1';
 
 function getSecureKey(profileId: string): string {
   return `${INDEX_KEY}.${profileId}`;
@@ -25,6 +28,7 @@ export class ProfileStore {
     isLoaded: false,
     profiles: [],
     activeProfileId: null,
+    pendingRevocations: [],
   }));
   /** Access tokens by profile id. They are never written to storage. */
   readonly accessTokens = new Map<string, string>();
@@ -34,13 +38,19 @@ export class ProfileStore {
   constructor(private readonly secureStorage: SecureStorage) {}
 
   async loadProfiles(): Promise<void> {
-    const profileIds: string[] = JSON.parse((await this.secureStorage.getItem(INDEX_KEY)) ?? '[]');
+    const profileIds = await this.loadList(INDEX_KEY);
+    const pendingRevocations = await this.loadList(REVOCATIONS_KEY);
     const records = await Promise.all(
       profileIds.map((id) => this.secureStorage.getItem(getSecureKey(id))),
     );
     const profiles = records.flatMap((record) => (record ? [JSON.parse(record) as Profile] : []));
     const openParent = profiles.find((profile) => profile.role === 'parent' && !profile.isLocked);
-    this.state.setState({ isLoaded: true, profiles, activeProfileId: openParent?.id ?? null });
+    this.state.setState({
+      isLoaded: true,
+      profiles,
+      activeProfileId: openParent?.id ?? null,
+      pendingRevocations,
+    });
   }
 
   findProfile(profileId: string): Profile | undefined {
@@ -93,10 +103,32 @@ export class ProfileStore {
     await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
   }
 
+  /** Call it before removing or replacing a profile whose device the server still lists. */
+  async enqueueRevocation(profileId: string): Promise<void> {
+    const profile = this.findProfile(profileId);
+    if (!profile) return;
+    const token = profile.role === 'child' ? profile.deviceSecret : profile.refreshToken;
+    await this.saveRevocations([...this.state.getState().pendingRevocations, token]);
+  }
+
+  dequeueRevocation(token: string): Promise<void> {
+    const { pendingRevocations } = this.state.getState();
+    return this.saveRevocations(pendingRevocations.filter((pending) => pending !== token));
+  }
+
   /** For data of a profile that lives outside AsyncStorage. Returns the listener's remover. */
   addRemovalListener(listener: RemovalListener): () => void {
     this.removalListeners.add(listener);
     return () => this.removalListeners.delete(listener);
+  }
+
+  private async loadList(key: string): Promise<string[]> {
+    return JSON.parse((await this.secureStorage.getItem(key)) ?? '[]');
+  }
+
+  private saveRevocations(pendingRevocations: string[]): Promise<void> {
+    this.state.setState({ pendingRevocations });
+    return this.secureStorage.setItem(REVOCATIONS_KEY, JSON.stringify(pendingRevocations));
   }
 
   private saveIndex(): Promise<void> {

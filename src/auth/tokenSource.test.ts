@@ -35,6 +35,12 @@ test('a network failure keeps the profile open', async () => {
   expect((await openProfile(PROFILES.parent)).activeProfileId).toBe(PROFILES.parent.id);
 });
 
+test('a rate-limited refresh keeps the profile open', async () => {
+  const state = await openProfile(PROFILES.parent, createErrorResponse('rate_limited', 429));
+
+  expect(state.activeProfileId).toBe(PROFILES.parent.id);
+});
+
 test('a rejected refresh removes a parent with the cache', async () => {
   const state = await openProfile(PROFILES.parent, createErrorResponse('unauthenticated', 401));
 

@@ -12,14 +12,15 @@ import {
 } from '@/auth/session';
 import { useBackgroundLock } from '@/auth/useBackgroundLock';
 import { useLiveUpdates } from '@/auth/useLiveUpdates';
+import { useRevocationSender } from '@/auth/useRevocationSender';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
-import { getWeekday } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
-import { ThemeScope, useThemeName } from '@/theme/ThemeScope';
+import { useServices } from '@/services/appServices';
 import { Screen } from '@/ui/Screen';
 
 import { ChildTabs } from './ChildTabs';
 import { ParentTabs } from './ParentTabs';
+import { ChildPaydayTheme, ParentPaydayTheme } from './PaydayTheme';
 import { RoleNavigator } from './RoleNavigator';
 
 /** Chooses the navigator from the open profile. Changing profile discards all screen state. */
@@ -28,6 +29,7 @@ export function RootNavigator() {
   const { profiles, activeProfileId } = useStore(store.state);
   const profile = profiles.find(({ id }) => id === activeProfileId);
   useBackgroundLock(store, profile?.role === 'child');
+  useRevocationSender(store, useServices().apiUrl);
 
   return (
     <ConnectionProvider key={profile?.id} profileId={profile?.id}>
@@ -58,25 +60,25 @@ function ProfileNavigator() {
 
 function FamilyNavigator({ session }: { session: Session }) {
   const { role } = useProfile();
-  const deviceThemeName = useThemeName();
   const today = useLocalDate(session.family.timeZone);
-  const isPayday = getWeekday(today) === session.family.paydayWeekday;
   useLiveUpdates(today);
 
   return (
     <SessionContext value={session}>
       <TodayContext value={today}>
-        <ThemeScope name={isPayday ? 'gold' : deviceThemeName}>
-          {role === 'parent' ? (
+        {role === 'parent' ? (
+          <ParentPaydayTheme>
             <RoleNavigator
               role="parent"
               initialRouteName="ParentTabs"
               extraScreens={{ ParentTabs }}
             />
-          ) : (
+          </ParentPaydayTheme>
+        ) : (
+          <ChildPaydayTheme>
             <RoleNavigator role="child" initialRouteName="ChildTabs" extraScreens={{ ChildTabs }} />
-          )}
-        </ThemeScope>
+          </ChildPaydayTheme>
+        )}
       </TodayContext>
     </SessionContext>
   );

@@ -4,7 +4,7 @@ import secrets
 import uuid
 
 from flask_jwt_extended import create_access_token
-from sqlalchemy import Select, or_, select, union_all
+from sqlalchemy import ColumnElement, Select, or_, select, union_all
 from sqlalchemy.orm import joinedload
 
 from pennyglow.accounts.errors import DeviceRemovedError
@@ -34,9 +34,7 @@ def rotate_tokens(refresh_token: str, device_secret: str | None) -> TokenRespons
     device_secret lets a refusal tell a child's device whether its profile still exists.
     """
     token_hash = hash_token(refresh_token)
-    is_match = or_(
-        Device.refresh_token_hash == token_hash, Device.previous_refresh_token_hash == token_hash
-    )
+    is_match = _match_refresh_token(token_hash)
     device = db.session.scalar(select(Device).where(is_match).with_for_update())
     if device is None:
         if device_secret:
@@ -44,6 +42,14 @@ def rotate_tokens(refresh_token: str, device_secret: str | None) -> TokenRespons
         raise UnauthenticatedError("refresh token is unknown or revoked")
     device.previous_refresh_token_hash = token_hash
     return issue_tokens(device)
+
+
+def sign_out_device(token: str) -> None:
+    """Remove the device whose refresh token or device secret is token, if it still exists."""
+    token_hash = hash_token(token)
+    is_match = or_(_match_refresh_token(token_hash), Device.secret_hash == token_hash)
+    if device := db.session.scalar(select(Device).where(is_match).with_for_update()):
+        remove_device(device)
 
 
 def lock_paired_device(device_secret: str) -> tuple[Device, Child]:
@@ -103,6 +109,12 @@ def remove_managed_device(parent: Parent, device_id: uuid.UUID) -> None:
     if device is None:
         raise NotFoundError(f"device {device_id} does not exist")
     remove_device(device)
+
+
+def _match_refresh_token(token_hash: str) -> ColumnElement[bool]:
+    return or_(
+        Device.refresh_token_hash == token_hash, Device.previous_refresh_token_hash == token_hash
+    )
 
 
 def _select_managed_devices(parent: Parent) -> Select[Device]:

@@ -18,7 +18,7 @@ from pennyglow.api.principal import (
     get_current_family,
     get_current_parent,
 )
-from pennyglow.api.rate_limits import limit_authentication_rate
+from pennyglow.api.rate_limits import limit_authentication_rate, limit_token_rate
 
 blueprint = FeatureBlueprint("pairing", __name__)
 
@@ -64,6 +64,7 @@ def claim_pairing_code(body: PairingClaimRequest) -> PairingClaimResponse:
 
 
 @blueprint.post("/pair/unlock")
+@limit_token_rate
 @blueprint.allow_roles(Role.ANONYMOUS)
 @blueprint.input(UnlockRequest, arg_name="body")
 @blueprint.output(TokenResponse)

@@ -2,7 +2,7 @@ from pennyglow.accounts import devices, service
 from pennyglow.accounts.access import require_password
 from pennyglow.accounts.coparent_routes import blueprint as coparent_blueprint
 from pennyglow.accounts.email_codes import request_email_code
-from pennyglow.accounts.models import Device, EmailCodePurpose
+from pennyglow.accounts.models import EmailCodePurpose
 from pennyglow.accounts.pairing_routes import blueprint as pairing_blueprint
 from pennyglow.accounts.schemas import (
     AccountRequest,
@@ -14,6 +14,7 @@ from pennyglow.accounts.schemas import (
     SessionResponse,
     SignInRequest,
     SignInResponse,
+    SignOutRequest,
     SignUpRequest,
     TokenResponse,
 )
@@ -26,8 +27,7 @@ from pennyglow.api.principal import (
     get_current_parent,
     get_principal,
 )
-from pennyglow.api.rate_limits import limit_authentication_rate
-from pennyglow.database import db
+from pennyglow.api.rate_limits import limit_authentication_rate, limit_token_rate
 from pennyglow.families.schemas import FamilyResponse
 
 blueprint = FeatureBlueprint("accounts", __name__)
@@ -64,6 +64,7 @@ def sign_in_parent(body: SignInRequest) -> SignInResponse:
 
 
 @blueprint.post("/auth/refresh")
+@limit_token_rate
 @blueprint.allow_roles(Role.ANONYMOUS)
 @blueprint.input(RefreshRequest, arg_name="body")
 @blueprint.output(TokenResponse)
@@ -72,11 +73,12 @@ def refresh_tokens(body: RefreshRequest) -> TokenResponse:
 
 
 @blueprint.post("/auth/sign-out")
-@blueprint.allow_roles(*SIGNED_IN_ROLES, when_lapsed=True)
+@limit_token_rate
+@blueprint.allow_roles(Role.ANONYMOUS)
+@blueprint.input(SignOutRequest, arg_name="body")
 @blueprint.output({}, status_code=204)
-def sign_out_device() -> None:
-    if device := db.session.get(Device, get_principal().device_id, with_for_update=True):
-        devices.remove_device(device)
+def sign_out_device(body: SignOutRequest) -> None:
+    devices.sign_out_device(body.token)
 
 
 @blueprint.post("/auth/verify-password")

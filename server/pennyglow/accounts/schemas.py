@@ -78,6 +78,10 @@ class RefreshRequest(RequestSchema):
     device_secret: OpaqueToken | None = None
 
 
+class SignOutRequest(RequestSchema):
+    token: OpaqueToken  # A refresh token or a device secret.
+
+
 class FamilySetupRequest(RequestSchema):
     settings: FamilySettingsRequest
     children: Annotated[list[NewChildRequest], Field(min_length=1, max_length=MAX_CHILD_COUNT)]

@@ -15,6 +15,9 @@ limiter = Limiter(get_remote_address)
 limit_authentication_rate = limiter.limit(lambda: get_service(Settings).authentication_rate_limit)
 """Decorator for routes that check a secret or send mail. Counts per route and client address."""
 
+limit_token_rate = limiter.limit(lambda: get_service(Settings).token_rate_limit)
+"""Decorator for routes that take a device's stored token. Many devices may share one address."""
+
 
 class DeviceRateLimiter:
     """Counts requests and socket frames per clock minute, in this process to save a round trip."""

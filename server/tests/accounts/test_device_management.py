@@ -55,7 +55,7 @@ def test_tablet_handed_to_a_child_gets_no_alert(family, parent, parent_client, c
     parent_client.put("/push-token", json={"token": "phone"})
     tablet_client = ApiClient(parent)
     tablet_client.put("/push-token", json={"token": "tablet"})
-    tablet_client.post("/auth/sign-out")
+    tablet_client.sign_out()
     ApiClient(child)
     sibling = create_child(family, name="Theo")
     record_agreement(sibling)

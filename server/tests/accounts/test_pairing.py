@@ -76,3 +76,9 @@ def test_refresh_reports_a_removed_device(anonymous_client):
     body = {"refreshToken": "revoked", "deviceSecret": "removed"}
 
     assert anonymous_client.post("/auth/refresh", json=body).json["code"] == "device_removed"
+
+
+def test_sign_out_with_the_device_secret_removes_the_device(anonymous_client, device_secret):
+    anonymous_client.post("/auth/sign-out", json={"token": device_secret})
+
+    assert unlock_profile(anonymous_client, device_secret).json["code"] == "device_removed"

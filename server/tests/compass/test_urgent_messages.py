@@ -102,7 +102,7 @@ def test_failed_push_is_retried_without_repeating_the_email(
 
 def test_device_that_signed_out_gets_no_queued_push(chat_client, push_client, push_sender):
     send_message(chat_client, THREAT_TEXT)
-    push_client.post("/auth/sign-out")
+    push_client.sign_out()
 
     run_due_jobs()
 

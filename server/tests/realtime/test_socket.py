@@ -34,7 +34,7 @@ def test_invalid_token_fails_the_handshake(server_address, anonymous_client):
 
 def test_sign_out_closes_the_socket(server_address, parent_client):
     with open_socket(server_address, parent_client) as socket:
-        parent_client.post("/auth/sign-out")
+        parent_client.sign_out()
 
         with pytest.raises(ConnectionClosed):
             receive_event(socket, "pong")

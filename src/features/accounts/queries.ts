@@ -1,11 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
+
+import type { ApiCall, ApiClient } from '@/api/client';
 import { useApiMutation, useApiQuery } from '@/api/hooks';
 import type { Schemas } from '@/api/types';
 import { openPairedProfile } from '@/auth/childAccess';
-import { openParentProfile } from '@/auth/parentAccess';
+import { openParentProfile, signOutParent } from '@/auth/parentAccess';
 import { useProfile, useProfileStore } from '@/auth/profileHooks';
 import { useServices } from '@/services/appServices';
 
 type WithoutDeviceName<Body> = Omit<Body, 'deviceName'>;
+
+/** A request that returns a parent's tokens. It names this device and opens the profile. */
+function useSignInMutation<Body>(
+  sendRequest: (
+    api: ApiClient,
+    body: Body & { deviceName: string },
+  ) => ApiCall<Schemas['SignInResponse']>,
+) {
+  const store = useProfileStore();
+  const { deviceName } = useServices();
+  return useApiMutation(
+    (api, body: Body) => sendRequest(api, { ...body, deviceName }),
+    (response) => openParentProfile(store, response),
+  );
+}
 
 export function useRequestSignUpCode() {
   return useApiMutation((api, email: string) =>
@@ -14,33 +32,21 @@ export function useRequestSignUpCode() {
 }
 
 export function useSignUp() {
-  const store = useProfileStore();
-  const { deviceName } = useServices();
-  return useApiMutation(
-    (api, body: WithoutDeviceName<Schemas['SignUpRequest']>) =>
-      api.POST('/auth/sign-up', { body: { ...body, deviceName } }),
-    (response) => openParentProfile(store, response),
+  return useSignInMutation<WithoutDeviceName<Schemas['SignUpRequest']>>((api, body) =>
+    api.POST('/auth/sign-up', { body }),
   );
 }
 
 export function useSignIn() {
-  const store = useProfileStore();
-  const { deviceName } = useServices();
-  return useApiMutation(
-    (api, body: WithoutDeviceName<Schemas['SignInRequest']>) =>
-      api.POST('/auth/sign-in', { body: { ...body, deviceName } }),
-    (response) => openParentProfile(store, response),
+  return useSignInMutation<WithoutDeviceName<Schemas['SignInRequest']>>((api, body) =>
+    api.POST('/auth/sign-in', { body }),
   );
 }
 
-/** Needs the server, since a device that only forgot its tokens would still receive pushes. */
 export function useSignOut() {
   const store = useProfileStore();
   const profile = useProfile();
-  return useApiMutation(
-    (api) => api.POST('/auth/sign-out'),
-    () => store.removeProfile(profile.id),
-  );
+  return useMutation({ mutationFn: () => signOutParent(store, profile.id) });
 }
 
 export function useRequestConsentCode() {
@@ -72,12 +78,8 @@ export function useRequestPasswordResetCode() {
 }
 
 export function useResetPassword() {
-  const store = useProfileStore();
-  const { deviceName } = useServices();
-  return useApiMutation(
-    (api, body: WithoutDeviceName<Schemas['PasswordResetRequest']>) =>
-      api.POST('/auth/password-reset', { body: { ...body, deviceName } }),
-    (response) => openParentProfile(store, response),
+  return useSignInMutation<WithoutDeviceName<Schemas['PasswordResetRequest']>>((api, body) =>
+    api.POST('/auth/password-reset', { body }),
   );
 }
 
@@ -124,12 +126,8 @@ export function useCancelInvitation() {
 }
 
 export function useAcceptInvitation() {
-  const store = useProfileStore();
-  const { deviceName } = useServices();
-  return useApiMutation(
-    (api, body: WithoutDeviceName<Schemas['SignUpRequest']>) =>
-      api.POST('/auth/accept-invitation', { body: { ...body, deviceName } }),
-    (response) => openParentProfile(store, response),
+  return useSignInMutation<WithoutDeviceName<Schemas['SignUpRequest']>>((api, body) =>
+    api.POST('/auth/accept-invitation', { body }),
   );
 }
 

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import User from 'lucide-react-native/icons/user';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { useIsOnline } from '@/api/network';
 import { useProfile, useProfileStore } from '@/auth/profileHooks';
 import { useFamily, useSession } from '@/auth/session';
 import { NameField } from '@/features/accounts/AccountFields';
@@ -15,13 +16,11 @@ import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
 import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
-import { Button } from '@/ui/Button';
 import { IconCircle } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
 import { Row, RowGroup } from '@/ui/Row';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { ConfirmSheet, Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
 
 export function AccountSection() {
   const navigation = useNavigation();
@@ -86,7 +85,7 @@ function NameSheet({ displayName, onClose }: { displayName: string; onClose: () 
 
 function SignOutSheet({ onClose }: { onClose: () => void }) {
   const signOut = useSignOut();
-  const profileStore = useProfileStore();
+  const isOnline = useIsOnline();
   const { privateKeyId } = useFamily();
   return (
     <ConfirmSheet
@@ -100,18 +99,10 @@ function SignOutSheet({ onClose }: { onClose: () => void }) {
       {privateKeyId && (
         <Notice variant="warning" message={translateMessage('settings.signOut.familyKey')} />
       )}
-      <ErrorNotice error={signOut.error} />
-      {signOut.isError && (
-        <>
-          <Text variant="secondary">{translateMessage('settings.signOut.failureAdvice')}</Text>
-          <Button
-            variant="outline"
-            icon={Lock}
-            label={translateMessage('settings.signOut.lock')}
-            onPress={() => void profileStore.activateProfile(null)}
-          />
-        </>
+      {!isOnline && (
+        <Notice icon={WifiOff} message={translateMessage('settings.signOut.offline')} />
       )}
+      <ErrorNotice error={signOut.error} />
     </ConfirmSheet>
   );
 }

@@ -24,9 +24,8 @@ export const settingsMessages = {
     'This device will stop getting your alerts. Your family’s information stays in your account.',
   'settings.signOut.familyKey':
     'Keep your Private Mode recovery code. You may need it when you sign in again.',
-  'settings.signOut.failureAdvice':
-    'You’re still signed in. Until you’re back online, you can lock your side behind your password.',
-  'settings.signOut.lock': 'Lock my side for now',
+  'settings.signOut.offline':
+    'You’re offline, so this device may still get alerts until Pennyglow is next opened online.',
   'settings.signOut.confirm': 'Sign out of this device',
 
   'settings.childProfile': 'Profile',
