@@ -114,7 +114,7 @@ test('a child works through the day', async ({ openChildDevice }) => {
   const page = await openChildDevice(family);
   await getChoreRow(page, 'Read for 20 minutes').scrollIntoViewIfNeeded();
   await captureScreen(page, 'chores/today');
-  await getButton(page, '1 earlier chore is waiting').scrollIntoViewIfNeeded();
+  await getButton(page, '1 earlier chore is being checked').scrollIntoViewIfNeeded();
   await captureScreen(page, 'chores/today-end');
   await captureDetail(page, 'Feed Biscuit', 'open');
   await captureDetail(page, 'Make your bed', 'pending');

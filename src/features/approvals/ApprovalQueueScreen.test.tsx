@@ -84,7 +84,7 @@ test('Approve all leaves out completions with a photo', async () => {
     'POST /completions/approve': { approvedCount: 2 },
   });
 
-  await pressButton('Approve all 2 chores');
+  await pressButton('Approve 2 without photos');
 
   await screen.findByText('2 chores approved');
   expect(requests.at(-1).body).toEqual({ completionIds: ['bed', 'pet'] });

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
+import { useFamily } from '@/auth/session';
 import { BusinessApprovalCard } from '@/features/business/BusinessApprovalCard';
 import { PhotoApprovalCard } from '@/features/memories/PhotoApprovalCard';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
@@ -48,7 +49,8 @@ export function ApprovalQueueScreen() {
 }
 
 function ApprovalList({ queue }: { queue: Queue }) {
-  const restriction = useWriteRestriction();
+  const { isLapsed } = useFamily();
+  const isRestricted = useWriteRestriction() !== null;
   const cards = listCards(queue);
   return (
     <FlashList
@@ -59,9 +61,11 @@ function ApprovalList({ queue }: { queue: Queue }) {
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => <View className="pb-3">{item}</View>}
       ListHeaderComponent={
-        restriction && cards.length > 0 ? (
+        isRestricted && cards.length > 0 ? (
           <View className="pb-3">
-            <Notice message={restriction} />
+            <Notice
+              message={translateMessage(isLapsed ? 'approvals.lapsed' : 'approvals.offline')}
+            />
           </View>
         ) : (
           <ApproveAllButton completions={queue.completions} />

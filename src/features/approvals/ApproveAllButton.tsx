@@ -5,7 +5,6 @@ import type { Schemas } from '@/api/types';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
-import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 
 import { useApproveCompletions } from './queries';
@@ -33,16 +32,18 @@ export function ApproveAllButton({
         variant="outline"
         size="medium"
         icon={CheckCheck}
-        label={translateMessage('approvals.approveAll', { count: completionIds.length })}
+        label={getButtonLabel(completionIds.length, completions.length)}
         isLoading={approval.isPending}
         onPress={approveCompletions}
       />
-      {completionIds.length < completions.length && (
-        <Text variant="secondary" className="text-center">
-          {translateMessage('approvals.approveAllHint')}
-        </Text>
-      )}
       <ErrorNotice error={approval.error} />
     </View>
   );
+}
+
+function getButtonLabel(count: number, totalCount: number): string {
+  if (count < totalCount) return translateMessage('approvals.approveWithoutPhoto', { count });
+  return count === 2
+    ? translateMessage('approvals.approveBoth')
+    : translateMessage('approvals.approveAll', { count });
 }

@@ -7,30 +7,34 @@ import { ApprovalCard } from '@/features/shared/ApprovalCard';
 import { formatRelativeDate, formatTime } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { TokenCount } from '@/ui/Badge';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import { useDecideCompletion } from './queries';
 
 export function ChoreApprovalCard({ completion }: { completion: Schemas['CompletionResponse'] }) {
-  const { id, title, date, photoId } = completion;
+  const { id, title, date, tokens, photoId } = completion;
   const { timeZone } = useFamily();
   const today = useToday();
   const approval = useDecideCompletion(id, 'approve');
   const rejection = useDecideCompletion(id, 'reject');
+  const isCompact = useIsLayoutCompact();
+  const detail =
+    date === today
+      ? translateMessage('approvals.todayAt', { time: formatTime(completion.createdAt, timeZone) })
+      : formatRelativeDate(date, today);
   return (
     <ApprovalCard
       childId={completion.childId}
       title={title}
       detail={
-        date === today
-          ? translateMessage('approvals.todayAt', {
-              time: formatTime(completion.createdAt, timeZone),
-            })
-          : formatRelativeDate(date, today)
+        isCompact ? translateMessage('approvals.tokenDetail', { detail, count: tokens }) : detail
       }
       trailing={
-        <View className="rounded-full bg-tint-yellow px-3 py-1.5">
-          <TokenCount count={completion.tokens} />
-        </View>
+        !isCompact && (
+          <View className="rounded-full bg-tint-yellow px-3 py-1.5">
+            <TokenCount count={tokens} />
+          </View>
+        )
       }
       rejectionHint={translateMessage(
         photoId ? 'approvals.photoRejectionHint' : 'approvals.rejectionHint',

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useSession, useToday } from '@/auth/session';
-import { getChildName } from '@/features/chores/choreText';
+import { getChildName } from '@/features/shared/children';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { PagedList } from '@/features/shared/PagedList';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
@@ -16,12 +16,12 @@ import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { EmptyState, IconTiles } from '@/ui/EmptyState';
 import { IconCircle } from '@/ui/Icon';
-import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
+import { RowSkeleton } from '@/ui/RowSkeleton';
 import { Screen } from '@/ui/Screen';
-import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import { useRecentDecisions, useUndoDecision } from './queries';
 
@@ -29,16 +29,14 @@ type Decision = Schemas['CompletionResponse'];
 
 export function RecentDecisionsScreen() {
   const decisionsQuery = useRecentDecisions();
-  const restriction = useWriteRestriction();
   return (
     <Screen title={translateMessage('approvals.recentTitle')} isScrollable={false}>
-      <QueryBoundary query={decisionsQuery} hasGutter fallback={<Skeleton heights={[360]} />}>
+      <QueryBoundary query={decisionsQuery} hasGutter fallback={<RowSkeleton rowCount={5} />}>
         {({ pages }) => (
           <PagedList
             query={decisionsQuery}
             items={pages.flatMap((page) => page.decisions)}
             renderItem={(decision) => <DecisionRow key={decision.id} decision={decision} />}
-            header={restriction && <Notice message={restriction} />}
             emptyState={
               <EmptyState
                 tint="surface"
@@ -57,6 +55,7 @@ export function RecentDecisionsScreen() {
 function DecisionRow({ decision }: { decision: Decision }) {
   const undo = useUndoDecision();
   const isRestricted = useWriteRestriction() !== null;
+  const isCompact = useIsLayoutCompact();
   const undoButton = (
     <Button
       variant="link"
@@ -75,13 +74,14 @@ function DecisionRow({ decision }: { decision: Decision }) {
     <View className="gap-2" testID="decision-row">
       <Row
         title={decision.title}
-        subtitle={<DecisionFacts decision={decision} />}
+        subtitle={<DecisionDetails decision={decision} />}
         leading={
-          decision.state === 'approved' ? (
+          !isCompact &&
+          (decision.state === 'approved' ? (
             <IconCircle icon={Check} tint="green" color="success" size={36} />
           ) : (
             <IconCircle icon={X} tint="orange" color="danger" size={36} />
-          )
+          ))
         }
         trailing={
           decision.canUndo
@@ -94,7 +94,7 @@ function DecisionRow({ decision }: { decision: Decision }) {
   );
 }
 
-function DecisionFacts({ decision }: { decision: Decision }) {
+function DecisionDetails({ decision }: { decision: Decision }) {
   const { family, parents } = useSession();
   const { note, tokens } = decision;
   const name =

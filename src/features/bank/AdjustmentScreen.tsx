@@ -3,16 +3,15 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Controller, useForm } from 'react-hook-form';
 
 import { fieldLimits } from '@/api/fieldLimits';
-import { useFamily } from '@/auth/session';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
-import { AmountField, FormField } from '@/features/shared/FormField';
+import { FormField } from '@/features/shared/FormField';
 import { createTextRule } from '@/features/shared/formRules';
 import { translateMessage } from '@/i18n/translate';
 import { ChipGroup } from '@/ui/Chip';
 
-import { AccountField } from './AccountField';
+import { AccountField, TransactionAmountField } from './MoneyFormFields';
 import { MoneyFormScreen } from './MoneyFormScreen';
-import { type Account, useRecordAdjustment } from './queries';
+import { type Account, useRecordTransaction } from './queries';
 
 const SIGN_OPTIONS = [
   { value: 1, icon: Plus, label: translateMessage('bank.adjustment.add') },
@@ -21,8 +20,7 @@ const SIGN_OPTIONS = [
 
 export function AdjustmentScreen({ route }: ScreenProps<'Adjustment'>) {
   const { childId } = route.params;
-  const family = useFamily();
-  const recordAdjustment = useRecordAdjustment(childId);
+  const recordAdjustment = useRecordTransaction(childId, 'adjustments');
   const form = useForm({
     defaultValues: { account: 'everyday' as Account, sign: 1, amount: '', note: '' },
   });
@@ -39,12 +37,7 @@ export function AdjustmentScreen({ route }: ScreenProps<'Adjustment'>) {
     >
       {(bank) => (
         <>
-          <AccountField
-            control={form.control}
-            name="account"
-            label={translateMessage('bank.adjustment.account')}
-            balances={bank}
-          />
+          <AccountField label={translateMessage('bank.adjustment.account')} balances={bank} />
           <Controller
             control={form.control}
             name="sign"
@@ -57,13 +50,7 @@ export function AdjustmentScreen({ route }: ScreenProps<'Adjustment'>) {
               />
             )}
           />
-          <AmountField
-            control={form.control}
-            name="amount"
-            currency={family}
-            label={translateMessage('bank.field.amount')}
-            hint={translateMessage('bank.adjustment.hint')}
-          />
+          <TransactionAmountField hint={translateMessage('bank.adjustment.hint')} />
           <FormField
             control={form.control}
             name="note"

@@ -29,7 +29,12 @@ export function BalanceCards({ balances }: { balances: Record<Account, number> }
     <View className={`gap-3 ${isStacked ? 'flex-col' : 'flex-row'}`}>
       {ACCOUNTS.map((account) => (
         <View key={account} className={isStacked ? '' : 'flex-1'}>
-          <BalanceCard account={account} balance={balances[account]} variant={variant} />
+          <BalanceCard
+            account={account}
+            balance={balances[account]}
+            variant={variant}
+            isHorizontal={isStacked}
+          />
         </View>
       ))}
     </View>
@@ -40,14 +45,19 @@ interface BalanceCardProps {
   account: Account;
   balance: number;
   variant: AmountVariant;
+  isHorizontal: boolean;
 }
 
-function BalanceCard({ account, balance, variant }: BalanceCardProps) {
+function BalanceCard({ account, balance, variant, isHorizontal }: BalanceCardProps) {
   const { icon, tint } = ACCOUNT_APPEARANCES[account];
   return (
-    <Card tint={tint} testID={`balance-${account}`}>
+    <Card
+      tint={tint}
+      testID={`balance-${account}`}
+      className={isHorizontal ? 'flex-row items-center' : ''}
+    >
       <Icon icon={icon} size={26} />
-      <View accessible>
+      <View accessible className="shrink">
         <Text variant="secondary">{translateMessage(`common.${account}`)}</Text>
         <Text variant={variant}>{formatAmount(useCountUp(balance), useFamily())}</Text>
       </View>

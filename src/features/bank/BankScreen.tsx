@@ -13,7 +13,7 @@ import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Skeleton } from '@/ui/Skeleton';
-import { useIsTextLarge } from '@/ui/useIsTextLarge';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import { BalanceCards } from './BalanceCards';
 import { BankActions } from './BankActions';
@@ -22,20 +22,22 @@ import { useBank } from './queries';
 import { SavingsChart } from './SavingsChart';
 import { TransactionRow } from './TransactionRow';
 
+const MAX_PINNED_AMOUNT_LENGTH = 7;
+
 /** One child's bank, as that child or a parent sees it. */
 export function BankScreen({ childId, title }: { childId: string; title: string }) {
   const { role } = useProfile();
-  const isTextLarge = useIsTextLarge();
-  const isBadgePinned = role === 'child' && !isTextLarge;
+  const family = useFamily();
+  const isCompact = useIsLayoutCompact();
   const bankQuery = useBank(childId);
-  const lifetimeBadge = bankQuery.data && <LifetimeBadge amount={bankQuery.data.lifetimeEarned} />;
+  const amount = formatAmount(bankQuery.data?.lifetimeEarned ?? 0, family);
+  const isBadgePinned = role === 'child' && !isCompact && amount.length <= MAX_PINNED_AMOUNT_LENGTH;
+  const lifetimeBadge = bankQuery.data && (
+    <Badge icon={Sparkles} label={translateMessage('bank.lifetime', { amount })} />
+  );
 
   return (
-    <Screen
-      title={title}
-      isScrollable={false}
-      headerAction={isBadgePinned && <View className="max-w-[55%]">{lifetimeBadge}</View>}
-    >
+    <Screen title={title} isScrollable={false} headerAction={isBadgePinned && lifetimeBadge}>
       <QueryBoundary
         hasGutter
         query={bankQuery}
@@ -50,7 +52,9 @@ export function BankScreen({ childId, title }: { childId: string; title: string 
               <>
                 {!isBadgePinned && <View className="flex-row">{lifetimeBadge}</View>}
                 <BalanceCards balances={bank} />
-                <BankActions childId={childId} />
+                {(role === 'parent' || bank.everyday + bank.savings > 0) && (
+                  <BankActions childId={childId} />
+                )}
                 <GoalsSection childId={childId} goals={bank.goals} />
                 <SavingsChart points={bank.savingsHistory} />
                 <SectionHeader title={translateMessage('bank.history')} />
@@ -68,9 +72,4 @@ export function BankScreen({ childId, title }: { childId: string; title: string 
       </QueryBoundary>
     </Screen>
   );
-}
-
-function LifetimeBadge({ amount }: { amount: number }) {
-  const label = translateMessage('bank.lifetime', { amount: formatAmount(amount, useFamily()) });
-  return <Badge icon={Sparkles} label={label} />;
 }

@@ -1,8 +1,8 @@
+import { useChildName } from '@/features/shared/children';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { translateMessage } from '@/i18n/translate';
 
 import { BankScreen } from './BankScreen';
-import { useChildName } from './useChildName';
 
 export function ChildBankScreen({ route }: ScreenProps<'ChildBank'>) {
   const { childId } = route.params;

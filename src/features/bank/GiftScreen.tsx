@@ -1,20 +1,18 @@
 import { useForm } from 'react-hook-form';
 
 import { fieldLimits } from '@/api/fieldLimits';
-import { useFamily } from '@/auth/session';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
-import { AmountField, FormField } from '@/features/shared/FormField';
+import { FormField } from '@/features/shared/FormField';
 import { createTextRule } from '@/features/shared/formRules';
 import { translateMessage } from '@/i18n/translate';
 
-import { AccountField } from './AccountField';
+import { AccountField, TransactionAmountField } from './MoneyFormFields';
 import { MoneyFormScreen } from './MoneyFormScreen';
-import { type Account, useRecordGift } from './queries';
+import { type Account, useRecordTransaction } from './queries';
 
 export function GiftScreen({ route }: ScreenProps<'Gift'>) {
   const { childId } = route.params;
-  const family = useFamily();
-  const recordGift = useRecordGift(childId);
+  const recordGift = useRecordTransaction(childId, 'gifts');
   const form = useForm({
     defaultValues: { account: 'everyday' as Account, amount: '', sender: '' },
   });
@@ -29,13 +27,7 @@ export function GiftScreen({ route }: ScreenProps<'Gift'>) {
     >
       {(bank) => (
         <>
-          <AmountField
-            control={form.control}
-            name="amount"
-            currency={family}
-            label={translateMessage('bank.field.amount')}
-            hint={translateMessage('bank.gift.hint')}
-          />
+          <TransactionAmountField autoFocus hint={translateMessage('bank.gift.hint')} />
           <FormField
             control={form.control}
             name="sender"
@@ -44,12 +36,7 @@ export function GiftScreen({ route }: ScreenProps<'Gift'>) {
             autoCapitalize="words"
             rule={createTextRule(fieldLimits.GiftRequest.sender)}
           />
-          <AccountField
-            control={form.control}
-            name="account"
-            label={translateMessage('bank.field.toAccount')}
-            balances={bank}
-          />
+          <AccountField label={translateMessage('bank.field.toAccount')} balances={bank} />
         </>
       )}
     </MoneyFormScreen>

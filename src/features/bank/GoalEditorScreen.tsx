@@ -1,23 +1,23 @@
-import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { fieldLimits } from '@/api/fieldLimits';
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
+import { DeleteButton } from '@/features/shared/DeleteButton';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
-import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { AmountField, FormField } from '@/features/shared/FormField';
 import { createTextRule, readAmount } from '@/features/shared/formRules';
+import { SubmitButton } from '@/features/shared/SubmitButton';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
-import { useWriteRestriction, WriteButton } from '@/features/shared/WriteButton';
+import { useWriteRestriction } from '@/features/shared/WriteButton';
 import { formatAmountInput } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
+import { IconPicker } from '@/ui/IconPicker';
 import { Screen } from '@/ui/Screen';
-import { ConfirmSheet } from '@/ui/Sheet';
 
-import { GoalIconPicker } from './GoalIconPicker';
+import { GOAL_APPEARANCES, TRANSACTION_APPEARANCES } from './appearance';
 import { useDeleteGoal, useSaveGoal } from './queries';
 
 export function GoalEditorScreen({ navigation, route }: ScreenProps<'GoalEditor'>) {
@@ -27,7 +27,7 @@ export function GoalEditorScreen({ navigation, route }: ScreenProps<'GoalEditor'
   const isRestricted = useWriteRestriction() !== null;
   const saveGoal = useSaveGoal(childId, goal?.id);
   const deleteGoal = useDeleteGoal();
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const isDeleting = deleteGoal.isPending || deleteGoal.isSuccess;
   const form = useForm({
     defaultValues: {
       name: goal?.name ?? '',
@@ -43,16 +43,18 @@ export function GoalEditorScreen({ navigation, route }: ScreenProps<'GoalEditor'
   return (
     <Screen
       title={translateMessage(goal ? 'goals.edit' : 'goals.new')}
-      footer={
-        <>
-          <ErrorNotice error={submission.error} />
-          <WriteButton
-            label={translateMessage('goals.save')}
-            isLoading={submission.isSubmitting}
-            onPress={submission.submitForm}
+      headerAction={
+        goal && (
+          <DeleteButton
+            label={translateMessage('goals.delete')}
+            confirmationTitle={translateMessage('goals.delete.title', { name: goal.name })}
+            confirmationMessage={translateMessage('goals.delete.message')}
+            recordId={goal.id}
+            deletion={deleteGoal}
           />
-        </>
+        )
       }
+      footer={<SubmitButton label={translateMessage('goals.save')} submission={submission} />}
     >
       <FormField
         control={form.control}
@@ -70,39 +72,27 @@ export function GoalEditorScreen({ navigation, route }: ScreenProps<'GoalEditor'
       <Controller
         control={form.control}
         name="icon"
-        render={({ field }) => <GoalIconPicker value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <IconPicker
+            label={translateMessage('goals.icon')}
+            appearances={GOAL_APPEARANCES}
+            getOptionLabel={(name) => translateMessage(`goals.icon.${name}`)}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
       {goal && (
-        <>
-          <Button
-            variant="outline"
-            size="medium"
-            label={translateMessage(`goals.purchase.${role}`)}
-            disabled={isRestricted}
-            onPress={() => navigation.replace('GoalPurchase', { childId, goal })}
-          />
-          <Button
-            variant="dangerLink"
-            size="medium"
-            label={translateMessage('goals.delete')}
-            disabled={isRestricted}
-            onPress={() => setIsConfirmingDeletion(true)}
-          />
-        </>
+        <Button
+          variant="outline"
+          size="medium"
+          icon={TRANSACTION_APPEARANCES.spend.icon}
+          label={translateMessage(`goals.purchase.${role}`)}
+          disabled={isRestricted}
+          onPress={() => navigation.replace('GoalPurchase', { childId, goal })}
+        />
       )}
-      {goal && isConfirmingDeletion && (
-        <ConfirmSheet
-          title={translateMessage('goals.delete.title', { name: goal.name })}
-          message={translateMessage('goals.delete.message')}
-          confirmLabel={translateMessage('common.delete')}
-          isLoading={deleteGoal.isPending}
-          onConfirm={() => deleteGoal.mutate(goal.id, { onSuccess: () => navigation.goBack() })}
-          onClose={() => setIsConfirmingDeletion(false)}
-        >
-          <ErrorNotice error={deleteGoal.error} />
-        </ConfirmSheet>
-      )}
-      <DiscardGuard hasUnsavedChanges={submission.hasUnsavedChanges && !isConfirmingDeletion} />
+      <DiscardGuard hasUnsavedChanges={submission.hasUnsavedChanges && !isDeleting} />
     </Screen>
   );
 }

@@ -7,13 +7,17 @@ import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { useWriteRestriction } from '@/features/shared/WriteButton';
-import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Button, IconButton } from '@/ui/Button';
+import { IconCircle } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
 import { Row, RowGroup } from '@/ui/Row';
+import { RowSkeleton } from '@/ui/RowSkeleton';
 import { Screen } from '@/ui/Screen';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
+import { GOAL_APPEARANCES } from './appearance';
+import { formatGoalProgress } from './goalText';
 import { type Goal, useBank, useMoveGoal } from './queries';
 
 export function GoalOrderScreen({ navigation, route }: ScreenProps<'GoalOrder'>) {
@@ -21,29 +25,28 @@ export function GoalOrderScreen({ navigation, route }: ScreenProps<'GoalOrder'>)
   const bankQuery = useBank(route.params.childId);
   const moveGoal = useMoveGoal();
   const restriction = useWriteRestriction();
+  const isCompact = useIsLayoutCompact();
   const isDisabled = moveGoal.isPending || restriction !== null;
 
-  const renderGoal = ({ id, name, saved, target }: Goal, index: number, goals: Goal[]) => (
+  const renderGoal = (goal: Goal, index: number, goals: Goal[]) => (
     <Row
-      key={id}
-      title={name}
-      subtitle={translateMessage('goals.savedOfTarget', {
-        saved: formatAmount(saved, family),
-        target: formatAmount(target, family),
-      })}
+      key={goal.id}
+      leading={!isCompact && <IconCircle {...GOAL_APPEARANCES[goal.icon]} />}
+      title={goal.name}
+      subtitle={formatGoalProgress(goal, family)}
       trailing={
         <View className="flex-row">
           <IconButton
             icon={ArrowUp}
-            label={translateMessage('goals.moveUp', { name })}
+            label={translateMessage('goals.moveUp', { name: goal.name })}
             disabled={isDisabled || index === 0}
-            onPress={() => moveGoal.mutate({ goalId: id, index: index - 1 })}
+            onPress={() => moveGoal.mutate({ goalId: goal.id, index: index - 1 })}
           />
           <IconButton
             icon={ArrowDown}
-            label={translateMessage('goals.moveDown', { name })}
+            label={translateMessage('goals.moveDown', { name: goal.name })}
             disabled={isDisabled || index === goals.length - 1}
-            onPress={() => moveGoal.mutate({ goalId: id, index: index + 1 })}
+            onPress={() => moveGoal.mutate({ goalId: goal.id, index: index + 1 })}
           />
         </View>
       }
@@ -61,7 +64,7 @@ export function GoalOrderScreen({ navigation, route }: ScreenProps<'GoalOrder'>)
       }
     >
       <Notice message={restriction ?? translateMessage('goals.order.hint')} />
-      <QueryBoundary query={bankQuery}>
+      <QueryBoundary query={bankQuery} fallback={<RowSkeleton rowCount={2} />}>
         {({ goals }) => <RowGroup>{goals.map(renderGoal)}</RowGroup>}
       </QueryBoundary>
     </Screen>

@@ -3,13 +3,13 @@ import { useForm } from 'react-hook-form';
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
-import { AmountField } from '@/features/shared/FormField';
 import { formatAmount, formatAmountInput } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconCircle } from '@/ui/Icon';
 
 import { GOAL_APPEARANCES } from './appearance';
+import { TransactionAmountField } from './MoneyFormFields';
 import { MoneyFormScreen } from './MoneyFormScreen';
 import { usePurchaseGoal } from './queries';
 
@@ -37,10 +37,7 @@ export function GoalPurchaseScreen({ route }: ScreenProps<'GoalPurchase'>) {
             title={goal.name}
             message={translateMessage('goals.purchase.message')}
           />
-          <AmountField
-            control={form.control}
-            name="amount"
-            currency={family}
+          <TransactionAmountField
             label={translateMessage('goals.purchase.amount')}
             hint={translateMessage('bank.source.savings', {
               amount: formatAmount(bank.savings, family),

@@ -24,6 +24,7 @@ interface GoalsSectionProps {
 export function GoalsSection({ childId, goals, kind = 'personal' }: GoalsSectionProps) {
   const navigation = useNavigation();
   const isRestricted = useWriteRestriction() !== null;
+  const openNewGoal = () => navigation.navigate('GoalEditor', { childId, kind });
   return (
     <View className="gap-2">
       <SectionHeader
@@ -44,7 +45,7 @@ export function GoalsSection({ childId, goals, kind = 'personal' }: GoalsSection
               size="medium"
               label={translateMessage('goals.new')}
               disabled={isRestricted}
-              onPress={() => navigation.navigate('GoalEditor', { childId, kind })}
+              onPress={openNewGoal}
             />
           </View>
         }
@@ -69,6 +70,7 @@ export function GoalsSection({ childId, goals, kind = 'personal' }: GoalsSection
               }
               title={translateMessage('goals.empty.title')}
               subtitle={translateMessage(`goals.empty.${kind}`)}
+              onPress={isRestricted ? undefined : openNewGoal}
             />
           </Card>
         )}

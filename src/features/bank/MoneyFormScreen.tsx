@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { FieldPath, UseFormReturn } from 'react-hook-form';
+import { type FieldPath, FormProvider, type UseFormReturn } from 'react-hook-form';
 
 import { hasErrorCode } from '@/api/errors';
+import { useRecordId } from '@/api/hooks';
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
+import { useChildName } from '@/features/shared/children';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
-import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { readAmount } from '@/features/shared/formRules';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
+import { SubmitButton } from '@/features/shared/SubmitButton';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
-import { WriteButton } from '@/features/shared/WriteButton';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Screen } from '@/ui/Screen';
@@ -18,7 +19,6 @@ import { Skeleton } from '@/ui/Skeleton';
 import { showToast } from '@/ui/Toast';
 
 import { type Account, type BankSummary, type Transaction, useBank } from './queries';
-import { useChildName } from './useChildName';
 
 const BALANCE_MESSAGE_KEYS = {
   child: 'bank.insufficientBalance',
@@ -30,8 +30,10 @@ interface MoneyFormScreenProps<Values extends { amount: string }> {
   title: string;
   submitLabel: string;
   form: UseFormReturn<Values>;
-  /** Receives the form's values with `amount` in minor units. */
-  onSubmit: (values: Omit<Values, 'amount'> & { amount: number }) => Promise<Transaction>;
+  /** Receives the form's values with `amount` in minor units and an `id` that retries share. */
+  onSubmit: (
+    values: Omit<Values, 'amount'> & { id: string; amount: number },
+  ) => Promise<Transaction>;
   children: (bank: BankSummary) => ReactNode;
 }
 
@@ -49,10 +51,12 @@ export function MoneyFormScreen<Values extends { amount: string }>({
   const { role } = useProfile();
   const childName = useChildName(childId);
   const bankQuery = useBank(childId);
+  const id = useRecordId();
 
   const submission = useFormSubmission(form, async (values) => {
     try {
-      const transaction = await onSubmit({ ...values, amount: readAmount(values.amount, family) });
+      const amount = readAmount(values.amount, family);
+      const transaction = await onSubmit({ ...values, id, amount });
       showToast(
         translateMessage(transaction.amount > 0 ? 'bank.credited' : 'bank.debited', {
           amount: formatAmount(Math.abs(transaction.amount), family),
@@ -74,22 +78,13 @@ export function MoneyFormScreen<Values extends { amount: string }>({
     <Screen
       title={title}
       overline={role === 'parent' ? childName : undefined}
-      footer={
-        bankQuery.data && (
-          <>
-            <ErrorNotice error={submission.error} />
-            <WriteButton
-              label={submitLabel}
-              isLoading={submission.isSubmitting}
-              onPress={submission.submitForm}
-            />
-          </>
-        )
-      }
+      footer={bankQuery.data && <SubmitButton label={submitLabel} submission={submission} />}
     >
-      <QueryBoundary query={bankQuery} fallback={<Skeleton heights={[110, 80, 80]} />}>
-        {children}
-      </QueryBoundary>
+      <FormProvider {...form}>
+        <QueryBoundary query={bankQuery} fallback={<Skeleton heights={[110, 80, 80]} />}>
+          {children}
+        </QueryBoundary>
+      </FormProvider>
       <DiscardGuard hasUnsavedChanges={submission.hasUnsavedChanges} />
     </Screen>
   );

@@ -4,20 +4,20 @@ import { fieldLimits } from '@/api/fieldLimits';
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
-import { AmountField, FormField } from '@/features/shared/FormField';
+import { FormField } from '@/features/shared/FormField';
 import { createTextRule } from '@/features/shared/formRules';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 
-import { AccountField } from './AccountField';
+import { AccountField, TransactionAmountField } from './MoneyFormFields';
 import { MoneyFormScreen } from './MoneyFormScreen';
-import { type Account, useRecordSpend } from './queries';
+import { type Account, useRecordTransaction } from './queries';
 
 export function SpendScreen({ route }: ScreenProps<'Spend'>) {
   const { childId } = route.params;
   const family = useFamily();
   const { role } = useProfile();
-  const recordSpend = useRecordSpend(childId);
+  const recordSpend = useRecordTransaction(childId, 'spends');
   const form = useForm({ defaultValues: { account: 'everyday' as Account, amount: '', note: '' } });
 
   return (
@@ -30,11 +30,8 @@ export function SpendScreen({ route }: ScreenProps<'Spend'>) {
     >
       {(bank) => (
         <>
-          <AmountField
-            control={form.control}
-            name="amount"
-            currency={family}
-            label={translateMessage('bank.field.amount')}
+          <TransactionAmountField
+            autoFocus
             hint={
               role === 'child'
                 ? translateMessage('bank.source.everyday', {
@@ -51,12 +48,7 @@ export function SpendScreen({ route }: ScreenProps<'Spend'>) {
             rule={createTextRule(fieldLimits.SpendRequest.note)}
           />
           {role === 'parent' && (
-            <AccountField
-              control={form.control}
-              name="account"
-              label={translateMessage('bank.field.fromAccount')}
-              balances={bank}
-            />
+            <AccountField label={translateMessage('bank.field.fromAccount')} balances={bank} />
           )}
         </>
       )}

@@ -2,20 +2,22 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { useFamily } from '@/auth/session';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
-import { AmountField } from '@/features/shared/FormField';
 import { formatAmount, formatAmountInput, MAX_AMOUNT } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 
-import { AccountField } from './AccountField';
+import { AccountField, TransactionAmountField } from './MoneyFormFields';
 import { MoneyFormScreen } from './MoneyFormScreen';
-import { type Account, useRecordTransfer } from './queries';
+import { type Account, useBank, useRecordTransaction } from './queries';
 
 export function TransferScreen({ route }: ScreenProps<'Transfer'>) {
   const { childId } = route.params;
   const family = useFamily();
-  const recordTransfer = useRecordTransfer(childId);
-  const form = useForm({ defaultValues: { toAccount: 'savings' as Account, amount: '' } });
+  const recordTransfer = useRecordTransaction(childId, 'transfers');
+  const balances = useBank(childId).data;
+  const isOnlySavingsFunded = balances?.everyday === 0 && balances.savings > 0;
+  const defaultAccount = isOnlySavingsFunded ? 'everyday' : 'savings';
+  const form = useForm({ defaultValues: { toAccount: defaultAccount as Account, amount: '' } });
   const toAccount = useWatch({ control: form.control, name: 'toAccount' });
   const fromAccount = toAccount === 'savings' ? 'everyday' : 'savings';
 
@@ -30,16 +32,11 @@ export function TransferScreen({ route }: ScreenProps<'Transfer'>) {
       {(bank) => (
         <>
           <AccountField
-            control={form.control}
             name="toAccount"
             label={translateMessage('bank.field.toAccount')}
             balances={bank}
           />
-          <AmountField
-            control={form.control}
-            name="amount"
-            currency={family}
-            label={translateMessage('bank.field.amount')}
+          <TransactionAmountField
             hint={translateMessage(`bank.source.${fromAccount}`, {
               amount: formatAmount(bank[fromAccount], family),
             })}

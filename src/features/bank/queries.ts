@@ -6,7 +6,12 @@ export type BankSummary = Schemas['BankSummary'];
 export type Goal = Schemas['GoalResponse'];
 export type Transaction = Schemas['TransactionResponse'];
 
-type Fields<Name extends keyof Schemas> = Omit<Schemas[Name], 'id'>;
+interface TransactionRequests {
+  adjustments: Schemas['AdjustmentRequest'];
+  gifts: Schemas['GiftRequest'];
+  spends: Schemas['SpendRequest'];
+  transfers: Schemas['TransferRequest'];
+}
 
 const createChildParams = (childId: string) => ({ path: { child_id: childId } });
 const createGoalParams = (goalId: string) => ({ path: { goal_id: goalId } });
@@ -26,50 +31,20 @@ export function useBank(childId: string) {
   return { ...query, data: summary ? { ...summary, transactions } : undefined };
 }
 
-export function useRecordTransfer(childId: string) {
-  const id = useRecordId();
-  return useApiMutation((api, fields: Fields<'TransferRequest'>) =>
-    api.POST('/children/{child_id}/transfers', {
-      params: createChildParams(childId),
-      body: { id, ...fields },
-    }),
-  );
-}
-
-export function useRecordSpend(childId: string) {
-  const id = useRecordId();
-  return useApiMutation((api, fields: Fields<'SpendRequest'>) =>
-    api.POST('/children/{child_id}/spends', {
-      params: createChildParams(childId),
-      body: { id, ...fields },
-    }),
-  );
-}
-
-export function useRecordGift(childId: string) {
-  const id = useRecordId();
-  return useApiMutation((api, fields: Fields<'GiftRequest'>) =>
-    api.POST('/children/{child_id}/gifts', {
-      params: createChildParams(childId),
-      body: { id, ...fields },
-    }),
-  );
-}
-
-export function useRecordAdjustment(childId: string) {
-  const id = useRecordId();
-  return useApiMutation((api, fields: Fields<'AdjustmentRequest'>) =>
-    api.POST('/children/{child_id}/adjustments', {
-      params: createChildParams(childId),
-      body: { id, ...fields },
-    }),
+export function useRecordTransaction<Resource extends keyof TransactionRequests>(
+  childId: string,
+  resource: Resource,
+) {
+  const path: `/children/{child_id}/${keyof TransactionRequests}` = `/children/{child_id}/${resource}`;
+  return useApiMutation((api, body: TransactionRequests[Resource]) =>
+    api.POST(path, { params: createChildParams(childId), body }),
   );
 }
 
 /** Updates the goal `goalId`, or creates a goal if it is undefined. */
 export function useSaveGoal(childId: string, goalId: string | undefined) {
   const id = useRecordId();
-  return useApiMutation((api, { kind, ...fields }: Fields<'NewGoalRequest'>) =>
+  return useApiMutation((api, { kind, ...fields }: Omit<Schemas['NewGoalRequest'], 'id'>) =>
     goalId
       ? api.PUT('/goals/{goal_id}', { params: createGoalParams(goalId), body: fields })
       : api.POST('/children/{child_id}/goals', {
@@ -92,11 +67,7 @@ export function useDeleteGoal() {
 }
 
 export function usePurchaseGoal(goalId: string) {
-  const id = useRecordId();
-  return useApiMutation((api, fields: Fields<'GoalPurchaseRequest'>) =>
-    api.POST('/goals/{goal_id}/purchase', {
-      params: createGoalParams(goalId),
-      body: { id, ...fields },
-    }),
+  return useApiMutation((api, body: Schemas['GoalPurchaseRequest']) =>
+    api.POST('/goals/{goal_id}/purchase', { params: createGoalParams(goalId), body }),
   );
 }

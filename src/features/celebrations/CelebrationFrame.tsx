@@ -58,7 +58,8 @@ export function CelebrationFrame({
 }: CelebrationFrameProps) {
   const insets = useSafeAreaInsets();
   const themeName = useThemeName();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < SHORT_WINDOW_HEIGHT;
   const Scene = SCENES[kind];
   useCelebrationFeedback(kind);
   useEffect(() => {

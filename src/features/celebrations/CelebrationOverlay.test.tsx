@@ -7,7 +7,7 @@ import { usePreferences } from '@/services/preferences';
 import { renderScreen } from '@/testing/renderScreen';
 
 import { CelebrationOverlay } from './CelebrationOverlay';
-import { playCelebration } from './localCelebrations';
+import { playChoreDone } from './choreDoneStore';
 
 const EMPTY_FIELDS = {
   title: null,
@@ -53,7 +53,7 @@ test.each([
   [GIFT, 'From Gran'],
   [{ kind: 'bonus', tokenCount: 5, note: 'So kind' }, '“So kind”'],
   [{ kind: 'paid_job', title: 'Car wash', amount: 500 }, '+£5.00'],
-  [{ kind: 'goal', title: 'New bike', amount: 6000 }, 'You saved enough for New bike'],
+  [{ kind: 'goal', title: 'New bike', amount: 6000 }, 'You saved enough for “New bike”'],
   [{ kind: 'milestone', streakLength: 7 }, '7 days'],
   [{ kind: 'payday', amount: 1200, savedAmount: 120, tokenCount: 120 }, '+£10.80'],
 ])('a stored celebration shows its details: %#', async (celebration, expectedText) => {
@@ -152,7 +152,7 @@ test('no sound plays when sounds are off', async () => {
 
 test('the chore banner closes by itself', async () => {
   await renderOverlay([]);
-  act(() => playCelebration({ kind: 'choreDone', title: 'Feed Biscuit' }));
+  act(() => playChoreDone('Feed Biscuit'));
   await screen.findByText('Nice one!');
 
   await act(() => jest.advanceTimersByTimeAsync(2500));

@@ -4,22 +4,22 @@ import { use, useEffect, useState } from 'react';
 import { useIsKeyboardVisible } from '@/ui/useIsKeyboardVisible';
 
 import { ChoreDoneCelebration } from './ChoreDoneCelebration';
-import { stopCelebration, useLocalCelebration } from './localCelebrations';
+import { stopChoreDone, useChoreDoneStore } from './choreDoneStore';
 import { MergedCelebration } from './MergedCelebration';
-import { useNextCelebrations } from './queries';
 import { SingleCelebration } from './SingleCelebration';
+import { useNextCelebrations } from './useNextCelebrations';
 
 /** A child on these screens may be upset, so stored celebrations wait until the child leaves. */
 const UNINTERRUPTED_ROUTE_NAMES = ['Compass', 'Help'];
 
 export function CelebrationOverlay() {
-  const { celebration, playCount } = useLocalCelebration();
+  const { choreTitle, playCount } = useChoreDoneStore();
   // The next profile on this device must not see this child's celebration.
-  useEffect(() => stopCelebration, []);
+  useEffect(() => stopChoreDone, []);
   return (
     <>
-      {celebration && (
-        <ChoreDoneCelebration key={playCount} title={celebration.title} onClose={stopCelebration} />
+      {choreTitle !== null && (
+        <ChoreDoneCelebration key={playCount} title={choreTitle} onClose={stopChoreDone} />
       )}
       <StoredCelebrations />
     </>

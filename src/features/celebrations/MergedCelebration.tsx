@@ -10,11 +10,11 @@ import { View } from 'react-native';
 import { useFamily } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
 import { IconCircle } from '@/ui/Icon';
-import { Row, RowGroup } from '@/ui/Row';
-import { Text } from '@/ui/Text';
+import { RowGroup } from '@/ui/Row';
 
 import { CelebrationFigure } from './CelebrationFigure';
 import { CelebrationFrame } from './CelebrationFrame';
+import { CelebrationRow } from './CelebrationRow';
 import { type Celebration, formatTokenGain, getCaption, getFigure } from './celebrationText';
 
 const ICONS = {
@@ -34,8 +34,8 @@ interface MergedCelebrationProps {
 
 /** Plays many celebrations as one. Approvals without a note share a line. */
 export function MergedCelebration({ celebrations, onClose }: MergedCelebrationProps) {
-  const listed = celebrations.filter(({ kind, note }) => kind !== 'approval' || note !== null);
-  const unlistedCount = celebrations.length - listed.length;
+  const listedItems = celebrations.filter(({ kind, note }) => kind !== 'approval' || note !== null);
+  const unlistedCount = celebrations.length - listedItems.length;
   const tokenCount = celebrations.reduce((sum, item) => sum + (item.tokenCount ?? 0), 0);
   return (
     <CelebrationFrame
@@ -48,13 +48,13 @@ export function MergedCelebration({ celebrations, onClose }: MergedCelebrationPr
       <View className="pt-3">
         <RowGroup>
           {unlistedCount > 0 && (
-            <Row
-              leading={<IconCircle {...ICONS.approval} />}
+            <CelebrationRow
+              icon={<IconCircle {...ICONS.approval} />}
               title={translateMessage('celebrations.merged.approvals', { count: unlistedCount })}
             />
           )}
-          {listed.map((celebration) => (
-            <CelebrationRow key={celebration.id} celebration={celebration} />
+          {listedItems.map((celebration) => (
+            <MergedItemRow key={celebration.id} celebration={celebration} />
           ))}
         </RowGroup>
       </View>
@@ -62,22 +62,16 @@ export function MergedCelebration({ celebrations, onClose }: MergedCelebrationPr
   );
 }
 
-function CelebrationRow({ celebration }: { celebration: Celebration }) {
+function MergedItemRow({ celebration }: { celebration: Celebration }) {
   const { kind, note } = celebration;
   const figure = getFigure(celebration, useFamily());
   const detail = note ? translateMessage('celebrations.note', { note }) : getCaption(celebration);
   return (
-    <Row
-      leading={<IconCircle {...ICONS[kind]} />}
+    <CelebrationRow
+      icon={<IconCircle {...ICONS[kind]} />}
       title={translateMessage(`celebrations.${kind}.label`)}
       subtitle={detail}
-      trailing={
-        figure && (
-          <Text variant="amountSmall" tone="success">
-            {figure.formatValue(figure.value)}
-          </Text>
-        )
-      }
+      gain={figure?.formatValue(figure.value)}
     />
   );
 }

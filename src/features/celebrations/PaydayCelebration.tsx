@@ -7,11 +7,12 @@ import { formatAmount, formatSignedAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Avatar, type AvatarName } from '@/ui/Avatar';
 import { IconCircle } from '@/ui/Icon';
-import { Row, RowGroup } from '@/ui/Row';
+import { RowGroup } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 
 import { CelebrationFigure } from './CelebrationFigure';
 import { CelebrationFrame } from './CelebrationFrame';
+import { CelebrationRow } from './CelebrationRow';
 
 interface Payout {
   tokenCount: number;
@@ -41,9 +42,9 @@ export function PaydayCelebration({ payouts, onClose }: PaydayCelebrationProps) 
       />
       <RowGroup>
         {payouts.map(({ name, avatar, amount, savedAmount }, index) => (
-          <Row
+          <CelebrationRow
             key={index}
-            leading={<Avatar name={avatar} />}
+            icon={<Avatar name={avatar} />}
             title={name}
             subtitle={
               savedAmount > 0
@@ -52,7 +53,7 @@ export function PaydayCelebration({ payouts, onClose }: PaydayCelebrationProps) 
                   })
                 : undefined
             }
-            trailing={<ReceivedAmount amount={amount} />}
+            gain={formatSignedAmount(amount, family)}
           />
         ))}
       </RowGroup>
@@ -74,6 +75,7 @@ export function ChildPaydayCelebration({
   onOpenBank,
   onClose,
 }: ChildPaydayCelebrationProps) {
+  const family = useFamily();
   return (
     <CelebrationFrame
       kind="payday"
@@ -85,17 +87,17 @@ export function ChildPaydayCelebration({
       <PayoutTotal amount={amount} tokenCount={tokenCount} />
       <RowGroup>
         {savedAmount > 0 && (
-          <Row
-            leading={<IconCircle icon={Sprout} tint="green" />}
+          <CelebrationRow
+            icon={<IconCircle icon={Sprout} tint="green" />}
             title={translateMessage('celebrations.payday.saved')}
-            trailing={<ReceivedAmount amount={savedAmount} />}
+            gain={formatSignedAmount(savedAmount, family)}
           />
         )}
         {amount > savedAmount && (
-          <Row
-            leading={<IconCircle icon={Wallet} tint="orange" />}
+          <CelebrationRow
+            icon={<IconCircle icon={Wallet} tint="orange" />}
             title={translateMessage('celebrations.payday.spendable')}
-            trailing={<ReceivedAmount amount={amount - savedAmount} />}
+            gain={formatSignedAmount(amount - savedAmount, family)}
           />
         )}
       </RowGroup>
@@ -114,13 +116,5 @@ function PayoutTotal({ amount, tokenCount }: Omit<Payout, 'savedAmount'>) {
         </Text>
       )}
     </View>
-  );
-}
-
-function ReceivedAmount({ amount }: { amount: number }) {
-  return (
-    <Text variant="amountSmall" tone="success">
-      {formatSignedAmount(amount, useFamily())}
-    </Text>
   );
 }

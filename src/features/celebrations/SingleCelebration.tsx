@@ -2,6 +2,7 @@ import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
 
 import { useProfile } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
+import { useChildName } from '@/features/shared/children';
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
@@ -27,8 +28,7 @@ export function SingleCelebration({
   onSkip,
 }: SingleCelebrationProps) {
   const family = useFamily();
-  const profile = useProfile();
-  const name = family.children.find(({ id }) => id === profile.id)?.name ?? profile.name;
+  const name = useChildName(useProfile().id);
   const { kind, note } = celebration;
 
   if (kind === 'payday') {

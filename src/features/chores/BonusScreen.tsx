@@ -2,14 +2,13 @@ import { Controller, useForm } from 'react-hook-form';
 
 import { fieldLimits } from '@/api/fieldLimits';
 import { useRecordId } from '@/api/hooks';
-import { useFamily } from '@/auth/session';
+import { useChildName } from '@/features/shared/children';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
-import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { FormField } from '@/features/shared/FormField';
 import { createTextRule } from '@/features/shared/formRules';
+import { SubmitButton } from '@/features/shared/SubmitButton';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
-import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
@@ -17,13 +16,12 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/Toast';
 
-import { getChildName } from './choreText';
 import { useAwardBonus } from './queries';
 import { TokenField, validateTokens } from './TokenField';
 
 export function BonusScreen({ route, navigation }: ScreenProps<'Bonus'>) {
   const { childId } = route.params;
-  const name = getChildName(useFamily(), childId);
+  const name = useChildName(childId);
   const id = useRecordId();
   const bonus = useAwardBonus(childId);
   const form = useForm({ defaultValues: { tokens: '10', note: '' } });
@@ -33,19 +31,13 @@ export function BonusScreen({ route, navigation }: ScreenProps<'Bonus'>) {
     navigation.goBack();
   });
 
-  const footer = (
-    <>
-      <ErrorNotice error={submission.error} />
-      <WriteButton
-        label={translateMessage('chores.bonus.submit')}
-        isLoading={submission.isSubmitting}
-        onPress={submission.submitForm}
-      />
-    </>
-  );
-
   return (
-    <Screen title={translateMessage('chores.bonus.title')} footer={footer}>
+    <Screen
+      title={translateMessage('chores.bonus.title')}
+      footer={
+        <SubmitButton label={translateMessage('chores.bonus.submit')} submission={submission} />
+      }
+    >
       <Card tint="yellow">
         <Row
           leading={<TokenIllustration size={52} />}

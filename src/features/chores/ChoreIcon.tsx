@@ -17,16 +17,14 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { IconTiles } from '@/ui/EmptyState';
 import { IconCircle } from '@/ui/Icon';
 import type { Tint } from '@/ui/tints';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 export type ChoreIconName = Schemas['ChoreIcon'];
-
-const MIN_ROW_WIDTH_FOR_ICON = 350;
 
 export const CHORE_ICONS: Record<ChoreIconName, { icon: LucideIcon; tint: Tint }> = {
   star: { icon: Star, tint: 'yellow' },
@@ -55,10 +53,9 @@ export function ChoreIcon({ name, size }: { name: ChoreIconName; size?: number }
   return <IconCircle {...CHORE_ICONS[name]} size={size} />;
 }
 
-/** Leaves its space to the title of a row with a button, on a narrow screen or with large text. */
+/** Renders nothing in a compact layout, where the row's title needs the width. */
 export function ChoreRowIcon({ name }: { name: ChoreIconName }) {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_ROW_WIDTH_FOR_ICON ? null : <ChoreIcon name={name} />;
+  return useIsLayoutCompact() ? null : <ChoreIcon name={name} />;
 }
 
 export function ChoresIllustration() {

@@ -13,12 +13,12 @@ import { TokenCount } from '@/ui/Badge';
 import { Chip } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
 import { Row, RowGroup } from '@/ui/Row';
+import { RowSkeleton } from '@/ui/RowSkeleton';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 
-import { ChoreIcon, ChoresIllustration } from './ChoreIcon';
+import { ChoreRowIcon, ChoresIllustration } from './ChoreIcon';
 import { formatAssignees, formatSchedule } from './choreText';
 import { useChores } from './queries';
 
@@ -45,7 +45,7 @@ export function ChoreListScreen() {
       {(allChores.length > 0 || child) && (
         <ChildFilter childId={child?.id} onChange={setSelectedChildId} />
       )}
-      <QueryBoundary query={choresQuery} fallback={<Skeleton heights={[48, 240, 160]} />}>
+      <QueryBoundary query={choresQuery} fallback={<RowSkeleton rowCount={5} />}>
         {() =>
           chores.length > 0 ? (
             <ChoreSections chores={chores} />
@@ -131,7 +131,7 @@ function ChoreListRow({ chore }: { chore: Chore }) {
     <Row
       testID="chore-list-row"
       title={chore.title}
-      leading={<ChoreIcon name={chore.icon} />}
+      leading={<ChoreRowIcon name={chore.icon} />}
       subtitle={
         <>
           <Text variant="secondary">{details.filter(Boolean).join(' · ')}</Text>

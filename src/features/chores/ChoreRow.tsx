@@ -3,6 +3,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { View } from 'react-native';
 
 import { useFamily, useToday } from '@/auth/session';
+import { getChildName } from '@/features/shared/children';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useWriteRestriction } from '@/features/shared/WriteButton';
 import { formatRelativeDate } from '@/i18n/dates';
@@ -16,10 +17,9 @@ import { Text } from '@/ui/Text';
 import { ChoreRowIcon } from './ChoreIcon';
 import { canSubmit, type ChoreItem } from './choreItems';
 import { ChoreStateBadge } from './ChoreStateBadge';
-import { getChildName } from './choreText';
 import { ParentNote } from './ParentNote';
 import { RefusalNotice } from './RefusalNotice';
-import { useSubmitCompletion } from './useChoreItems';
+import { useSubmitCompletion } from './useSubmitCompletion';
 
 export function ChoreRow({ item, onOpen }: { item: ChoreItem; onOpen: () => void }) {
   const { title, icon, isPhotoRequired } = item.chore;
@@ -35,7 +35,7 @@ export function ChoreRow({ item, onOpen }: { item: ChoreItem; onOpen: () => void
     <View className="gap-2" testID="chore-row">
       <Row
         title={title}
-        subtitle={<ChoreFacts item={item} />}
+        subtitle={<ChoreRowDetails item={item} />}
         leading={<ChoreRowIcon name={icon} />}
         trailing={
           item.state === 'open' ? (
@@ -66,7 +66,7 @@ export function ChoreRow({ item, onOpen }: { item: ChoreItem; onOpen: () => void
   );
 }
 
-function ChoreFacts({ item }: { item: ChoreItem }) {
+function ChoreRowDetails({ item }: { item: ChoreItem }) {
   const { chore, date, state } = item;
   const family = useFamily();
   const today = useToday();

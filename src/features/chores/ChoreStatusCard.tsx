@@ -6,6 +6,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 
 import { type Family, useFamily } from '@/auth/session';
+import { getChildName } from '@/features/shared/children';
 import { convertToLocalDate, formatDate, formatTime } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
@@ -13,7 +14,6 @@ import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 
 import type { ChoreItem } from './choreItems';
-import { getChildName } from './choreText';
 import { ParentNote } from './ParentNote';
 import { RefusalNotice } from './RefusalNotice';
 

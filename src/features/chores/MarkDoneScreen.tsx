@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { useFamily, useToday } from '@/auth/session';
+import { useToday } from '@/auth/session';
+import { useChildName } from '@/features/shared/children';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
@@ -16,20 +17,19 @@ import { Chip } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
 import { Notice } from '@/ui/Notice';
 import { Row, RowGroup } from '@/ui/Row';
+import { RowSkeleton } from '@/ui/RowSkeleton';
 import { Screen } from '@/ui/Screen';
-import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 
 import { ChoreRowIcon, ChoresIllustration } from './ChoreIcon';
 import { ChoreStateBadge } from './ChoreStateBadge';
-import { getChildName } from './choreText';
 import { useMarkableOccurrences, useMarkChoreDone } from './queries';
 
 const PAST_DAY_COUNT = 7;
 
 export function MarkDoneScreen({ route }: ScreenProps<'MarkDone'>) {
   const { childId } = route.params;
-  const name = getChildName(useFamily(), childId);
+  const name = useChildName(childId);
   const [date, setDate] = useState(useToday());
   const occurrencesQuery = useMarkableOccurrences(childId);
   const restriction = useWriteRestriction();
@@ -40,7 +40,7 @@ export function MarkDoneScreen({ route }: ScreenProps<'MarkDone'>) {
       <Text tone="secondary">{translateMessage('chores.markDone.intro', { name })}</Text>
       <DayPicker date={date} onChange={setDate} />
       {restriction && <Notice message={restriction} />}
-      <QueryBoundary query={occurrencesQuery} fallback={<Skeleton heights={[220]} />}>
+      <QueryBoundary query={occurrencesQuery} fallback={<RowSkeleton rowCount={3} />}>
         {() =>
           occurrences.length > 0 ? (
             <RowGroup>

@@ -46,7 +46,7 @@ export function TodayChores({ agenda }: { agenda: Schemas['ChoreAgenda'] }) {
     <View className="gap-3">
       <SectionHeader
         title={translateMessage('chores.today.title')}
-        trailing={<Progress items={todayItems} />}
+        trailing={<ChoreProgress items={todayItems} />}
       />
       {todayItems.length === 0 && !items.some(canSubmit) && <NoChoresState />}
       {TIMES_OF_DAY.map((time) => (
@@ -85,16 +85,18 @@ function NoChoresState() {
   );
 }
 
-function Progress({ items }: { items: ChoreItem[] }) {
-  const total = items.filter(({ state }) => state !== 'taken').length;
-  if (total === 0) return null;
-  const done = items.filter(isDone).length;
-  return done === total ? (
+function ChoreProgress({ items }: { items: ChoreItem[] }) {
+  const totalCount = items.filter(({ state }) => state !== 'taken').length;
+  if (totalCount === 0) return null;
+  const doneCount = items.filter(isDone).length;
+  return doneCount === totalCount ? (
     <Text variant="secondaryStrong" tone="success">
       {translateMessage('chores.today.allDone')}
     </Text>
   ) : (
-    <Text variant="secondary">{translateMessage('chores.today.progress', { done, total })}</Text>
+    <Text variant="secondary">
+      {translateMessage('chores.today.progress', { doneCount, totalCount })}
+    </Text>
   );
 }
 
@@ -103,7 +105,7 @@ interface ItemListProps {
   onOpen: (item: ChoreItem) => void;
 }
 
-/** Items that only wait for a parent are collapsed, since a slow parent leaves many. */
+/** Pending items are collapsed, since they accumulate until a parent decides them. */
 function EarlierChores({ items, onOpen }: ItemListProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleItems = items.filter(({ state }) => isExpanded || state !== 'pending');

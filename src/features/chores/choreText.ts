@@ -1,5 +1,6 @@
 import type { Schemas } from '@/api/types';
 import type { Family } from '@/auth/session';
+import { getChildName } from '@/features/shared/children';
 import { formatWeekday } from '@/i18n/dates';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
@@ -7,12 +8,6 @@ import { translateMessage } from '@/i18n/translate';
 type Chore = Schemas['ChoreResponse'];
 
 export const TIMES_OF_DAY: Schemas['TimeOfDay'][] = ['morning', 'afternoon', 'evening', 'any_time'];
-
-export function getChildName(family: Family, childId: string | null | undefined): string {
-  return (
-    family.children.find(({ id }) => id === childId)?.name ?? translateMessage('chores.someone')
-  );
-}
 
 export function describeTokenValue(tokenCount: number, family: Family): string {
   const amount = Math.round((tokenCount * family.rateAmount) / family.rateTokenCount);

@@ -16,10 +16,10 @@ function describeCounts(counts: Schemas['ApprovalCounts']): string {
   const parts = KINDS.filter((kind) => counts[`${kind}Count`] > 0).map((kind) =>
     translateMessage(`home.approvals.${kind}`, { count: counts[`${kind}Count`] }),
   );
-  const last = parts.pop() ?? '';
+  const lastPart = parts.pop() ?? '';
   return parts.length > 0
-    ? translateMessage('home.approvals.list', { first: parts.join(', '), last })
-    : last;
+    ? translateMessage('home.approvals.list', { first: parts.join(', '), last: lastPart })
+    : lastPart;
 }
 
 export function ApprovalsCard({ counts }: { counts: Schemas['ApprovalCounts'] }) {

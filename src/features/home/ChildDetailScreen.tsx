@@ -10,7 +10,8 @@ import Store from 'lucide-react-native/icons/store';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 
 import type { Schemas } from '@/api/types';
-import { useFamily, useToday } from '@/auth/session';
+import { useToday } from '@/auth/session';
+import { useChild } from '@/features/shared/children';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { StreakCard } from '@/features/streaks/StreakCard';
@@ -23,7 +24,8 @@ import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 
-import { Balances, describeProgress } from './ChildCard';
+import { BalanceSummary } from './BalanceSummary';
+import { describeProgress } from './progressText';
 import { useParentHome } from './queries';
 
 const SECTIONS = {
@@ -46,7 +48,7 @@ const SECTIONS = {
 
 export function ChildDetailScreen({ route }: ScreenProps<'ChildDetail'>) {
   const { childId } = route.params;
-  const child = useFamily().children.find(({ id }) => id === childId);
+  const child = useChild(childId);
   const today = useToday();
   const homeQuery = useParentHome();
   const overview = homeQuery.data?.children.find((item) => item.child.id === childId);
@@ -75,10 +77,11 @@ function ChildDetail({
 }: {
   overview: Schemas['ChildOverview'];
 }) {
+  const navigation = useNavigation();
   return (
     <>
-      <Card>
-        <Balances balances={balances} />
+      <Card onPress={() => navigation.navigate('ChildBank', { childId: child.id })}>
+        <BalanceSummary balances={balances} />
       </Card>
       <StreakCard childId={child.id} streak={streak} />
       <LinkSection name="chores" childId={child.id} />

@@ -6,7 +6,7 @@ import { useProfile } from '@/auth/profileHooks';
 import { useFamily, useToday } from '@/auth/session';
 import { TodayChores } from '@/features/chores/TodayChores';
 import { advanceChildStatus } from '@/features/payday/cachedStatus';
-import { ChildPaydayCard } from '@/features/payday/PaydayCards';
+import { ChildPaydayCard } from '@/features/payday/ChildPaydayCard';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { StreakCard } from '@/features/streaks/StreakCard';
 import { formatDate } from '@/i18n/dates';

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { useFamily, useToday } from '@/auth/session';
 import { advanceFamilyStatus } from '@/features/payday/cachedStatus';
-import { FamilyPaydayCard } from '@/features/payday/PaydayCards';
+import { FamilyPaydayCard } from '@/features/payday/FamilyPaydayCard';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { WriteButton } from '@/features/shared/WriteButton';
 import { FamilyStreakBadge } from '@/features/streaks/FamilyStreakBadge';

@@ -2,7 +2,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Sprout from 'lucide-react-native/icons/sprout';
 
-import { useChildName } from '@/features/bank/useChildName';
+import { useChildName } from '@/features/shared/children';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';

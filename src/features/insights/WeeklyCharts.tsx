@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -10,11 +8,12 @@ import { addDays, formatDate } from '@/i18n/dates';
 import { formatAmount, formatNumber } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { BarChart } from '@/ui/BarChart';
-import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
+import { PeriodPager } from '@/ui/PeriodPager';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import type { InsightsWeek } from './queries';
 
@@ -28,6 +27,7 @@ const METRICS = [
 /** One chart per metric. The week selector chooses the bar whose value each chart names. */
 export function WeeklyCharts({ weeks }: { weeks: InsightsWeek[] }) {
   const family = useFamily();
+  const isCompact = useIsLayoutCompact();
   const lastIndex = weeks.length - 1;
   const [selectedIndex, setSelectedIndex] = useState(lastIndex);
   const weekLabels = weeks.map(({ weekStart }, index) =>
@@ -41,21 +41,19 @@ export function WeeklyCharts({ weeks }: { weeks: InsightsWeek[] }) {
 
   return (
     <>
-      <View className="flex-row items-center gap-2 rounded-full border border-border bg-surface">
-        <IconButton
-          icon={ChevronLeft}
-          label={translateMessage('insights.previousWeek')}
-          disabled={selectedIndex === 0}
-          onPress={() => setSelectedIndex(selectedIndex - 1)}
-        />
-        <Text variant="rowTitle" aria-live="polite" className="flex-1 text-center">
-          {weekLabels[selectedIndex]}
-        </Text>
-        <IconButton
-          icon={ChevronRight}
-          label={translateMessage('insights.nextWeek')}
-          disabled={selectedIndex === lastIndex}
-          onPress={() => setSelectedIndex(selectedIndex + 1)}
+      <View className="rounded-full border border-border bg-surface">
+        <PeriodPager
+          title={weekLabels[selectedIndex] ?? ''}
+          previous={{
+            label: translateMessage('insights.previousWeek'),
+            disabled: selectedIndex === 0,
+            onPress: () => setSelectedIndex(selectedIndex - 1),
+          }}
+          next={{
+            label: translateMessage('insights.nextWeek'),
+            disabled: selectedIndex === lastIndex,
+            onPress: () => setSelectedIndex(selectedIndex + 1),
+          }}
         />
       </View>
       {METRICS.map(({ name, color, appearance }) => {
@@ -66,7 +64,7 @@ export function WeeklyCharts({ weeks }: { weeks: InsightsWeek[] }) {
         return (
           <Card key={name} testID={`insights-${name}`}>
             <Row
-              leading={<IconCircle {...appearance} />}
+              leading={!isCompact && <IconCircle {...appearance} />}
               title={translateMessage(`insights.metric.${name}`)}
               subtitle={translateMessage('insights.total', { total, count: weeks.length })}
               trailing={<Text variant="amount">{formatValue(values[selectedIndex])}</Text>}

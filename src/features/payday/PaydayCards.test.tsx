@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createChildPaydayStatus, createFamilyPaydayStatus } from '@/testing/homeData';
 import { renderScreen } from '@/testing/renderScreen';
 
-import { ChildPaydayCard, FamilyPaydayCard } from './PaydayCards';
+import { ChildPaydayCard } from './ChildPaydayCard';
+import { FamilyPaydayCard } from './FamilyPaydayCard';
 
 const nextPaydayAt = new Date(Date.now() + 31.5 * 3_600_000).toISOString();
 

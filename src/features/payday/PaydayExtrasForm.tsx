@@ -1,24 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { fieldLimits } from '@/api/fieldLimits';
 import type { Schemas } from '@/api/types';
 import { useFamily } from '@/auth/session';
 import { TRANSACTION_APPEARANCES } from '@/features/bank/appearance';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
-import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { AmountField } from '@/features/shared/FormField';
 import { readAmount } from '@/features/shared/formRules';
+import { SubmitButton } from '@/features/shared/SubmitButton';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
-import { WriteButton } from '@/features/shared/WriteButton';
 import { formatAmount, formatAmountInput, formatNumber } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
 import { SwitchRow } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
 import { Stepper } from '@/ui/Stepper';
 import { showToast } from '@/ui/Toast';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import { useUpdatePaydayExtras } from './queries';
 
@@ -27,13 +27,16 @@ const INTEREST_STEP = 50;
 const DIRTY_OPTIONS = { shouldDirty: true };
 
 interface PaydayExtrasFormProps {
+  title: string;
+  overline: string;
   childId: string;
   extras: Schemas['PaydayExtrasResponse'];
 }
 
-export function PaydayExtrasForm({ childId, extras }: PaydayExtrasFormProps) {
+export function PaydayExtrasForm({ childId, extras, ...headerProps }: PaydayExtrasFormProps) {
   const navigation = useNavigation();
   const family = useFamily();
+  const isCompact = useIsLayoutCompact();
   const updateExtras = useUpdatePaydayExtras(childId);
   const form = useForm({
     defaultValues: {
@@ -57,10 +60,13 @@ export function PaydayExtrasForm({ childId, extras }: PaydayExtrasFormProps) {
   });
 
   return (
-    <>
+    <Screen
+      {...headerProps}
+      footer={<SubmitButton label={translateMessage('common.save')} submission={submission} />}
+    >
       <Card>
         <SwitchRow
-          leading={<IconCircle {...TRANSACTION_APPEARANCES.allowance} />}
+          leading={!isCompact && <IconCircle {...TRANSACTION_APPEARANCES.allowance} />}
           title={translateMessage('paydayExtras.allowance')}
           subtitle={translateMessage('paydayExtras.allowance.description')}
           value={hasAllowance}
@@ -78,7 +84,7 @@ export function PaydayExtrasForm({ childId, extras }: PaydayExtrasFormProps) {
       </Card>
       <Card>
         <SwitchRow
-          leading={<IconCircle {...TRANSACTION_APPEARANCES.interest} />}
+          leading={!isCompact && <IconCircle {...TRANSACTION_APPEARANCES.interest} />}
           title={translateMessage('paydayExtras.interest')}
           subtitle={translateMessage('paydayExtras.interest.description')}
           value={hasInterest}
@@ -105,15 +111,8 @@ export function PaydayExtrasForm({ childId, extras }: PaydayExtrasFormProps) {
           />
         )}
       </Card>
-      <View className="grow" />
-      <ErrorNotice error={submission.error} />
-      <WriteButton
-        label={translateMessage('common.save')}
-        isLoading={submission.isSubmitting}
-        onPress={submission.submitForm}
-      />
       <DiscardGuard hasUnsavedChanges={submission.hasUnsavedChanges} />
-    </>
+    </Screen>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useChildName } from '@/features/bank/useChildName';
+import { useChildName } from '@/features/shared/children';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
@@ -11,10 +11,16 @@ import { usePaydayExtras } from './queries';
 export function PaydayExtrasScreen({ route }: ScreenProps<'PaydayExtras'>) {
   const { childId } = route.params;
   const extrasQuery = usePaydayExtras(childId);
+  const headerProps = {
+    title: translateMessage('paydayExtras.title'),
+    overline: useChildName(childId),
+  };
+  if (extrasQuery.data)
+    return <PaydayExtrasForm childId={childId} extras={extrasQuery.data} {...headerProps} />;
   return (
-    <Screen title={translateMessage('paydayExtras.title')} overline={useChildName(childId)}>
+    <Screen {...headerProps}>
       <QueryBoundary query={extrasQuery} fallback={<Skeleton heights={[110, 110]} />}>
-        {(extras) => <PaydayExtrasForm childId={childId} extras={extras} />}
+        {() => null}
       </QueryBoundary>
     </Screen>
   );

@@ -9,6 +9,7 @@ import { Avatar } from '@/ui/Avatar';
 import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { useIsTextLarge } from '@/ui/useIsTextLarge';
 
 import type { PaydayLine } from './queries';
 
@@ -20,6 +21,7 @@ interface PaydayLineSummaryProps {
 /** Where one child's Payday money comes from, and how it splits between the accounts. */
 export function PaydayLineSummary({ child, line }: PaydayLineSummaryProps) {
   const family = useFamily();
+  const isTextLarge = useIsTextLarge();
   const savingsAmount = line.saved + line.interest;
   const tokenLabel = translateMessage('common.tokens', { count: line.tokenCount });
   const sources = [
@@ -31,7 +33,7 @@ export function PaydayLineSummary({ child, line }: PaydayLineSummaryProps) {
   return (
     <View className="gap-2.5">
       <View className="flex-row flex-wrap items-center justify-end gap-x-3">
-        <View className="grow basis-40">
+        <View className={isTextLarge ? 'basis-full' : 'grow basis-40'}>
           <Row
             leading={<Avatar name={child.avatar} />}
             title={child.name}

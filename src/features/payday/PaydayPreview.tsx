@@ -30,12 +30,12 @@ export function PaydayPreview({ preview }: { preview: Schemas['PaydayPreview'] }
       {preview.hasRun && hasLines && <SectionHeader title={translateMessage('payday.nextTime')} />}
       {!preview.hasRun &&
         (hasLines ? <PaydayTotal total={preview.total} /> : <NothingToPayState />)}
+      {preview.pendingChoreCount > 0 && <PendingChoresCard count={preview.pendingChoreCount} />}
       {pairLinesWithChildren(preview.lines, family).map(({ child, line }) => (
         <Card key={child.id} testID={`payday-line-${child.name}`}>
           <PaydayLineSummary child={child} line={line} />
         </Card>
       ))}
-      {preview.pendingChoreCount > 0 && <PendingChoresCard count={preview.pendingChoreCount} />}
     </>
   );
 }

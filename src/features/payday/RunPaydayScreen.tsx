@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 
 import { isTransientError } from '@/api/errors';
@@ -12,13 +13,13 @@ import { WriteButton } from '@/features/shared/WriteButton';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { ThemeScope } from '@/theme/ThemeScope';
-import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
 
-import { HandOverField } from './HandOverField';
 import { pairLinesWithChildren } from './lines';
 import { PaydayPreview } from './PaydayPreview';
+import { PaymentMethodField } from './PaymentMethodField';
 import { type PaydayRun, usePaydayPreview, useRunPayday } from './queries';
 
 export function RunPaydayScreen({ navigation }: ScreenProps<'RunPayday'>) {
@@ -53,14 +54,12 @@ export function RunPaydayScreen({ navigation }: ScreenProps<'RunPayday'>) {
       {isFocused && <StatusBar style="dark" />}
       <Screen
         hasSunburst
-        title={translateMessage('payday.run')}
+        title={translateMessage(preview?.hasRun ? 'payday.title' : 'payday.run')}
         footer={footer}
         headerAction={
-          <Button
-            variant="link"
-            size="medium"
-            label={translateMessage('payday.history.link')}
-            accessibilityLabel={translateMessage('payday.history.title')}
+          <IconButton
+            icon={ReceiptText}
+            label={translateMessage('payday.history.title')}
             onPress={() => navigation.navigate('PaydayHistory')}
           />
         }
@@ -68,7 +67,7 @@ export function RunPaydayScreen({ navigation }: ScreenProps<'RunPayday'>) {
         <QueryBoundary query={previewQuery} fallback={<Skeleton heights={[110, 130, 130, 80]} />}>
           {(data) => <PaydayPreview preview={data} />}
         </QueryBoundary>
-        {isPayable && <HandOverField value={method} onChange={setChosenMethod} />}
+        {isPayable && <PaymentMethodField value={method} onChange={setChosenMethod} />}
       </Screen>
       {runPayday.data && (
         <PaydayCelebration

@@ -4,6 +4,7 @@ import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
 
 import { StreakBadge } from './StreakBadge';
 
@@ -13,9 +14,9 @@ export function FamilyStreakCard({ length }: { length: number }) {
       <Row
         leading={<IconCircle icon={Users} tint="green" />}
         title={translateMessage('streaks.family.title')}
-        subtitle={translateMessage('streaks.family.explanation')}
         trailing={<StreakBadge length={length} />}
       />
+      <Text variant="secondary">{translateMessage('streaks.family.explanation')}</Text>
     </Card>
   );
 }

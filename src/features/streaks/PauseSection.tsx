@@ -7,7 +7,7 @@ import { useProfile } from '@/auth/profileHooks';
 import { useToday } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useWriteRestriction, WriteButton } from '@/features/shared/WriteButton';
-import { formatDate } from '@/i18n/dates';
+import { addDays, countDaysBetween, formatDate, type IsoDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -15,21 +15,25 @@ import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { ConfirmSheet } from '@/ui/Sheet';
 
-import { PauseSheet } from './PauseSheet';
+import { type PauseRange, PauseSheet } from './PauseSheet';
 import { useEndPause } from './queries';
 
 type StreakPause = Schemas['StreakPauseResponse'];
 
-interface PauseSectionProps {
+const DEFAULT_DAY_COUNT = 7;
+
+interface PauseSectionProps extends Pick<Schemas['StreakSummary'], 'notice'> {
   childId: string;
   pauses: StreakPause[];
   startDates: Schemas['PauseStartDates'];
 }
 
 /** The current and planned pauses. Only a parent can add or end one. */
-export function PauseSection({ childId, pauses, startDates }: PauseSectionProps) {
+export function PauseSection({ childId, pauses, startDates, notice }: PauseSectionProps) {
   const isParent = useProfile().role === 'parent';
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const today = useToday();
+  const isRestricted = useWriteRestriction() !== null;
+  const [sheetRange, setSheetRange] = useState<PauseRange | null>(null);
   if (!isParent && pauses.length === 0) return null;
   return (
     <Card>
@@ -40,23 +44,52 @@ export function PauseSection({ childId, pauses, startDates }: PauseSectionProps)
       {pauses.map((pause) => (
         <PauseRow key={pause.id} childId={childId} pause={pause} isEditable={isParent} />
       ))}
+      {isParent && notice?.kind === 'reset' && (
+        <Button
+          label={translateMessage('streaks.pause.missed')}
+          size="medium"
+          disabled={isRestricted}
+          onPress={() =>
+            setSheetRange({
+              startDate: notice.date,
+              dayCount: countDaysBetween(notice.date, today),
+            })
+          }
+        />
+      )}
       {isParent && (
         <WriteButton
-          label={translateMessage('streaks.pause.open')}
+          label={translateMessage(
+            pauses.length > 0 ? 'streaks.pause.another' : 'streaks.pause.open',
+          )}
           variant="outline"
           size="medium"
           icon={Pause}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={() =>
+            setSheetRange({
+              startDate: findFirstUnpausedDate(pauses, today),
+              dayCount: DEFAULT_DAY_COUNT,
+            })
+          }
         />
       )}
-      {isSheetOpen && (
+      {sheetRange && (
         <PauseSheet
           childId={childId}
           startDates={startDates}
-          onClose={() => setIsSheetOpen(false)}
+          defaultRange={sheetRange}
+          onClose={() => setSheetRange(null)}
         />
       )}
     </Card>
+  );
+}
+
+/** `pauses` is in date order. */
+function findFirstUnpausedDate(pauses: StreakPause[], today: IsoDate): IsoDate {
+  return pauses.reduce(
+    (date, pause) => (pause.startDate <= date ? addDays(pause.endDate, 1) : date),
+    today,
   );
 }
 

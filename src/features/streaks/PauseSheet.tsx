@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { fieldLimits } from '@/api/fieldLimits';
 import { useRecordId } from '@/api/hooks';
 import type { Schemas } from '@/api/types';
-import { useToday } from '@/auth/session';
 import { DateField } from '@/features/shared/DateField';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { WriteButton } from '@/features/shared/WriteButton';
-import { addDays, formatDate } from '@/i18n/dates';
+import { addDays, formatDate, type IsoDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Sheet } from '@/ui/Sheet';
 import { Stepper } from '@/ui/Stepper';
@@ -15,18 +14,22 @@ import { showToast } from '@/ui/Toast';
 
 import { useCreatePause } from './queries';
 
-const DEFAULT_DAY_COUNT = 7;
+export interface PauseRange {
+  startDate: IsoDate;
+  dayCount: number;
+}
 
 interface PauseSheetProps {
   childId: string;
   startDates: Schemas['PauseStartDates'];
+  defaultRange: PauseRange;
   onClose: () => void;
 }
 
-export function PauseSheet({ childId, startDates, onClose }: PauseSheetProps) {
+export function PauseSheet({ childId, startDates, defaultRange, onClose }: PauseSheetProps) {
   const id = useRecordId();
-  const [startDate, setStartDate] = useState(useToday());
-  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const [startDate, setStartDate] = useState(defaultRange.startDate);
+  const [dayCount, setDayCount] = useState(defaultRange.dayCount);
   const createPause = useCreatePause(childId, () => {
     showToast(translateMessage('streaks.pause.saved'));
     onClose();

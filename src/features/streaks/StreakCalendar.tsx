@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -7,8 +5,8 @@ import type { Schemas } from '@/api/types';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { formatDate, formatWeekday, type IsoDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
-import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { PeriodPager } from '@/ui/PeriodPager';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 
@@ -37,23 +35,19 @@ export function StreakCalendar({ childId, firstDate, today }: StreakCalendarProp
   const monthQuery = useStreakDetails(childId, month === currentMonth ? undefined : month);
   return (
     <Card>
-      <View className="flex-row items-center">
-        <IconButton
-          icon={ChevronLeft}
-          label={translateMessage('streaks.calendar.previous')}
-          disabled={month <= getMonth(firstDate)}
-          onPress={() => setMonth(getPreviousMonth(month))}
-        />
-        <Text variant="rowTitle" role="heading" aria-live="polite" className="flex-1 text-center">
-          {formatDate(`${month}-01`, 'month')}
-        </Text>
-        <IconButton
-          icon={ChevronRight}
-          label={translateMessage('streaks.calendar.next')}
-          disabled={month >= currentMonth}
-          onPress={() => setMonth(getNextMonth(month))}
-        />
-      </View>
+      <PeriodPager
+        title={formatDate(`${month}-01`, 'month')}
+        previous={{
+          label: translateMessage('streaks.calendar.previous'),
+          disabled: month <= getMonth(firstDate),
+          onPress: () => setMonth(getPreviousMonth(month)),
+        }}
+        next={{
+          label: translateMessage('streaks.calendar.next'),
+          disabled: month >= currentMonth,
+          onPress: () => setMonth(getNextMonth(month)),
+        }}
+      />
       <QueryBoundary query={monthQuery} fallback={<Skeleton heights={[260]} />}>
         {({ monthDays }) => <MonthGrid month={month} days={monthDays} today={today} />}
       </QueryBoundary>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useProfile } from '@/auth/profileHooks';
 import { useToday } from '@/auth/session';
@@ -9,12 +9,12 @@ import { Card } from '@/ui/Card';
 import { Flame } from '@/ui/Flame';
 import { ShieldIllustration } from '@/ui/illustrations/ShieldIllustration';
 import { Text } from '@/ui/Text';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
+import { useIsTextLarge } from '@/ui/useIsTextLarge';
 
 import { DayMarker, getDayLabel } from './DayMarker';
 import { StreakNotice } from './StreakNotice';
 import { getStreakHint, getStreakTitle, type StreakSummary } from './streakText';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface StreakCardProps {
   childId: string;
@@ -28,8 +28,10 @@ export function StreakCard({ childId, streak, isCompact }: StreakCardProps) {
   const navigation = useNavigation();
   const { role } = useProfile();
   const today = useToday();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-  const isSmall = isCompact || isNarrow;
+  const isLayoutCompact = useIsLayoutCompact();
+  const isTextLarge = useIsTextLarge();
+  const isSmall = isCompact || isLayoutCompact;
+  const hint = !isCompact && <Text variant="secondary">{getStreakHint(streak)}</Text>;
   return (
     <Card
       testID="streak-card"
@@ -40,7 +42,7 @@ export function StreakCard({ childId, streak, isCompact }: StreakCardProps) {
         <Flame size={isSmall ? 44 : 68} level={streak.reachedMilestoneCount} />
         <View className="flex-1 gap-0.5">
           <Text variant={isSmall ? 'amountSmall' : 'amount'}>{getStreakTitle(streak, role)}</Text>
-          {!isCompact && <Text variant="secondary">{getStreakHint(streak)}</Text>}
+          {!isTextLarge && hint}
         </View>
         <View
           accessible
@@ -52,13 +54,14 @@ export function StreakCard({ childId, streak, isCompact }: StreakCardProps) {
           <Text variant="label">{streak.shieldCount}</Text>
         </View>
       </View>
+      {isTextLarge && hint}
       {!isCompact && (
         <View className="flex-row justify-between">
           {listWeekDays(streak, today).map(({ date, status }) => (
             <View key={date} accessible role="img" aria-label={getDayLabel(date, status)}>
               <DayMarker
                 status={status}
-                size={isNarrow ? 32 : 37}
+                size={isLayoutCompact ? 32 : 37}
                 text={formatDate(date, 'weekdayNarrow')}
                 isToday={date === today}
               />

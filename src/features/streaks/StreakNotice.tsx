@@ -12,18 +12,17 @@ import type { StreakSummary } from './streakText';
 export function StreakNotice({ notice }: Pick<StreakSummary, 'notice'>) {
   const { role } = useProfile();
   if (!notice) return null;
+  const day = formatDate(notice.date, 'weekday');
   return notice.kind === 'shield_used' ? (
     <Notice
       icon={ShieldCheck}
-      message={translateMessage(`streaks.notice.shield_used.${role}`, {
-        day: formatDate(notice.date, 'weekday'),
-      })}
+      message={translateMessage(`streaks.notice.shield_used.${role}`, { day })}
     />
   ) : (
     <Notice
       variant="warning"
       icon={Heart}
-      message={translateMessage(`streaks.notice.reset.${role}`, { count: notice.length })}
+      message={translateMessage(`streaks.notice.reset.${role}`, { count: notice.length, day })}
     />
   );
 }

@@ -99,3 +99,27 @@ test('a lapsed family cannot pause', async () => {
 
   expect(await screen.findByRole('button', { name: 'Pause the streak' })).toBeDisabled();
 });
+
+test('pausing the missed days covers the reset to yesterday', async () => {
+  const { requests } = await renderStreak({
+    summary: { length: 0, notice: { kind: 'reset', date: '2027-01-08', length: 5 } },
+    routes: { [PAUSE_ROUTE]: {} },
+  });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Pause the missed days' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Pause' }));
+
+  await waitFor(() =>
+    expect(requests.at(-1).body).toMatchObject({ startDate: '2027-01-08', dayCount: 3 }),
+  );
+});
+
+test.each([
+  [{ length: 5, isPaused: true }, 'Paused, so the streak is safe'],
+  [{ length: 0, isPaused: true }, 'Paused days never count as missed'],
+  [{ length: 0, week: [{ date: TODAY, status: 'pending' }] }, 'An approved chore lights the flame'],
+])('the summary %j has the hint "%s"', async (summary, expectedText) => {
+  await renderStreak({ summary });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

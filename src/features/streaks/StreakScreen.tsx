@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useProfile } from '@/auth/profileHooks';
-import { useFamily } from '@/auth/session';
+import { useChildName } from '@/features/shared/children';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
@@ -14,20 +14,21 @@ import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 
 import { FamilyStreakCard } from './FamilyStreakCard';
+import { MilestonesCard } from './MilestonesCard';
 import { PauseSection } from './PauseSection';
 import { useStreakDetails } from './queries';
+import { ShieldsCard } from './ShieldsCard';
 import { StreakCalendar } from './StreakCalendar';
 import { StreakNotice } from './StreakNotice';
-import { MilestonesCard, ShieldsCard } from './StreakRewards';
 import { getStreakHint, getStreakTitle, type StreakSummary } from './streakText';
 
 export function StreakScreen({ route }: ScreenProps<'Streak'>) {
   const { childId } = route.params;
   const { role } = useProfile();
-  const name = useFamily().children.find(({ id }) => id === childId)?.name;
+  const name = useChildName(childId);
   const streakQuery = useStreakDetails(childId);
   const title =
-    role === 'parent' && name
+    role === 'parent'
       ? translateMessage('streaks.title.parent', { name })
       : translateMessage('streaks.title.child');
   return (
@@ -37,7 +38,12 @@ export function StreakScreen({ route }: ScreenProps<'Streak'>) {
           <>
             <StreakHeader streak={summary} />
             <StreakNotice notice={summary.notice} />
-            <PauseSection childId={childId} pauses={pauses} startDates={pauseStartDates} />
+            <PauseSection
+              childId={childId}
+              pauses={pauses}
+              startDates={pauseStartDates}
+              notice={summary.notice}
+            />
             <ShieldsCard count={summary.shieldCount} maximum={maxShieldCount} />
             <StreakCalendar childId={childId} firstDate={firstDate} today={summary.today} />
             <FamilyStreakCard length={summary.familyLength} />

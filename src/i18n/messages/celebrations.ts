@@ -18,7 +18,7 @@ export const celebrationsMessages = {
   'celebrations.paid_job.label': 'Job paid',
   'celebrations.goal.title': 'Goal reached, {name}!',
   'celebrations.goal.label': 'Goal reached',
-  'celebrations.goal.caption': 'You saved enough for {title}',
+  'celebrations.goal.caption': 'You saved enough for “{title}”',
   'celebrations.milestone.title': 'What a streak, {name}!',
   'celebrations.milestone.label': 'Streak milestone',
   'celebrations.milestone.caption': 'Your flame just grew',

@@ -1,10 +1,12 @@
 export const paydayMessages = {
-  'payday.days': { one: '{count} day', other: '{count} days' },
-  'payday.hours': { one: '{count} hour', other: '{count} hours' },
-  'payday.minutes': { one: '{count} minute', other: '{count} minutes' },
+  // A no-break space keeps each number on the line of its unit.
+  'payday.days': { one: '{count}\u00A0day', other: '{count}\u00A0days' },
+  'payday.hours': { one: '{count}\u00A0hour', other: '{count}\u00A0hours' },
+  'payday.minutes': { one: '{count}\u00A0minute', other: '{count}\u00A0minutes' },
   'payday.countdown': 'Payday in {countdown}',
   'payday.nextCountdown': 'Next Payday in {countdown}',
   'payday.tokenValue': { one: '{count} token = {amount}', other: '{count} tokens = {amount}' },
+  'payday.noTokens': 'Chores earn tokens',
   'payday.hero.title': 'It’s Payday!',
   'payday.hero.earned': 'You earned {amount}',
   'payday.hero.paid': 'You got paid {amount}',
@@ -14,6 +16,7 @@ export const paydayMessages = {
   'payday.overdue': 'Payday is waiting',
   'payday.done': 'Payday is done',
 
+  'payday.title': 'Payday',
   'payday.run': 'Run Payday',
   'payday.total': 'Total for the week',
   'payday.autoSave': '{percent}% is saved first',
@@ -29,7 +32,6 @@ export const paydayMessages = {
   'payday.empty.title': 'Nothing to pay yet',
   'payday.empty.message': 'Approved chores earn tokens, and you can pay them on any day.',
 
-  'payday.history.link': 'Past',
   'payday.history.title': 'Past Paydays',
   'payday.history.empty.title': 'No Paydays yet',
   'payday.history.empty.message': 'Each Payday you run is kept here, child by child.',
@@ -37,7 +39,7 @@ export const paydayMessages = {
   'payday.history.method.transfer': '{amount} by transfer',
   'payday.history.method.jar': '{amount} in the jar',
 
-  'paydayExtras.title': 'Payday extras',
+  'paydayExtras.title': 'Allowance and interest',
   'paydayExtras.saved': 'Saved for the next Payday',
   'paydayExtras.allowance': 'Weekly allowance',
   'paydayExtras.allowance.description': 'A fixed amount each Payday, on top of tokens',

@@ -4,9 +4,12 @@ export const streaksMessages = {
   'streaks.length': '{count}-day streak',
   'streaks.none.child': 'Start a streak',
   'streaks.none.parent': 'No streak right now',
+  'streaks.none.paused': 'Taking a break',
   'streaks.days': { one: '{count} day', other: '{count} days' },
   'streaks.best': { one: 'Best ever: {count} day', other: 'Best ever: {count} days' },
   'streaks.hint.start': 'A chore or a memory lights the flame',
+  'streaks.hint.pending': 'An approved chore lights the flame',
+  'streaks.hint.pausedWithoutStreak': 'Paused days never count as missed',
   'streaks.hint.paused': 'Paused, so the streak is safe',
   'streaks.hint.nextShield': {
     one: 'Next shield in {count} day',
@@ -22,7 +25,7 @@ export const streaksMessages = {
       'You kept it going for {count} days! Everyone misses a day sometimes. You can light a new flame today.',
   },
   'streaks.notice.reset.parent':
-    'A {count}-day streak ended. If it was illness or a holiday, pausing those days brings it back.',
+    'The {count}-day streak ended on {day}. If that was illness or a holiday, pausing those days brings it back.',
 
   'streaks.status.open': 'Nothing yet',
   'streaks.status.active': 'Done',
@@ -56,6 +59,8 @@ export const streaksMessages = {
   'streaks.pause.explanation':
     'Paused days never break a streak or use a shield. Chores still earn tokens.',
   'streaks.pause.open': 'Pause the streak',
+  'streaks.pause.another': 'Add another pause',
+  'streaks.pause.missed': 'Pause the missed days',
   'streaks.pause.start': 'First day',
   'streaks.pause.startHint': 'You can go back as far as {date}.',
   'streaks.pause.duration': 'How long',

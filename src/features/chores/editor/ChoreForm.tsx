@@ -6,6 +6,7 @@ import { Controller, useForm } from 'react-hook-form';
 
 import { fieldLimits } from '@/api/fieldLimits';
 import { useRecordId } from '@/api/hooks';
+import { DeleteButton } from '@/features/shared/DeleteButton';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { FormField } from '@/features/shared/FormField';
@@ -21,12 +22,11 @@ import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/Toast';
 import { useIsKeyboardVisible } from '@/ui/useIsKeyboardVisible';
 
-import { useCreateChore, useUpdateChore } from '../queries';
+import { useArchiveChore, useCreateChore, useUpdateChore } from '../queries';
 import { TokenField, validateTokens } from '../TokenField';
 
 import { AssigneeField } from './AssigneeField';
 import { type ChoreFormValues, convertToRequest, hasExtraOptions } from './choreForm';
-import { DeleteChoreButton } from './DeleteChoreButton';
 import { ExtraFields } from './ExtraFields';
 import { IdeaPicker } from './IdeaPicker';
 import { RecurrenceFields } from './RecurrenceFields';
@@ -46,8 +46,9 @@ export function ChoreForm({ choreId, defaultValues, onAddAnother }: ChoreFormPro
   const newChoreId = useRecordId();
   const creation = useCreateChore();
   const update = useUpdateChore();
+  const deletion = useArchiveChore();
   const [isExpanded, setIsExpanded] = useState(hasExtraOptions(defaultValues));
-  const [isDeleting, setIsDeleting] = useState(false);
+  const isDeleting = deletion.isPending || deletion.isSuccess;
   const isRestricted = useWriteRestriction() !== null;
   const isKeyboardVisible = useIsKeyboardVisible();
   const isAddingAnother = useRef(false);
@@ -94,10 +95,14 @@ export function ChoreForm({ choreId, defaultValues, onAddAnother }: ChoreFormPro
       title={translateMessage(choreId ? 'chores.editor.editTitle' : 'chores.editor.newTitle')}
       headerAction={
         choreId && (
-          <DeleteChoreButton
-            choreId={choreId}
-            title={defaultValues.title}
-            onDeletingChange={setIsDeleting}
+          <DeleteButton
+            label={translateMessage('chores.editor.delete')}
+            confirmationTitle={translateMessage('chores.editor.deleteTitle', {
+              title: defaultValues.title,
+            })}
+            confirmationMessage={translateMessage('chores.editor.deleteMessage')}
+            recordId={choreId}
+            deletion={deletion}
           />
         )
       }

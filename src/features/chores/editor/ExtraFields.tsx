@@ -1,14 +1,13 @@
 import { type Control, useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { useFamily } from '@/auth/session';
+import { getChildName } from '@/features/shared/children';
 import { translateMessage } from '@/i18n/translate';
 import { ChipGroup } from '@/ui/Chip';
-import { FieldFrame } from '@/ui/FieldFrame';
-import { Touchable } from '@/ui/Touchable';
+import { IconPicker } from '@/ui/IconPicker';
 
-import { CHORE_ICON_NAMES, ChoreIcon } from '../ChoreIcon';
-import { getChildName, TIMES_OF_DAY } from '../choreText';
+import { CHORE_ICONS } from '../ChoreIcon';
+import { TIMES_OF_DAY } from '../choreText';
 
 import {
   type ChoreFormValues,
@@ -67,24 +66,13 @@ function SharingField({ control }: FieldProps) {
 function IconField({ control }: FieldProps) {
   const { value, onChange } = useController({ control, name: 'icon' }).field;
   const title = useWatch({ control, name: 'title' });
-  const selectedName = value ?? suggestIcon(title);
-  const label = translateMessage('chores.editor.icon');
   return (
-    <FieldFrame label={label}>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
-        {CHORE_ICON_NAMES.map((name) => (
-          <Touchable
-            key={name}
-            role="radio"
-            aria-checked={name === selectedName}
-            aria-label={translateMessage(`chores.icon.${name}`)}
-            className={`rounded-full border-[3px] p-0.5 ${name === selectedName ? 'border-primary' : 'border-transparent'}`}
-            onPress={() => onChange(name)}
-          >
-            <ChoreIcon name={name} />
-          </Touchable>
-        ))}
-      </View>
-    </FieldFrame>
+    <IconPicker
+      label={translateMessage('chores.editor.icon')}
+      appearances={CHORE_ICONS}
+      getOptionLabel={(name) => translateMessage(`chores.icon.${name}`)}
+      value={value ?? suggestIcon(title)}
+      onChange={onChange}
+    />
   );
 }

@@ -86,7 +86,9 @@ interface WeekdayToggleProps {
 }
 
 function WeekdayToggle({ weekday, isSelected, onPress }: WeekdayToggleProps) {
-  const ground = isSelected ? 'border-primary bg-primary' : 'border-input-border bg-surface';
+  const colorClassName = isSelected
+    ? 'border-primary bg-primary'
+    : 'border-input-border bg-surface';
   return (
     <Touchable
       role="checkbox"
@@ -95,7 +97,7 @@ function WeekdayToggle({ weekday, isSelected, onPress }: WeekdayToggleProps) {
       className="h-[50px] w-[50px] p-0.5"
       onPress={onPress}
     >
-      <View className={`flex-1 items-center justify-center rounded-full border ${ground}`}>
+      <View className={`flex-1 items-center justify-center rounded-full border ${colorClassName}`}>
         <Text
           variant="secondaryStrong"
           tone={isSelected ? 'onPrimary' : 'default'}

@@ -81,8 +81,8 @@ export function getEffectiveSharing(values: SharingValues): Schemas['Sharing'] {
 }
 
 export function hasExtraOptions({ recurrence, sharing, timeOfDay }: ChoreFormValues): boolean {
-  const isRare = recurrence === 'fortnightly' || recurrence === 'monthly';
-  return isRare || sharing !== 'everyone' || timeOfDay !== 'any_time';
+  const isExtraRecurrence = recurrence === 'fortnightly' || recurrence === 'monthly';
+  return isExtraRecurrence || sharing !== 'everyone' || timeOfDay !== 'any_time';
 }
 
 export function suggestIcon(title: string): ChoreIconName {

@@ -7,13 +7,13 @@ import { useFamily } from '@/auth/session';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Badge } from '@/ui/Badge';
-import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
 import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { useCountUp } from '@/ui/useCountUp';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import { useCountdown } from './countdown';
 
@@ -31,7 +31,7 @@ export function ChildPaydayCard({ status }: { status: Schemas['ChildPaydayStatus
     <Card tint="yellow" testID="payday-countdown">
       <Row
         leading={<TokenIllustration size={42} />}
-        title={tokenValue}
+        title={status.tokenCount > 0 ? tokenValue : translateMessage('payday.noTokens')}
         subtitle={translateMessage(isPayday ? 'payday.nextCountdown' : 'payday.countdown', {
           countdown,
         })}
@@ -61,57 +61,13 @@ export function ChildPaydayCard({ status }: { status: Schemas['ChildPaydayStatus
   );
 }
 
-/** For Parent Home: "Run Payday" when a run is due, or else the countdown. */
-export function FamilyPaydayCard({ status }: { status: Schemas['FamilyPaydayStatus'] }) {
-  const navigation = useNavigation();
-  const amount = formatAmount(status.total, useFamily());
-  const countdown = useCountdown(status.nextPaydayAt);
-  const openPreview = () => navigation.navigate('RunPayday');
-  const jar = <MoneyJarIllustration size={54} />;
-
-  if (status.isDue) {
-    return (
-      <Card tint={status.isPayday ? 'surface' : 'yellow'}>
-        <Row
-          leading={jar}
-          title={translateMessage(status.isPayday ? 'payday.hero.title' : 'payday.overdue')}
-          subtitle={
-            status.total > 0
-              ? translateMessage('payday.readyToPay', { amount })
-              : translateMessage('payday.empty.title')
-          }
-        />
-        <Button label={translateMessage('payday.run')} onPress={openPreview} />
-      </Card>
-    );
-  }
-  const isJustPaid = status.isPayday && status.hasRun;
-  return (
-    <Card tint="yellow">
-      <Row
-        leading={jar}
-        title={
-          isJustPaid
-            ? translateMessage('payday.done')
-            : translateMessage('payday.countdown', { countdown })
-        }
-        subtitle={
-          isJustPaid
-            ? translateMessage('payday.nextCountdown', { countdown })
-            : translateMessage('payday.earnedSoFar', { amount })
-        }
-        onPress={openPreview}
-      />
-    </Card>
-  );
-}
-
 function PaydayHero({ message, children }: { message: string; children: ReactNode }) {
+  const isCompact = useIsLayoutCompact();
   return (
     <Card tint="primary" testID="payday-hero">
       <View className="flex-row items-center gap-2 p-1">
         <View className="flex-1 items-start gap-1">
-          <Text variant="title" tone="onPrimary" role="heading">
+          <Text variant={isCompact ? 'heading' : 'title'} tone="onPrimary" role="heading">
             {translateMessage('payday.hero.title')}
           </Text>
           <Text tone="onPrimary" className="pb-1.5">
@@ -119,7 +75,7 @@ function PaydayHero({ message, children }: { message: string; children: ReactNod
           </Text>
           {children}
         </View>
-        <MoneyJarIllustration size={116} />
+        <MoneyJarIllustration size={isCompact ? 84 : 116} />
       </View>
     </Card>
   );

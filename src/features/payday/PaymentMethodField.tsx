@@ -13,12 +13,12 @@ const METHOD_OPTIONS = [
   { value: 'jar' as const, icon: Amphora, label: translateMessage('bank.method.jar') },
 ];
 
-interface HandOverFieldProps {
+interface PaymentMethodFieldProps {
   value: PaydayRun['method'];
   onChange: (method: PaydayRun['method']) => void;
 }
 
-export function HandOverField(props: HandOverFieldProps) {
+export function PaymentMethodField(props: PaymentMethodFieldProps) {
   return (
     <TileGroup label={translateMessage('payday.method')} options={METHOD_OPTIONS} {...props} />
   );

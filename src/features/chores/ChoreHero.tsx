@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+
+import { useFamily } from '@/auth/session';
+import { translateMessage } from '@/i18n/translate';
+import { Badge } from '@/ui/Badge';
+import { Card } from '@/ui/Card';
+import { IconCircle } from '@/ui/Icon';
+import { Sunburst } from '@/ui/illustrations/Sunburst';
+import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
+import { Text } from '@/ui/Text';
+
+import { CHORE_ICONS } from './ChoreIcon';
+import type { ChoreItem } from './choreItems';
+import { describeTokenValue } from './choreText';
+
+/** At this aspect ratio, the rays meet at the centre of the Sunburst's parent. */
+const SUNBURST_STYLE = { position: 'absolute', width: 780, height: 920 } as const;
+
+interface ChoreHeroProps {
+  chore: ChoreItem['chore'];
+  /** Keeps the content below the card on screen. */
+  isSmall: boolean;
+}
+
+export function ChoreHero({ chore, isSmall }: ChoreHeroProps) {
+  const family = useFamily();
+  const { icon, tint } = CHORE_ICONS[chore.icon];
+  return (
+    <Card tint={tint} className="grow items-center justify-center overflow-hidden">
+      <View className="items-center justify-center">
+        <View className="pointer-events-none" style={SUNBURST_STYLE}>
+          <Sunburst />
+        </View>
+        <View>
+          <IconCircle icon={icon} tint="surface" size={isSmall ? 56 : 120} />
+        </View>
+      </View>
+      <Text variant={isSmall ? 'heading' : 'title'} role="heading" className="text-center">
+        {chore.title}
+      </Text>
+      <View className="flex-row flex-wrap justify-center gap-2">
+        {chore.tokens > 0 && (
+          <Badge
+            tint="surface"
+            leading={<TokenIllustration size={18} />}
+            label={translateMessage('common.tokens', { count: chore.tokens })}
+          />
+        )}
+        {chore.timeOfDay !== 'any_time' && (
+          <Badge tint="surface" label={translateMessage(`chores.time.${chore.timeOfDay}`)} />
+        )}
+        {chore.sharing !== 'everyone' && (
+          <Badge tint="surface" label={translateMessage(`chores.sharingTag.${chore.sharing}`)} />
+        )}
+      </View>
+      {chore.tokens > 0 && (
+        <Text variant="secondary" className="text-center">
+          {describeTokenValue(chore.tokens, family)}
+        </Text>
+      )}
+    </Card>
+  );
+}
