@@ -1,6 +1,7 @@
+import { runPayday } from '../support/bank';
 import { createBusiness, requestBooking } from '../support/business';
 import { createChore, getApprovalCard, submitCompletion } from '../support/chores';
-import { createFamily, MAYA, THEO } from '../support/family';
+import { createFamily, getWeekday, MAYA, THEO } from '../support/family';
 import { expect, getButton, getField, getText, openTab, test } from '../support/fixtures';
 import { expectLoadedImage, takePhoto } from '../support/media';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
@@ -64,4 +65,19 @@ test('a parent decides', async ({ openParentDevice, openChildDevice }) => {
   await openTab(page, 'Approvals');
   await expect(getButton(page, 'Approve: Make your bed')).toBeDisabled();
   await captureScreen(page, 'approvals/queue-lapsed');
+});
+
+test('a parent clears the queue on Payday', async ({ openParentDevice }) => {
+  const family = await createFamily({ settings: { paydayWeekday: getWeekday() } });
+  await submitCompletion(family.children[0], await createChore(family));
+  const page = await openParentDevice(family);
+  await openTab(page, 'Approvals');
+  await getButton(page, 'Approve: Make your bed').click();
+  await expect(getText(page, 'All caught up')).toBeVisible();
+  await captureScreen(page, 'approvals/queue-empty-gold');
+  await runPayday(family);
+  await getButton(page, 'Recent').click();
+  await expect(getText(page, /^Paid$/)).toBeVisible();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'approvals/recent-paid-offline');
 });

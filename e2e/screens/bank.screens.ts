@@ -46,9 +46,6 @@ test('a child opens an empty bank', async ({ family, openChildDevice }) => {
   await getButton(page, 'New goal').click();
   await getButton(page, 'Save goal').click();
   await captureScreen(page, 'bank/goal-invalid');
-  await getButton(page, 'Back').click();
-  await page.context().setOffline(true);
-  await captureScreen(page, 'bank/child-offline');
 });
 
 test('a child uses a filled bank', async ({ family, openChildDevice }) => {
@@ -67,6 +64,12 @@ test('a child uses a filled bank', async ({ family, openChildDevice }) => {
   await getButton(page, 'Move to Savings').click();
   await expect(getText(page, 'You only have')).toBeVisible();
   await captureScreen(page, 'bank/transfer-refused');
+  await getField(page, 'How much?').fill('');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'bank/transfer-offline');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Move').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'bank/child-offline');
 });
 
 test('a child manages goals', async ({ family, openChildDevice }) => {
@@ -102,14 +105,21 @@ test('a parent opens a child’s bank and charts', async ({ family, openParentDe
   await captureScreen(page, 'insights/charts');
 });
 
-test('a parent opens empty charts', async ({ family, openParentDevice }) => {
+test('a parent opens an empty bank and empty charts', async ({ family, openParentDevice }) => {
   const page = await openParentDevice(family);
   await openChildLink(page, 'Week by week');
   await expect(getText(page, 'Nothing to chart yet')).toBeVisible();
   await captureScreen(page, 'insights/empty');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Bank/).click();
+  await expect(getText(page, 'No money yet')).toBeVisible();
+  await captureScreen(page, 'bank/parent-empty');
 });
 
-test('a lapsed family has long text and large amounts', async ({ openChildDevice }) => {
+test('a lapsed family has long text and large amounts', async ({
+  openChildDevice,
+  openParentDevice,
+}) => {
   const family = await createFamily({
     children: [{ ...MAYA, name: 'Maya-Alexandria Temperance' }],
   });
@@ -121,4 +131,15 @@ test('a lapsed family has long text and large amounts', async ({ openChildDevice
   await openTab(page, 'Bank');
   await expect(getBalance(page, 'savings')).toBeVisible();
   await captureScreen(page, 'bank/child-lapsed-long-text');
+
+  const parentPage = await openParentDevice(family);
+  await openChildLink(parentPage, 'Bank');
+  await expect(getBalance(parentPage, 'savings')).toBeVisible();
+  await captureScreen(parentPage, 'bank/parent-lapsed-long-text');
+  await getText(parentPage, 'Gift from').scrollIntoViewIfNeeded();
+  await captureScreen(parentPage, 'bank/history-long-text');
+  await getButton(parentPage, 'Back').click();
+  await getButton(parentPage, /^Week by week/).click();
+  await expect(parentPage.getByTestId('insights-earned')).toBeVisible();
+  await captureScreen(parentPage, 'insights/charts-long-text');
 });

@@ -70,6 +70,12 @@ test('merged, then Payday with a long name and a large amount', async ({ openChi
 test('chore done', async ({ family, openChildDevice }) => {
   await createChore(family);
   const page = await openChildDevice(family);
+  // The banner's 2.5-second timeout would close it before the last variant.
+  await page.evaluate(() => {
+    const scheduleCallback = window.setTimeout;
+    window.setTimeout = (callback, delay, ...parameters) =>
+      scheduleCallback(callback, delay === 2500 ? 60_000 : delay, ...parameters);
+  });
   await page.getByRole('button', { name: /^Done/ }).click();
   await expect(page.getByTestId('chore-done-celebration')).toBeVisible();
   await captureScreen(page, 'celebrations/chore-done');

@@ -89,6 +89,9 @@ test('a parent manages chores', async ({ openParentDevice }) => {
   await openTab(page, 'Chores');
   await expect(getButton(page, 'Add a chore')).toBeDisabled();
   await captureScreen(page, 'chores/list-lapsed');
+  await openChildAction(page, 'Maya', 'Mark a chore done');
+  await expect(getButton(page, `Done: ${LONG_TITLE}`)).toBeDisabled();
+  await captureScreen(page, 'chores/mark-done-lapsed');
 });
 
 test('a child works through the day', async ({ openChildDevice }) => {
@@ -124,6 +127,7 @@ test('a child works through the day', async ({ openChildDevice }) => {
   await getButton(page, 'Done: Tidy your room').click();
   await captureScreen(page, 'chores/detail-photo');
   await takePhoto(page);
+  await captureScreen(page, 'chores/detail-photo-taken');
   await getButton(page, 'Done').click();
   await expect(getText(page, /^Waiting for approval/)).toBeVisible();
   await expect(page.getByTestId('chore-done-celebration')).toBeHidden();
@@ -141,4 +145,13 @@ test('a child works through the day', async ({ openChildDevice }) => {
   await page.context().setOffline(false);
   await getButton(page, 'OK: Water the plants').scrollIntoViewIfNeeded();
   await captureScreen(page, 'chores/today-refused');
+});
+
+test('a chore is deleted while its detail is open', async ({ family, openChildDevice }) => {
+  const chore = await createChore(family);
+  const page = await openChildDevice(family);
+  await openChoreDetail(page, 'Make your bed');
+  await family.api.delete(`/chores/${chore.id}`);
+  await expect(getText(page, 'Nothing to do here')).toBeVisible();
+  await captureScreen(page, 'chores/detail-deleted');
 });

@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { markCelebrationsSeen } from '../support/celebrations';
-import { approveCompletion, createChore, earnTokens, submitCompletion } from '../support/chores';
-import { createFamily, getWeekday, MAYA, THEO } from '../support/family';
+import { runPayday } from '../support/bank';
+import { dismissCelebration, markCelebrationsSeen } from '../support/celebrations';
+import {
+  approveCompletion,
+  backdateChore,
+  createChore,
+  earnTokens,
+  submitCompletion,
+} from '../support/chores';
+import { createFamily, getDate, getWeekday, MAYA, THEO } from '../support/family';
 import { enterPairingCode, expect, getButton, getText, signIn, test } from '../support/fixtures';
 import { startNextDayOffline } from '../support/home';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
@@ -55,6 +62,8 @@ test('an ordinary day, then offline', async ({ openParentDevice, openChildDevice
   );
   await parentPage.getByTestId('child-card').last().click();
   await captureScreen(parentPage, 'home/detail');
+  await getButton(parentPage, 'Edit profile and PIN').scrollIntoViewIfNeeded();
+  await captureScreen(parentPage, 'home/detail-end');
   await getButton(parentPage, 'Back').click();
   for (const [role, page] of Object.entries({ parent: parentPage, child: childPage })) {
     await page.context().setOffline(true);
@@ -65,7 +74,16 @@ test('an ordinary day, then offline', async ({ openParentDevice, openChildDevice
 
 test('Payday in gold', async ({ openParentDevice, openChildDevice }) => {
   const family = await createActiveFamily({ settings: { paydayWeekday: getWeekday() } });
-  await captureHomes({ openParentDevice, openChildDevice }, family, 'gold');
+  const { parentPage, childPage } = await captureHomes(
+    { openParentDevice, openChildDevice },
+    family,
+    'gold',
+  );
+  await runPayday(family);
+  await dismissCelebration(childPage);
+  await expect(getText(parentPage, 'Payday is done')).toBeVisible();
+  await captureScreen(parentPage, 'home/parent-gold-paid');
+  await captureScreen(childPage, 'home/child-gold-paid');
 });
 
 test('Payday begins offline', async ({ openChildDevice }) => {
@@ -74,6 +92,17 @@ test('Payday begins offline', async ({ openChildDevice }) => {
   await startNextDayOffline(page);
   await expect(page.getByTestId('payday-hero')).toContainText('You earned £8.50');
   await captureScreen(page, 'home/child-gold-offline');
+});
+
+test('a missed Payday', async ({ openParentDevice }) => {
+  const family = await createFamily({ settings: { paydayWeekday: getWeekday(-1) } });
+  const chore = await createChore(family);
+  await backdateChore(chore, 1);
+  const completion = await submitCompletion(family.children[0], chore, { date: getDate(-1) });
+  await approveCompletion(family, completion);
+  const page = await openParentDevice(family);
+  await expect(getText(page, 'Payday is waiting')).toBeVisible();
+  await captureScreen(page, 'home/parent-overdue');
 });
 
 test('lapsed', async ({ openParentDevice, openChildDevice }) => {
@@ -88,7 +117,9 @@ test('long names and large amounts', async ({ openParentDevice, openChildDevice 
     settings: { name: 'The Featherstonehaugh-Wolfeschlegel Household', rateAmount: 500_000 },
     savings: 99_999_999,
   });
-  await captureHomes({ openParentDevice, openChildDevice }, family, 'long');
+  const { parentPage } = await captureHomes({ openParentDevice, openChildDevice }, family, 'long');
+  await parentPage.getByTestId('child-card').click();
+  await captureScreen(parentPage, 'home/detail-long');
 });
 
 test('loading, failure and no chores', async ({ family, openDevice }) => {
@@ -96,6 +127,8 @@ test('loading, failure and no chores', async ({ family, openDevice }) => {
   await captureLoadingAndError(parentPage, 'home/parent', /^\/home\//, () =>
     signIn(parentPage, family.email),
   );
+  await expect(getText(parentPage, 'Add your first chore')).toBeVisible();
+  await captureScreen(parentPage, 'home/parent-empty');
   const { code } = await family.api.post('/pair/code', { childId: family.children[0].id });
   await getButton(childPage, 'I’m a kid with a code').click();
   await captureScreen(childPage, 'onboarding/claim-code');

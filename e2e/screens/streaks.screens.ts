@@ -47,6 +47,9 @@ test('a reset and a pause', async ({ family, openChildDevice, openParentDevice }
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen(page, 'streaks/pause-end');
   await getButton(page, 'Cancel').click();
+  await getStreakCard(childPage).click();
+  await expect(getText(childPage, 'Paused now')).toBeVisible();
+  await captureScreen(childPage, 'streaks/child-paused');
 
   await page.context().setOffline(true);
   await expect(getText(page, 'You need to be online')).toBeVisible();

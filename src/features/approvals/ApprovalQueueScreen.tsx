@@ -1,8 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import Camera from 'lucide-react-native/icons/camera';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -14,13 +11,13 @@ import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { useWriteRestriction } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
-import { EmptyState, IconTiles } from '@/ui/EmptyState';
 import { Notice } from '@/ui/Notice';
 import { LIST_CONTENT_STYLE, Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
 
 import { ApproveAllButton } from './ApproveAllButton';
 import { ChoreApprovalCard } from './ChoreApprovalCard';
+import { EmptyQueue } from './EmptyQueue';
 import { useApprovalQueue } from './queries';
 
 type Queue = Schemas['ApprovalQueueResponse'];
@@ -71,14 +68,7 @@ function ApprovalList({ queue }: { queue: Queue }) {
           <ApproveAllButton completions={queue.completions} />
         )
       }
-      ListEmptyComponent={
-        <EmptyState
-          tint="surface"
-          illustration={<IconTiles icons={[Camera, CheckCheck, Store]} />}
-          title={translateMessage('approvals.emptyTitle')}
-          message={translateMessage('approvals.emptyMessage')}
-        />
-      }
+      ListEmptyComponent={<EmptyQueue />}
     />
   );
 }

@@ -9,29 +9,43 @@ import { Text } from '@/ui/Text';
 import { useIsTextLarge } from '@/ui/useIsTextLarge';
 
 import { TRANSACTION_APPEARANCES } from './appearance';
+import type { Account } from './queries';
 
-const ACTIONS = {
-  child: [
-    { route: 'Transfer', type: 'transfer', messageKey: 'bank.action.transfer' },
-    { route: 'Spend', type: 'spend', messageKey: 'bank.action.ownSpend' },
-  ],
-  parent: [
-    { route: 'Gift', type: 'gift', messageKey: 'bank.action.gift' },
-    { route: 'Spend', type: 'spend', messageKey: 'bank.action.spend' },
-    { route: 'Transfer', type: 'transfer', messageKey: 'bank.action.transfer' },
-    { route: 'Adjustment', type: 'adjustment', messageKey: 'bank.action.adjustment' },
-  ],
+const TRANSFER = {
+  route: 'Transfer',
+  type: 'transfer',
+  messageKey: 'bank.action.transfer',
 } as const;
+const OWN_SPEND = { route: 'Spend', type: 'spend', messageKey: 'bank.action.ownSpend' } as const;
+const PARENT_ACTIONS = [
+  { route: 'Gift', type: 'gift', messageKey: 'bank.action.gift' },
+  { route: 'Spend', type: 'spend', messageKey: 'bank.action.spend' },
+  TRANSFER,
+  { route: 'Adjustment', type: 'adjustment', messageKey: 'bank.action.adjustment' },
+] as const;
 
-export function BankActions({ childId }: { childId: string }) {
+interface BankActionsProps {
+  childId: string;
+  balances: Record<Account, number>;
+}
+
+/** Omits a form that the balances would refuse for any amount. */
+function listChildActions({ everyday, savings }: Record<Account, number>) {
+  if (everyday > 0) return [TRANSFER, OWN_SPEND];
+  return savings > 0 ? [TRANSFER] : [];
+}
+
+export function BankActions({ childId, balances }: BankActionsProps) {
   const navigation = useNavigation();
   const { role } = useProfile();
   const restriction = useWriteRestriction();
   const isTextLarge = useIsTextLarge();
+  const actions = role === 'parent' ? PARENT_ACTIONS : listChildActions(balances);
+  if (actions.length === 0) return null;
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap gap-3">
-        {ACTIONS[role].map(({ route, type, messageKey }, index) => (
+        {actions.map(({ route, type, messageKey }, index) => (
           <Button
             key={route}
             className={isTextLarge ? 'w-full' : 'grow basis-2/5'}

@@ -105,6 +105,13 @@ describe('the bank', () => {
     expect(screen.queryByRole('button', { name: 'Move' })).toBeNull();
   });
 
+  test('offers no spend to a child with an empty Everyday', async () => {
+    await renderBank(KidBankScreen, { balances: { everyday: 0 } });
+
+    await screen.findByRole('button', { name: 'Move' });
+    expect(screen.queryByRole('button', { name: 'I spent' })).toBeNull();
+  });
+
   test('offers the purchase of a reached goal', async () => {
     await renderBank(KidBankScreen, { goals: [{ ...BIKE, saved: BIKE.target }] });
 

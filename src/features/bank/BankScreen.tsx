@@ -52,9 +52,7 @@ export function BankScreen({ childId, title }: { childId: string; title: string 
               <>
                 {!isBadgePinned && <View className="flex-row">{lifetimeBadge}</View>}
                 <BalanceCards balances={bank} />
-                {(role === 'parent' || bank.everyday + bank.savings > 0) && (
-                  <BankActions childId={childId} />
-                )}
+                <BankActions childId={childId} balances={bank} />
                 <GoalsSection childId={childId} goals={bank.goals} />
                 <SavingsChart points={bank.savingsHistory} />
                 <SectionHeader title={translateMessage('bank.history')} />

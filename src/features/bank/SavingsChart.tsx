@@ -10,11 +10,11 @@ import { Text } from '@/ui/Text';
 
 import type { BankSummary } from './queries';
 
-/** Renders nothing while every balance in `points` is zero. */
+/** Renders nothing until a week before the current one has a balance. */
 export function SavingsChart({ points }: { points: BankSummary['savingsHistory'] }) {
   const family = useFamily();
   const balances = points.map(({ balance }) => balance);
-  if (!balances.some(Boolean)) return null;
+  if (!balances.slice(0, -1).some(Boolean)) return null;
   const startLabel = translateMessage('bank.chart.start', { count: balances.length - 1 });
   const startAmount = formatAmount(balances[0] ?? 0, family);
   const endAmount = formatAmount(balances.at(-1) ?? 0, family);

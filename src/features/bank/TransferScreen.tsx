@@ -14,10 +14,11 @@ export function TransferScreen({ route }: ScreenProps<'Transfer'>) {
   const { childId } = route.params;
   const family = useFamily();
   const recordTransfer = useRecordTransaction(childId, 'transfers');
-  const balances = useBank(childId).data;
-  const isOnlySavingsFunded = balances?.everyday === 0 && balances.savings > 0;
-  const defaultAccount = isOnlySavingsFunded ? 'everyday' : 'savings';
-  const form = useForm({ defaultValues: { toAccount: defaultAccount as Account, amount: '' } });
+  // Kid Bank has already loaded the balances.
+  const isEverydayEmpty = useBank(childId).data?.everyday === 0;
+  const form = useForm<{ toAccount: Account; amount: string }>({
+    defaultValues: { toAccount: isEverydayEmpty ? 'everyday' : 'savings', amount: '' },
+  });
   const toAccount = useWatch({ control: form.control, name: 'toAccount' });
   const fromAccount = toAccount === 'savings' ? 'everyday' : 'savings';
 

@@ -16,7 +16,6 @@ import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/Screen';
-import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import { ChoreHero } from './ChoreHero';
 import { ChoresIllustration } from './ChoreIcon';
@@ -64,7 +63,6 @@ function ChoreDetail({ item }: { item: ChoreItem }) {
   const { chore, state, photoId } = item;
   const [photoUri, setPhotoUri] = useState<string | null>(null);
   const submission = useSubmitCompletion(item);
-  const isCompact = useIsLayoutCompact();
   const isRetry = state === 'rejected';
   const isAwaitingPhoto = state === 'open' && chore.isPhotoRequired;
 
@@ -86,12 +84,12 @@ function ChoreDetail({ item }: { item: ChoreItem }) {
 
   return (
     <Screen title={formatRelativeDate(item.date, useToday())} footer={footer}>
-      <ChoreHero chore={chore} isSmall={isCompact || chore.isPhotoRequired} />
+      <ChoreHero chore={chore} />
       {!isAwaitingPhoto && <ChoreStatusCard item={item} />}
       {canSubmit(item) && chore.isPhotoRequired && (
         <PhotoCapture photoUri={photoUri} onChange={setPhotoUri} />
       )}
-      {isAwaitingPhoto && <ChoreStatusCard item={item} />}
+      {isAwaitingPhoto && photoUri === null && <ChoreStatusCard item={item} />}
       {photoId && (state === 'pending' || state === 'approved') && (
         <RemotePhoto
           photo={{ id: photoId, state }}

@@ -8,6 +8,7 @@ import { IconCircle } from '@/ui/Icon';
 import { Sunburst } from '@/ui/illustrations/Sunburst';
 import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
 import { Text } from '@/ui/Text';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import { CHORE_ICONS } from './ChoreIcon';
 import type { ChoreItem } from './choreItems';
@@ -16,13 +17,9 @@ import { describeTokenValue } from './choreText';
 /** At this aspect ratio, the rays meet at the centre of the Sunburst's parent. */
 const SUNBURST_STYLE = { position: 'absolute', width: 780, height: 920 } as const;
 
-interface ChoreHeroProps {
-  chore: ChoreItem['chore'];
-  /** Keeps the content below the card on screen. */
-  isSmall: boolean;
-}
-
-export function ChoreHero({ chore, isSmall }: ChoreHeroProps) {
+export function ChoreHero({ chore }: { chore: ChoreItem['chore'] }) {
+  const isCompact = useIsLayoutCompact();
+  const regularIconSize = chore.isPhotoRequired ? 80 : 120;
   const family = useFamily();
   const { icon, tint } = CHORE_ICONS[chore.icon];
   return (
@@ -32,10 +29,10 @@ export function ChoreHero({ chore, isSmall }: ChoreHeroProps) {
           <Sunburst />
         </View>
         <View>
-          <IconCircle icon={icon} tint="surface" size={isSmall ? 56 : 120} />
+          <IconCircle icon={icon} tint="surface" size={isCompact ? 56 : regularIconSize} />
         </View>
       </View>
-      <Text variant={isSmall ? 'heading' : 'title'} role="heading" className="text-center">
+      <Text variant={isCompact ? 'heading' : 'title'} role="heading" className="text-center">
         {chore.title}
       </Text>
       <View className="flex-row flex-wrap justify-center gap-2">

@@ -69,16 +69,18 @@ export function WeeklyCharts({ weeks }: { weeks: InsightsWeek[] }) {
               subtitle={translateMessage('insights.total', { total, count: weeks.length })}
               trailing={<Text variant="amount">{formatValue(values[selectedIndex])}</Text>}
             />
-            <BarChart
-              values={values}
-              selectedIndex={selectedIndex}
-              color={color}
-              startLabel={translateMessage('bank.chart.start', { count: lastIndex })}
-              endLabel={translateMessage('insights.thisWeek')}
-              label={weekLabels
-                .map((label, index) => `${label}: ${formatValue(values[index])}`)
-                .join(', ')}
-            />
+            {values.some(Boolean) && (
+              <BarChart
+                values={values}
+                selectedIndex={selectedIndex}
+                color={color}
+                startLabel={translateMessage('bank.chart.start', { count: lastIndex })}
+                endLabel={translateMessage('insights.thisWeek')}
+                label={weekLabels
+                  .map((label, index) => `${label}: ${formatValue(values[index])}`)
+                  .join(', ')}
+              />
+            )}
           </Card>
         );
       })}

@@ -28,7 +28,7 @@ export function ChildPaydayCard({ status }: { status: Schemas['ChildPaydayStatus
     amount: formatAmount(useCountUp(status.tokenAmount), family),
   });
   const countdownCard = (
-    <Card tint="yellow" testID="payday-countdown">
+    <Card tint={isPayday ? 'surface' : 'yellow'} testID="payday-countdown">
       <Row
         leading={<TokenIllustration size={42} />}
         title={status.tokenCount > 0 ? tokenValue : translateMessage('payday.noTokens')}

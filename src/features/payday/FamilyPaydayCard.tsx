@@ -37,7 +37,7 @@ export function FamilyPaydayCard({ status }: { status: Schemas['FamilyPaydayStat
   }
   const isJustPaid = status.isPayday && status.hasRun;
   return (
-    <Card tint="yellow">
+    <Card tint={status.isPayday ? 'surface' : 'yellow'}>
       <Row
         leading={jar}
         title={
@@ -48,7 +48,9 @@ export function FamilyPaydayCard({ status }: { status: Schemas['FamilyPaydayStat
         subtitle={
           isJustPaid
             ? translateMessage('payday.nextCountdown', { countdown })
-            : translateMessage('payday.earnedSoFar', { amount })
+            : translateMessage(status.total > 0 ? 'payday.earnedSoFar' : 'payday.nothingEarned', {
+                amount,
+              })
         }
         onPress={openPreview}
       />

@@ -6,6 +6,7 @@ import type { Schemas } from '@/api/types';
 import { useFamily } from '@/auth/session';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
+import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { IconCircle } from '@/ui/Icon';
@@ -63,12 +64,20 @@ function PaydayTotal({ total }: { total: number }) {
 }
 
 function AlreadyRanState({ nextPaydayAt }: { nextPaydayAt: string }) {
+  const navigation = useNavigation();
   return (
     <EmptyState
       tint="surface"
       illustration={<MoneyJarIllustration size={120} />}
       title={translateMessage('errors.payday_already_ran')}
       message={translateMessage('payday.nextCountdown', { countdown: useCountdown(nextPaydayAt) })}
+      action={
+        <Button
+          variant="outline"
+          label={translateMessage('payday.seePaid')}
+          onPress={() => navigation.navigate('PaydayHistory')}
+        />
+      }
     />
   );
 }

@@ -11,7 +11,7 @@ export const approvalsMessages = {
   'approvals.photoRejectionHint':
     'The photo is deleted. Your child sees this note and can try again for two days.',
   'approvals.photoLabel': 'Photo of {title}',
-  'approvals.todayAt': 'today, {time}',
+  'approvals.todayAt': 'Today, {time}',
   'approvals.approveAll': 'Approve all {count} chores',
   'approvals.approveBoth': 'Approve both chores',
   'approvals.approveWithoutPhoto': 'Approve {count} without photos',

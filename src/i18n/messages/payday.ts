@@ -12,6 +12,7 @@ export const paydayMessages = {
   'payday.hero.paid': 'You got paid {amount}',
   'payday.hero.empty': 'Every chore helps fill your jar',
   'payday.earnedSoFar': '{amount} earned so far this week',
+  'payday.nothingEarned': 'Nothing earned yet this week',
   'payday.readyToPay': '{amount} is ready to pay',
   'payday.overdue': 'Payday is waiting',
   'payday.done': 'Payday is done',
@@ -23,6 +24,7 @@ export const paydayMessages = {
   'payday.source.tokens': 'Tokens',
   'payday.method': 'How are you handing it over?',
   'payday.pay': 'Pay {amount}',
+  'payday.seePaid': 'See what was paid',
   'payday.nextTime': 'So far for next time',
   'payday.pending.title': {
     one: '{count} chore is waiting for approval',
