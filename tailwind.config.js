@@ -31,6 +31,7 @@ module.exports = {
       row: ['17px', '22px'],
       // A line height moves the text of a single-line input off centre on iOS.
       field: '17px',
+      code: '28px',
       body: ['16px', '22px'],
       secondary: ['14px', '19px'],
       caption: ['12px', '16px'],

@@ -65,6 +65,15 @@ export function formatDate(date: IsoDate, style: keyof typeof DATE_STYLES): stri
   );
 }
 
+/** Formats the date in `timeZone` at `time`, a timestamp in ISO 8601. */
+export function formatLocalDate(
+  time: string,
+  timeZone: string,
+  style: keyof typeof DATE_STYLES,
+): string {
+  return formatDate(convertToLocalDate(time, timeZone), style);
+}
+
 export function formatWeekday(
   weekday: number,
   style: 'weekday' | 'weekdayShort' | 'weekdayNarrow' = 'weekday',

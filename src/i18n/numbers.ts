@@ -29,6 +29,11 @@ export function formatAmount(amount: number, { currency, currencyDecimals }: Cur
   return format.format(amount / 10 ** currencyDecimals);
 }
 
+/** Hermes on iOS has no `formatToParts` for numbers, so the symbol is cut out of an amount. */
+export function getCurrencySymbol(currency: Currency): string {
+  return formatAmount(0, currency).replace(/\s*0(?:[.,]0+)?\s*/, '');
+}
+
 export function formatSignedAmount(amount: number, currency: Currency): string {
   return `${amount < 0 ? '−' : '+'}${formatAmount(Math.abs(amount), currency)}`;
 }

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { use } from 'react';
@@ -8,6 +9,7 @@ import { useIsOnline } from '@/api/network';
 import { ActiveProfileContext } from '@/auth/profileHooks';
 import { useOptionalFamily } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
+import { Icon } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
 import { Touchable } from '@/ui/Touchable';
 
@@ -17,13 +19,16 @@ export function StatusBanner() {
   const isOnline = useIsOnline();
   const family = useOptionalFamily();
   const role = use(ActiveProfileContext)?.role;
-  if (!family || !role || (isOnline && !family.isLapsed)) return null;
+  const routeName = useRoute().name;
+  const isLapseShown = family?.isLapsed && routeName !== 'Subscription';
+  if (!family || !role || (isOnline && !isLapseShown)) return null;
 
   const lapsedNotice = (
     <Notice
       isPinned
       variant="warning"
       icon={Lock}
+      trailing={role === 'parent' && <Icon icon={ChevronRight} size={18} />}
       message={translateMessage(`common.lapsedBanner.${role}`)}
     />
   );
@@ -32,8 +37,8 @@ export function StatusBanner() {
       {!isOnline && (
         <Notice isPinned icon={WifiOff} message={translateMessage('common.offlineBanner')} />
       )}
-      {family.isLapsed && role === 'child' && lapsedNotice}
-      {family.isLapsed && role === 'parent' && (
+      {isLapseShown && role === 'child' && lapsedNotice}
+      {isLapseShown && role === 'parent' && (
         <Touchable className="justify-center" onPress={() => navigation.navigate('Subscription')}>
           {lapsedNotice}
         </Touchable>

@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports. */
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -41,5 +42,8 @@ jest.mock('expo-audio', () => {
   };
 });
 require('react-native-reanimated').setUpTests();
+
+// A suite's first render loads React Native's modules, which outlasts the default of 1 second.
+configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => AsyncStorage.clear());

@@ -33,7 +33,7 @@ describe.each(Object.entries(themeColors))('%s theme', (_name, colors) => {
     expect(failingGrounds).toEqual([]);
   });
 
-  test.each(['primary', 'danger'])('onPrimary reaches 4.5:1 on %s', (role) => {
+  test.each(['primary', 'danger', 'text'])('onPrimary reaches 4.5:1 on %s', (role) => {
     expect(calculateContrast(colors.onPrimary, colors[role])).toBeGreaterThanOrEqual(4.5);
   });
 

@@ -7,6 +7,12 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const LAYOUT_CLASS_NAMES = {
+  content: 'px-4',
+  stretch: 'grow px-2',
+  fourColumns: 'min-w-[22.5%] px-2',
+};
+
 interface ChipProps {
   label: string;
   isSelected: boolean;
@@ -16,6 +22,7 @@ interface ChipProps {
   leading?: ReactNode;
   accessibilityLabel?: string;
   disabled?: boolean;
+  layout?: keyof typeof LAYOUT_CLASS_NAMES;
 }
 
 export function Chip({
@@ -25,6 +32,7 @@ export function Chip({
   icon,
   leading,
   accessibilityLabel,
+  layout = 'content',
   ...props
 }: ChipProps) {
   const ground = isSelected ? 'border-primary bg-primary' : 'border-input-border bg-surface';
@@ -33,7 +41,7 @@ export function Chip({
       role={role}
       aria-checked={isSelected}
       aria-label={accessibilityLabel ?? label}
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-full border px-4 py-2 ${ground}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-full border py-2 ${LAYOUT_CLASS_NAMES[layout]} ${ground}`}
       {...props}
     >
       {icon ? <Icon icon={icon} size={18} color={isSelected ? 'onPrimary' : 'text'} /> : leading}
@@ -51,7 +59,7 @@ export interface Option<Value> extends Pick<
   value: Value;
 }
 
-interface ChipGroupProps<Value> {
+interface ChipGroupProps<Value> extends Pick<ChipProps, 'layout'> {
   label: string;
   options: Option<Value>[];
   value: Value | null;
@@ -65,6 +73,7 @@ export function ChipGroup<Value extends string | number>({
   options,
   value,
   onChange,
+  layout,
   ...frameProps
 }: ChipGroupProps<Value>) {
   return (
@@ -73,6 +82,7 @@ export function ChipGroup<Value extends string | number>({
         {options.map(({ value: optionValue, ...chipProps }) => (
           <Chip
             key={optionValue}
+            layout={layout}
             isSelected={optionValue === value}
             onPress={() => onChange(optionValue)}
             {...chipProps}

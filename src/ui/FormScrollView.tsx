@@ -1,50 +1,60 @@
-import { createContext, type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type HostInstance, ScrollView, useWindowDimensions, View } from 'react-native';
 
 /** Leaves room for the hint or error below a field, and for its label above. */
 const FIELD_MARGIN = 36;
 
-/** A field calls it on focus, so that only the nearest FormScrollView scrolls for that field. */
-export const FieldFocusContext = createContext<((input: unknown) => void) | null>(null);
+/** A field reports its focus and blur, so that only the nearest FormScrollView scrolls for it. */
+export const FieldFocusContext = createContext<((input: HostInstance | null) => void) | null>(null);
+
+interface FormScrollViewProps {
+  /** Draws a line along the bottom edge while the content overflows. */
+  hasDivider?: boolean;
+  children: ReactNode;
+}
 
 /**
- * The padded, scrolling content of a screen or sheet. It scrolls the focused field above the
- * keyboard and the pinned footer, which iOS does not do for a multiline field.
+ * The padded, scrolling content of a screen or sheet. It scrolls the focused field and its error
+ * above the keyboard and the pinned footer, which iOS does not do for a multiline field.
  */
-export function FormScrollView({ children }: { children: ReactNode }) {
+export function FormScrollView({ hasDivider, children }: FormScrollViewProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const viewport = useRef({ offset: 0, height: 0 });
-  const lastFocusedInput = useRef<unknown>(null);
-  const recordFocus = useCallback((input: unknown) => void (lastFocusedInput.current = input), []);
+  const scrollOffset = useRef(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [focusedInput, setFocusedInput] = useState<HostInstance | null>(null);
+  const margin = FIELD_MARGIN * useWindowDimensions().fontScale;
 
+  // The keyboard changes viewportHeight, and an error changes contentHeight.
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const input = TextInput.State.currentlyFocusedInput();
-      if (!input || input !== lastFocusedInput.current || !contentRef.current) return;
-      input.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const y = Math.min(
-          top - FIELD_MARGIN,
-          top + height + FIELD_MARGIN - viewport.current.height,
-        );
-        if (y > viewport.current.offset) scrollViewRef.current?.scrollTo({ y });
-      });
+    if (!focusedInput || !contentRef.current || viewportHeight === 0) return;
+    focusedInput.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const y = Math.min(top - margin, top + height + margin - viewportHeight);
+      if (y > scrollOffset.current) scrollViewRef.current?.scrollTo({ y });
     });
-    return () => subscription.remove();
-  }, []);
+  }, [focusedInput, viewportHeight, contentHeight, margin]);
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow"
-      scrollEventThrottle={100}
-      onScroll={({ nativeEvent }) => (viewport.current.offset = nativeEvent.contentOffset.y)}
-      onLayout={({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height)}
-    >
-      <View ref={contentRef} collapsable={false} className="grow gap-3 px-5 pb-5">
-        <FieldFocusContext value={recordFocus}>{children}</FieldFocusContext>
-      </View>
-    </ScrollView>
+    <>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow"
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+      >
+        <View ref={contentRef} collapsable={false} className="grow gap-3 px-5 pb-5">
+          <FieldFocusContext value={setFocusedInput}>{children}</FieldFocusContext>
+        </View>
+      </ScrollView>
+      {hasDivider && (
+        <View
+          className={`h-px ${contentHeight > viewportHeight + 1 ? 'bg-border' : 'bg-transparent'}`}
+        />
+      )}
+    </>
   );
 }

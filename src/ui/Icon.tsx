@@ -13,7 +13,15 @@ interface IconProps {
 }
 
 export function Icon({ icon: Glyph, size = 22, color = 'text' }: IconProps) {
-  return <Glyph size={size} color={useThemeColors()[color]} strokeWidth={2.25} aria-hidden />;
+  return (
+    <Glyph
+      size={size}
+      color={useThemeColors()[color]}
+      strokeWidth={2.25}
+      style={{ flexShrink: 0 }}
+      aria-hidden
+    />
+  );
 }
 
 export function IconCircle({ tint = 'blue', size = 44, ...props }: IconProps & { tint?: Tint }) {

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
@@ -10,7 +11,7 @@ import { useAnnouncement } from './useAnnouncement';
 
 const NOTICE_STYLES = {
   info: { icon: Info, color: 'text', ground: 'bg-tint-blue' },
-  warning: { icon: Info, color: 'text', ground: 'bg-tint-yellow' },
+  warning: { icon: Info, color: 'text', ground: 'border border-border bg-tint-yellow' },
   success: { icon: CircleCheck, color: 'success', ground: 'bg-tint-green' },
   error: { icon: CircleAlert, color: 'danger', ground: 'bg-tint-orange' },
 } as const;
@@ -21,9 +22,10 @@ interface NoticeProps {
   icon?: LucideIcon;
   /** Limits text scaling, for a notice that does not scroll away. */
   isPinned?: boolean;
+  trailing?: ReactNode;
 }
 
-export function Notice({ message, variant = 'info', icon, isPinned }: NoticeProps) {
+export function Notice({ message, variant = 'info', icon, isPinned, trailing }: NoticeProps) {
   const style = NOTICE_STYLES[variant];
   useAnnouncement(variant === 'error' ? message : undefined);
   return (
@@ -37,10 +39,11 @@ export function Notice({ message, variant = 'info', icon, isPinned }: NoticeProp
         variant="secondaryStrong"
         tone={variant === 'error' ? 'danger' : 'default'}
         maxFontSizeMultiplier={isPinned ? 1.4 : 2}
-        className="flex-1"
+        className="min-w-0 flex-1"
       >
         {message}
       </Text>
+      {trailing}
     </View>
   );
 }

@@ -10,20 +10,22 @@ import { Touchable } from './Touchable';
 export const PIN_LENGTH = 4;
 
 const DIGIT_ROWS = ['123', '456', '789'];
-const KEY_CLASS_NAME = 'h-[76px] w-[76px] items-center justify-center rounded-full';
 
 interface PinPadProps {
   value: string;
   onChange: (value: string) => void;
   disabled?: boolean;
+  /** Smaller keys, so that all four rows fit a short window. */
+  isCompact?: boolean;
 }
 
-export function PinPad({ value, onChange, disabled }: PinPadProps) {
+export function PinPad({ value, onChange, disabled, isCompact }: PinPadProps) {
+  const keyClassName = `items-center justify-center rounded-full ${isCompact ? 'h-16 w-16' : 'h-[76px] w-[76px]'}`;
   const renderDigit = (digit: string) => (
     <Touchable
       key={digit}
       disabled={disabled}
-      className={`${KEY_CLASS_NAME} border border-border bg-surface`}
+      className={`${keyClassName} border border-border bg-surface`}
       onPress={() => onChange(value + digit)}
     >
       <Text variant="amountLarge" maxFontSizeMultiplier={1.4}>
@@ -32,7 +34,7 @@ export function PinPad({ value, onChange, disabled }: PinPadProps) {
     </Touchable>
   );
   return (
-    <View className="items-center gap-3.5">
+    <View className={`items-center ${isCompact ? 'gap-2.5' : 'gap-3.5'}`}>
       <View
         accessible
         role="img"
@@ -55,12 +57,12 @@ export function PinPad({ value, onChange, disabled }: PinPadProps) {
         </View>
       ))}
       <View className="flex-row gap-6">
-        <View className={KEY_CLASS_NAME} />
+        <View className={keyClassName} />
         {renderDigit('0')}
         <Touchable
           aria-label={translateMessage('common.deleteDigit')}
           disabled={disabled}
-          className={KEY_CLASS_NAME}
+          className={keyClassName}
           onPress={() => onChange(value.slice(0, -1))}
         >
           <Icon icon={Delete} size={28} />

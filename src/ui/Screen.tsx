@@ -11,6 +11,7 @@ import { IconButton } from './Button';
 import { FormScrollView } from './FormScrollView';
 import { Sunburst } from './illustrations/Sunburst';
 import { Text } from './Text';
+import { useIsLayoutCompact } from './useIsLayoutCompact';
 
 /** What the navigator contributes to each screen. */
 export const ScreenChromeContext = createContext<{
@@ -21,6 +22,8 @@ export const ScreenChromeContext = createContext<{
 
 /** The `contentContainerStyle` of a list inside a Screen with `isScrollable={false}`. */
 export const LIST_CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 20 };
+
+const MAX_COMPACT_TITLE_LENGTH = 20;
 
 interface ScreenProps {
   title?: string;
@@ -62,7 +65,7 @@ export function Screen({
           {banner}
           <ScreenHeader {...headerProps} />
           {isScrollable ? (
-            <FormScrollView>{children}</FormScrollView>
+            <FormScrollView hasDivider={Boolean(footer)}>{children}</FormScrollView>
           ) : (
             <View className="flex-1">{children}</View>
           )}
@@ -88,6 +91,7 @@ function ScreenHeader({
 }: HeaderProps) {
   const chrome = use(ScreenChromeContext);
   const onBack = props.onBack ?? chrome.onBack;
+  const isTitleLong = useIsLayoutCompact() && (title ?? '').length > MAX_COMPACT_TITLE_LENGTH;
   return (
     <View className="flex-row items-center gap-3 px-5 py-3">
       {onBack && (
@@ -101,7 +105,12 @@ function ScreenHeader({
           </Text>
         )}
         {title && (
-          <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+          <Text
+            variant={isTitleLong ? 'heading' : 'title'}
+            role="heading"
+            numberOfLines={isTitleLong ? 3 : 2}
+            maxFontSizeMultiplier={1.2}
+          >
             {title}
           </Text>
         )}

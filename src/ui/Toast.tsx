@@ -31,7 +31,7 @@ export function ToastHost() {
       <Animated.View key={message} entering={FadeInUp}>
         <View
           role="status"
-          className="min-h-14 w-full max-w-content justify-center self-center rounded-field bg-primary px-5 py-3"
+          className="min-h-14 w-full max-w-content justify-center self-center rounded-field bg-text px-5 py-3"
         >
           <Text variant="label" tone="onPrimary" className="text-center">
             {message}

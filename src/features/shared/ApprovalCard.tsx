@@ -4,13 +4,14 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { hasErrorCode } from '@/api/errors';
-import { useFamily } from '@/auth/session';
+import { useChild } from '@/features/business/useChild';
 import { translateMessage } from '@/i18n/translate';
 import { Avatar } from '@/ui/Avatar';
 import { Button, IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Row';
 import { showToast } from '@/ui/Toast';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import { DecisionNoteSheet } from './DecisionNoteSheet';
 import { ErrorNotice, translateError } from './ErrorNotice';
@@ -35,7 +36,8 @@ interface ApprovalCardProps {
 
 /** An item of the Approval Queue, with its buttons, note sheet and errors. */
 export function ApprovalCard({ childId, title, children, ...props }: ApprovalCardProps) {
-  const child = useFamily().children.find(({ id }) => id === childId);
+  const child = useChild(childId);
+  const isCompact = useIsLayoutCompact();
   const isRestricted = useWriteRestriction() !== null;
   const [noteDecision, setNoteDecision] = useState<'approve' | 'reject' | null>(null);
   const [draftNotes, setDraftNotes] = useState({ approve: '', reject: '' });
@@ -92,7 +94,7 @@ export function ApprovalCard({ childId, title, children, ...props }: ApprovalCar
         <Button
           label={translateMessage('approvals.approve')}
           accessibilityLabel={translateMessage('approvals.approveItem', { title })}
-          icon={Check}
+          icon={isCompact ? undefined : Check}
           size="medium"
           className="grow"
           disabled={isRestricted}

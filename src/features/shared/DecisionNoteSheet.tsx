@@ -4,11 +4,10 @@ import { fieldLimits } from '@/api/fieldLimits';
 import { translateMessage } from '@/i18n/translate';
 import { Sheet } from '@/ui/Sheet';
 
-import { ErrorNotice } from './ErrorNotice';
 import { FormField } from './FormField';
 import { createTextRule } from './formRules';
+import { SubmitButton } from './SubmitButton';
 import { useFormSubmission } from './useFormSubmission';
-import { WriteButton } from './WriteButton';
 
 interface DecisionNoteSheetProps {
   decision: 'approve' | 'reject';
@@ -29,9 +28,7 @@ export function DecisionNoteSheet({
   onClose,
 }: DecisionNoteSheetProps) {
   const form = useForm({ defaultValues: { note: defaultNote } });
-  const { submitForm, isSubmitting, error } = useFormSubmission(form, ({ note }) =>
-    onSubmit(note.trim() || undefined),
-  );
+  const submission = useFormSubmission(form, ({ note }) => onSubmit(note.trim() || undefined));
   return (
     <Sheet title={title} onClose={() => onClose(form.getValues('note'))}>
       <FormField
@@ -43,12 +40,10 @@ export function DecisionNoteSheet({
         rule={createTextRule(fieldLimits.DecisionRequest.note)}
         multiline
       />
-      <ErrorNotice error={error} />
-      <WriteButton
+      <SubmitButton
         label={translateMessage(`approvals.${decision}`)}
         variant={decision === 'reject' ? 'danger' : 'primary'}
-        isLoading={isSubmitting}
-        onPress={submitForm}
+        submission={submission}
       />
     </Sheet>
   );

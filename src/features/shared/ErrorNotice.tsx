@@ -16,7 +16,8 @@ export function translateError(error: unknown, currency?: Currency): string {
 }
 
 /** Renders nothing without an error. */
-export function ErrorNotice({ error }: { error: unknown }) {
+export function ErrorNotice({ error, isPinned }: { error: unknown; isPinned?: boolean }) {
   const family = useOptionalFamily();
-  return error ? <Notice variant="error" message={translateError(error, family)} /> : null;
+  if (!error) return null;
+  return <Notice variant="error" isPinned={isPinned} message={translateError(error, family)} />;
 }

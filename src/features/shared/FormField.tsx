@@ -1,6 +1,6 @@
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
-import { type Currency, formatAmountInput } from '@/i18n/numbers';
+import { type Currency, formatAmountInput, getCurrencySymbol } from '@/i18n/numbers';
 import { TextField, type TextFieldProps } from '@/ui/TextField';
 
 import { createAmountRule, type TextRule } from './formRules';
@@ -15,6 +15,7 @@ export function FormField<Values extends FieldValues>({
   control,
   name,
   rule,
+  onChangeText,
   ...fieldProps
 }: FormFieldProps<Values>) {
   const {
@@ -25,7 +26,10 @@ export function FormField<Values extends FieldValues>({
     <TextField
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text);
+        onChangeText?.(text);
+      }}
       onBlur={onBlur}
       error={fieldState.error?.message}
       {...fieldProps}
@@ -41,6 +45,7 @@ export function AmountField<Values extends FieldValues>({
   return (
     <FormField
       inputMode={currency.currencyDecimals > 0 ? 'decimal' : 'numeric'}
+      prefix={getCurrencySymbol(currency)}
       placeholder={formatAmountInput(0, currency)}
       rule={createAmountRule(currency)}
       {...fieldProps}

@@ -1,19 +1,21 @@
+import type { ButtonProps } from '@/ui/Button';
+
 import { ErrorNotice } from './ErrorNotice';
 import type { useFormSubmission } from './useFormSubmission';
-import { WriteButton } from './WriteButton';
+import { WriteButton, type WriteOptions } from './WriteButton';
 
-interface SubmitButtonProps {
+interface SubmitButtonProps extends WriteOptions, Pick<ButtonProps, 'variant'> {
   label: string;
   submission: ReturnType<typeof useFormSubmission>;
 }
 
 /** A form's primary button, below the error of its last submission. */
-export function SubmitButton({ label, submission }: SubmitButtonProps) {
+export function SubmitButton({ submission, ...buttonProps }: SubmitButtonProps) {
   return (
     <>
-      <ErrorNotice error={submission.error} />
+      <ErrorNotice isPinned error={submission.error} />
       <WriteButton
-        label={label}
+        {...buttonProps}
         isLoading={submission.isSubmitting}
         onPress={submission.submitForm}
       />

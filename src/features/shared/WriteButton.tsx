@@ -1,13 +1,14 @@
+import { use } from 'react';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/api/network';
-import { useProfile } from '@/auth/profileHooks';
-import { useFamily } from '@/auth/session';
+import { ActiveProfileContext } from '@/auth/profileHooks';
+import { useOptionalFamily } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 
-interface WriteOptions {
+export interface WriteOptions {
   worksOffline?: boolean;
   worksWhenLapsed?: boolean;
 }
@@ -15,8 +16,8 @@ interface WriteOptions {
 /** Returns why a write is unavailable right now, in the user's words, or null if it is available. */
 export function useWriteRestriction({ worksOffline, worksWhenLapsed }: WriteOptions = {}):
   string | null {
-  const { isLapsed } = useFamily();
-  const { role } = useProfile();
+  const isLapsed = useOptionalFamily()?.isLapsed;
+  const role = use(ActiveProfileContext)?.role ?? 'parent';
   const isOnline = useIsOnline();
   if (isLapsed && !worksWhenLapsed) return translateMessage(`common.restriction.lapsed.${role}`);
   return isOnline || worksOffline ? null : translateMessage('common.restriction.offline');
@@ -34,7 +35,7 @@ export function WriteButton({
     <View className={`gap-1.5 ${className}`}>
       <Button {...buttonProps} disabled={buttonProps.disabled || restriction !== null} />
       {restriction && (
-        <Text variant="secondary" className="text-center">
+        <Text variant="secondary" maxFontSizeMultiplier={1.4} className="text-center">
           {restriction}
         </Text>
       )}

@@ -25,6 +25,9 @@ export const commonMessages = {
   'common.loadFailed': 'That didn’t load',
   'common.failure.title': 'Something went wrong',
   'common.failure.message': 'This page couldn’t open. Everything you’ve saved is safe.',
+  'common.notFound.title': 'This isn’t here any more',
+  'common.notFound.message': 'It was deleted on another device.',
+  'common.notFound.action': 'Go back',
   'common.offlineTitle': 'You’re offline',
   'common.offlineMessage': 'This will load as soon as you’re back online.',
   'common.offlineBanner': 'Offline – changes will sync',
@@ -71,5 +74,6 @@ export const commonMessages = {
   'errors.unauthenticated': 'Please sign in again.',
   'errors.rate_limited': 'That’s a lot of tries. Please wait a few minutes.',
   'errors.request_too_large': 'That’s too big to send.',
-  'errors.subscription_lapsed': 'Pennyglow is read-only for your family right now.',
+  'errors.subscription_lapsed':
+    'Pennyglow is paused for your family, so nothing can be changed for now.',
 } as const;
