@@ -9,13 +9,14 @@ import {
   test,
   typeDigits,
 } from './support/fixtures';
-import { submitCode, submitFirstChild, submitSignUpForm } from './support/onboarding';
+import { submitConsentCode, submitFirstChild, submitSignUpForm } from './support/onboarding';
 import { receiveEmailedCode } from './support/server';
 import { openPairing } from './support/settings';
 
 async function createFamilyInApp(page, email) {
   await getButton(page, 'I’m a parent').click();
-  await submitCode(page, await submitSignUpForm(page, email));
+  const code = await submitSignUpForm(page, email);
+  await getField(page, 'Code').fill(code);
   await getField(page, 'Family name').fill('The Okafors');
   await getButton(page, 'Continue').click();
   await getButton(page, 'Continue').click();
@@ -46,7 +47,7 @@ test('a first chore reaches the screen of a newly paired child', async ({ openDe
   const consentCode = await receiveEmailedCode(email, () =>
     getButton(parentPage, 'Email me a consent code').click(),
   );
-  await submitCode(parentPage, consentCode, 'I consent');
+  await submitConsentCode(parentPage, consentCode);
   await getButton(childPage, 'I’m a kid with a code').click();
   await enterPairingCode(childPage, await parentPage.getByTestId('pairing-code').innerText());
 

@@ -1,7 +1,15 @@
 import { createFamily, MAYA, PASSWORD, PIN, THEO } from '../support/family';
-import { expect, getButton, getField, getText, test, typeDigits } from '../support/fixtures';
-import { submitCode } from '../support/onboarding';
-import { captureScreen } from '../support/screenshots';
+import {
+  expect,
+  getButton,
+  getField,
+  getText,
+  signIn,
+  test,
+  typeDigits,
+} from '../support/fixtures';
+import { submitConsentCode } from '../support/onboarding';
+import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 import { receiveEmailedCode, runSql } from '../support/server';
 import { openPairing, openSetting, openSignIn } from '../support/settings';
 
@@ -36,7 +44,7 @@ test('a parent consents and shares the phone', async ({ openParentDevice }) => {
   );
   await captureScreen(page, 'accounts/consent-code');
   await page.route('**/pair/code', (route) => route.abort());
-  await submitCode(page, code, 'I consent');
+  await submitConsentCode(page, code);
   await expect(getButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'accounts/pairing-error');
   await page.unroute('**/pair/code');
@@ -71,7 +79,7 @@ test('a child types a code that has expired', async ({ family, openDevice }) => 
   const page = await openDevice();
   await getButton(page, 'I’m a kid with a code').click();
   await captureScreen(page, 'accounts/claim-code');
-  await submitCode(page, code);
+  await getField(page, 'Code').fill(code);
   await typeDigits(page, PIN);
   await expect(getText(page, 'don’t match')).toBeVisible();
   await captureScreen(page, 'accounts/claim-refused');
@@ -88,4 +96,28 @@ test('a child is locked out, then has no consent', async ({ family, openChildDev
   await typeDigits(page, PIN);
   await expect(getText(page, 'give consent')).toBeVisible();
   await captureScreen(page, 'accounts/pin-no-consent');
+});
+
+test('the first load after signing in fails', async ({ family, openDevice }) => {
+  const page = await openDevice();
+  await captureLoadingAndError(page, 'accounts/session', /^\/session$/, () =>
+    signIn(page, family.email),
+  );
+});
+
+test('a pairing code expires, and its child is deleted', async ({ family, openParentDevice }) => {
+  const page = await openParentDevice(family);
+  await page.route('**/pair/code', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: { code: '482193', expiresAt: new Date().toISOString() },
+    });
+  });
+  await openPairing(page, 'Maya');
+  await expect(getButton(page, 'Get a new code')).toBeVisible();
+  await captureScreen(page, 'accounts/pairing-expired');
+  await family.api.post(`/children/${family.children[0].id}/deletion`, { password: PASSWORD });
+  await expect(getButton(page, 'Go back')).toBeVisible();
+  await captureScreen(page, 'accounts/pairing-not-found');
 });

@@ -42,6 +42,35 @@ test('a parent browses Settings', async ({ openParentDevice }) => {
   await captureScreen(page, 'settings/reset-pin');
 });
 
+test('a parent edits while offline, then while lapsed', async ({ family, openParentDevice }) => {
+  const page = await openParentDevice(family);
+  await openSetting(page, 'Ada');
+  await captureScreen(page, 'settings/rename');
+  await getButton(page, 'Close').click();
+  await page.context().setOffline(true);
+  await openSetting(page, 'Devices');
+  await expect(getText(page, 'You’re offline')).toBeVisible();
+  await captureScreen(page, 'accounts/devices-offline');
+  await goBack(page);
+  await openSetting(page, 'Privacy and data');
+  await captureScreen(page, 'privacy/privacy-offline');
+  await goBack(page);
+  await openSetting(page, 'Pocket money');
+  await getField(page, 'Tokens').fill('20');
+  await captureScreen(page, 'settings/pocket-money-offline');
+  await goBack(page);
+  await captureScreen(page, 'settings/discard');
+
+  await page.context().setOffline(false);
+  await lapseFamily(family);
+  await page.reload();
+  await openTab(page, 'Settings');
+  await expect(getText(page, 'Pennyglow is read-only')).toBeVisible();
+  await captureScreen(page, 'settings/settings-lapsed');
+  await openSetting(page, 'Maya.*Born');
+  await captureScreen(page, 'settings/edit-child-lapsed');
+});
+
 test('a parent manages devices and co-parents', async ({ family, openParentDevice }) => {
   const page = await openParentDevice(family);
   await captureLoadingAndError(page, 'accounts/devices', /^\/devices$/, () =>
@@ -90,6 +119,10 @@ test('a signed-out parent recovers access or joins', async ({ family, openDevice
   await openSetting(page, 'Parents');
   await expect(getText(page, 'Only the owner')).toBeVisible();
   await captureScreen(page, 'accounts/parents-coparent');
+  await goBack(page);
+  await openSetting(page, 'Privacy and data');
+  await getButton(page, 'Delete my account').click();
+  await captureScreen(page, 'privacy/delete-account');
 });
 
 test('a parent subscribes and cancels', async ({ family, openParentDevice }) => {
@@ -99,6 +132,9 @@ test('a parent subscribes and cancels', async ({ family, openParentDevice }) => 
   );
   await expect(getButton(page, 'Subscribe')).toBeVisible();
   await captureScreen(page, 'subscriptions/trial');
+  await getButton(page, 'Restore purchase').click();
+  await getText(page, 'has no Pennyglow subscription').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'subscriptions/nothing-to-restore');
   await lapseFamily(family);
   await page.reload();
   await getButton(page, 'Read-only until you subscribe').click();
@@ -123,6 +159,9 @@ test('a parent reviews privacy and data', async ({ family, openParentDevice }) =
   await goBack(page);
   await getButton(page, 'Export Maya’s data').click();
   await captureScreen(page, 'privacy/export');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Delete Maya’s profile').click();
+  await captureScreen(page, 'privacy/delete-child');
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Delete family').click();
   await confirmWithPassword(page, 'Delete for good', 'not the password');

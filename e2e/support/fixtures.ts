@@ -36,7 +36,6 @@ export async function signIn(page, email: string, password = PASSWORD) {
 
 export async function enterPairingCode(page, code: string) {
   await getField(page, 'Code').fill(code);
-  await getButton(page, 'Continue').click();
   await typeDigits(page, PIN);
 }
 

@@ -9,9 +9,9 @@ export async function submitSignUpForm(page, email) {
   return receiveEmailedCode(email, () => getButton(page, 'Create account').click());
 }
 
-export async function submitCode(page, code, buttonName = 'Continue') {
+export async function submitConsentCode(page, code) {
   await getField(page, 'Code').fill(code);
-  await getButton(page, buttonName).click();
+  await getButton(page, 'I consent').click();
 }
 
 export async function submitFirstChild(page) {

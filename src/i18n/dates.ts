@@ -16,6 +16,7 @@ const DATE_STYLES = {
   dayMonth: { day: 'numeric', month: 'long' },
   dayMonthShort: { day: 'numeric', month: 'short' },
   withYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  withYearShort: { day: 'numeric', month: 'short', year: 'numeric' },
   month: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },

@@ -16,6 +16,7 @@ import { useRevocationSender } from '@/auth/useRevocationSender';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
 import { useServices } from '@/services/appServices';
+import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 
 import { ChildTabs } from './ChildTabs';
@@ -45,6 +46,7 @@ export function RootNavigator() {
 }
 
 function ProfileNavigator() {
+  const store = useProfileStore();
   const sessionQuery = useSessionQuery();
   const { data } = sessionQuery;
   const session = useMemo(() => data?.family && { ...data, family: data.family }, [data]);
@@ -52,7 +54,18 @@ function ProfileNavigator() {
   if (session) return <FamilyNavigator session={session} />;
   if (data) return <RoleNavigator role="setup" initialRouteName="FamilySetup" />;
   return (
-    <Screen title={translateMessage('common.appName')}>
+    <Screen
+      title={translateMessage('common.appName')}
+      footer={
+        (sessionQuery.isError || sessionQuery.isPaused) && (
+          <Button
+            variant="outline"
+            label={translateMessage('settings.switchProfile')}
+            onPress={() => void store.activateProfile(null)}
+          />
+        )
+      }
+    >
       <QueryBoundary query={sessionQuery}>{() => null}</QueryBoundary>
     </Screen>
   );

@@ -10,6 +10,7 @@ interface AccountFieldProps<Values extends FieldValues> {
   name: FieldPath<Values>;
   label?: string;
   autoFocus?: boolean;
+  onNext?: () => void;
   onSubmitEditing?: () => void;
 }
 
@@ -52,27 +53,37 @@ export function PasswordField<Values extends FieldValues>({
       rule={createTextRule(limits)}
       secureTextEntry
       autoComplete={isNew ? 'new-password' : 'current-password'}
-      autoCapitalize="none"
-      autoCorrect={false}
       {...props}
     />
   );
 }
 
+interface CodeFieldProps<Values extends FieldValues> extends AccountFieldProps<Values> {
+  pattern?: '000 000' | '0000 0000 0000';
+  /** Called as soon as the last digit is typed or pasted. */
+  onComplete?: () => void;
+}
+
 export function CodeField<Values extends FieldValues>({
   pattern = '000 000',
+  onComplete,
   ...props
-}: AccountFieldProps<Values> & { pattern?: '000 000' | '0000 0000 0000' }) {
+}: CodeFieldProps<Values>) {
   const digitCount = pattern.replaceAll(' ', '').length;
-  function validateCode(text: string): string | undefined {
+  function isCodeComplete(text: string): boolean {
     const digits = text.replace(/[\s\-\u2010-\u2015]/g, '');
-    const isValid = /^\d+$/.test(digits) && digits.length === digitCount;
-    return isValid ? undefined : translateMessage('account.codeError', { count: digitCount });
+    return /^\d+$/.test(digits) && digits.length === digitCount;
   }
   return (
     <FormField
       label={translateMessage('account.code')}
-      rule={validateCode}
+      rule={(text) =>
+        isCodeComplete(text)
+          ? undefined
+          : translateMessage('account.codeError', { count: digitCount })
+      }
+      isCode={digitCount === 6}
+      onChangeText={(text) => isCodeComplete(text) && onComplete?.()}
       inputMode="numeric"
       autoComplete="one-time-code"
       placeholder={pattern}

@@ -41,7 +41,12 @@ export function ClaimCodeScreen() {
         icons={[Smartphone, Hash, Sparkles]}
         message={translateMessage('claim.explanation')}
       />
-      <CodeField control={form.control} name="code" onSubmitEditing={submitCode} />
+      <CodeField
+        control={form.control}
+        name="code"
+        onComplete={submitCode}
+        onSubmitEditing={submitCode}
+      />
     </Screen>
   );
 }

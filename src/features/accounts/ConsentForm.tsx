@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -8,13 +7,12 @@ import { useSession } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
-import { Button } from '@/ui/Button';
-import { IconCircle } from '@/ui/Icon';
-import { Row, RowGroup } from '@/ui/Row';
+import { IconList } from '@/ui/IconList';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 
 import { EmailCodeForm } from './EmailCodeForm';
+import { PrivacyNoticeLink } from './PrivacyNoticeLink';
 import { useGiveConsent, useRequestConsentCode } from './queries';
 
 const SUMMARY_POINTS = [
@@ -24,7 +22,6 @@ const SUMMARY_POINTS = [
 ] as const;
 
 export function ConsentForm({ childName }: { childName: string }) {
-  const navigation = useNavigation();
   const { email } = useSession();
   const requestCode = useRequestConsentCode();
   const giveConsent = useGiveConsent();
@@ -46,31 +43,26 @@ export function ConsentForm({ childName }: { childName: string }) {
     <Screen
       title={translateMessage('consent.title')}
       footer={
-        <WriteButton
-          worksWhenLapsed
-          label={translateMessage('consent.sendCode')}
-          isLoading={requestCode.isPending}
-          onPress={() => requestCode.mutate(undefined, { onSuccess: () => setIsCodeSent(true) })}
-        />
+        <>
+          <ErrorNotice isPinned error={requestCode.error} />
+          <WriteButton
+            worksWhenLapsed
+            label={translateMessage('consent.sendCode')}
+            isLoading={requestCode.isPending}
+            onPress={() => requestCode.mutate(undefined, { onSuccess: () => setIsCodeSent(true) })}
+          />
+        </>
       }
     >
       <SectionHeader title={translateMessage('consent.heading', { name: childName })} />
-      <RowGroup>
-        {SUMMARY_POINTS.map(({ name, icon, tint }) => (
-          <Row
-            key={name}
-            leading={<IconCircle icon={icon} tint={tint} />}
-            title={translateMessage(`consent.${name}`)}
-            subtitle={translateMessage(`consent.${name}Detail`)}
-          />
-        ))}
-      </RowGroup>
-      <Button
-        variant="outline"
-        label={translateMessage('account.privacyNotice')}
-        onPress={() => navigation.navigate('PrivacyNotice', { audience: 'parent' })}
+      <IconList
+        items={SUMMARY_POINTS.map(({ name, ...point }) => ({
+          ...point,
+          title: translateMessage(`consent.${name}`),
+          text: translateMessage(`consent.${name}Detail`),
+        }))}
       />
-      <ErrorNotice error={requestCode.error} />
+      <PrivacyNoticeLink />
     </Screen>
   );
 }

@@ -7,16 +7,16 @@ import { useSession } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
-import { convertToLocalDate, formatDate } from '@/i18n/dates';
+import { formatLocalDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Avatar } from '@/ui/Avatar';
 import { IconButton } from '@/ui/Button';
 import { IconCircle } from '@/ui/Icon';
 import { Row, RowGroup } from '@/ui/Row';
+import { RowSkeleton } from '@/ui/RowSkeleton';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { ConfirmSheet } from '@/ui/Sheet';
-import { Skeleton } from '@/ui/Skeleton';
 
 import { useDevices, useRemoveDevice } from './queries';
 
@@ -28,7 +28,7 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
   const [selectedDevice, setSelectedDevice] = useState<Device | null>(null);
   return (
     <Screen title={translateMessage('devices.title')}>
-      <QueryBoundary query={devicesQuery} fallback={<Skeleton heights={[216]} />}>
+      <QueryBoundary query={devicesQuery} fallback={<RowSkeleton rowCount={3} />}>
         {({ devices }) => (
           <RowGroup>
             {devices.map((device) => (
@@ -41,7 +41,7 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
           </RowGroup>
         )}
       </QueryBoundary>
-      {family.children.length > 0 && <SectionHeader title={translateMessage('devices.pair')} />}
+      {family.children.length > 0 && <SectionHeader title={translateMessage('devices.add')} />}
       <RowGroup>
         {family.children.map(({ id, name, avatar }) => (
           <Row
@@ -62,7 +62,7 @@ export function DevicesScreen({ navigation }: ScreenProps<'Devices'>) {
 function DeviceRow({ device, onRemove }: { device: Device; onRemove: () => void }) {
   const { deviceId, family } = useSession();
   const isCurrent = device.id === deviceId;
-  const date = formatDate(convertToLocalDate(device.pairedAt, family.timeZone), 'withYear');
+  const date = formatLocalDate(device.pairedAt, family.timeZone, 'withYearShort');
   return (
     <Row
       leading={device.avatar ? <Avatar name={device.avatar} /> : <IconCircle icon={Smartphone} />}

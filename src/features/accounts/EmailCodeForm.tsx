@@ -1,20 +1,24 @@
+import Hash from 'lucide-react-native/icons/hash';
 import Mail from 'lucide-react-native/icons/mail';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useForm } from 'react-hook-form';
 
-import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { SubmitButton } from '@/features/shared/SubmitButton';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { formatEmailAddress } from '@/i18n/emailAddresses';
 import { translateMessage } from '@/i18n/translate';
-import { Button } from '@/ui/Button';
-import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 
 import { CodeField } from './AccountFields';
+import { FormIntroduction } from './FormIntroduction';
 import { ResendCodeButton } from './ResendCodeButton';
 
 interface EmailCodeFormProps {
   title: string;
   email: string;
   submitLabel: string;
+  /** Leave it off where pressing the button is itself the parent's agreement. */
+  submitsWhenComplete?: boolean;
   onSubmit: (code: string) => Promise<unknown>;
   onResend: () => Promise<unknown>;
   onBack: () => void;
@@ -25,6 +29,7 @@ export function EmailCodeForm({
   title,
   email,
   submitLabel,
+  submitsWhenComplete,
   onSubmit,
   onResend,
   onBack,
@@ -36,17 +41,18 @@ export function EmailCodeForm({
     <Screen
       title={title}
       onBack={onBack}
-      footer={
-        <Button
-          label={submitLabel}
-          isLoading={submission.isSubmitting}
-          onPress={submission.submitForm}
-        />
-      }
+      footer={<SubmitButton worksWhenLapsed label={submitLabel} submission={submission} />}
     >
-      <Notice icon={Mail} message={translateMessage('account.codeSent', { email })} />
-      <CodeField control={form.control} name="code" onSubmitEditing={submission.submitForm} />
-      <ErrorNotice error={submission.error} />
+      <FormIntroduction
+        icons={[Smartphone, Mail, Hash]}
+        message={translateMessage('account.codeSent', { email: formatEmailAddress(email) })}
+      />
+      <CodeField
+        control={form.control}
+        name="code"
+        onComplete={submitsWhenComplete ? submission.submitForm : undefined}
+        onSubmitEditing={submission.submitForm}
+      />
       <ResendCodeButton onResend={onResend} />
     </Screen>
   );

@@ -4,10 +4,10 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { SubmitButton } from '@/features/shared/SubmitButton';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
+import { formatEmailAddress } from '@/i18n/emailAddresses';
 import { translateMessage } from '@/i18n/translate';
-import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -21,7 +21,7 @@ export function ForgotPasswordScreen() {
   const requestCode = useRequestPasswordResetCode();
   const [recipient, setRecipient] = useState<string | null>(null);
   const form = useForm({ defaultValues: { email: '' } });
-  const { submitForm, isSubmitting, error } = useFormSubmission(form, async ({ email }) => {
+  const submission = useFormSubmission(form, async ({ email }) => {
     await requestCode.mutateAsync(email);
     setRecipient(email.trim());
   });
@@ -31,19 +31,19 @@ export function ForgotPasswordScreen() {
     <Screen
       title={translateMessage('password.reset.title')}
       footer={
-        <Button
-          label={translateMessage('password.reset.sendCode')}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
+        <SubmitButton label={translateMessage('password.reset.sendCode')} submission={submission} />
       }
     >
       <FormIntroduction
         icons={[Mail, KeyRound, LockOpen]}
         message={translateMessage('password.reset.explanation')}
       />
-      <EmailField autoFocus control={form.control} name="email" onSubmitEditing={submitForm} />
-      <ErrorNotice error={error} />
+      <EmailField
+        autoFocus
+        control={form.control}
+        name="email"
+        onSubmitEditing={submission.submitForm}
+      />
     </Screen>
   );
 }
@@ -52,7 +52,7 @@ function NewPasswordForm({ email, onBack }: { email: string; onBack: () => void 
   const requestCode = useRequestPasswordResetCode();
   const resetPassword = useResetPassword();
   const form = useForm({ defaultValues: { code: '', password: '' } });
-  const { submitForm, isSubmitting, error } = useFormSubmission(form, (values) =>
+  const submission = useFormSubmission(form, (values) =>
     resetPassword.mutateAsync({ ...values, email }),
   );
   return (
@@ -60,24 +60,27 @@ function NewPasswordForm({ email, onBack }: { email: string; onBack: () => void 
       title={translateMessage('signUp.codeTitle')}
       onBack={onBack}
       footer={
-        <Button
-          label={translateMessage('password.reset.submit')}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
+        <SubmitButton label={translateMessage('password.reset.submit')} submission={submission} />
       }
     >
-      <Notice icon={Mail} message={translateMessage('password.reset.codeSent', { email })} />
-      <CodeField control={form.control} name="code" pattern="0000 0000 0000" />
+      <Notice
+        icon={Mail}
+        message={translateMessage('password.reset.codeSent', { email: formatEmailAddress(email) })}
+      />
+      <CodeField
+        control={form.control}
+        name="code"
+        pattern="0000 0000 0000"
+        onComplete={() => form.setFocus('password')}
+      />
       <PasswordField
         isNew
         control={form.control}
         name="password"
         label={translateMessage('password.new')}
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
       <Text variant="secondary">{translateMessage('password.signOutNote')}</Text>
-      <ErrorNotice error={error} />
       <ResendCodeButton onResend={() => requestCode.mutateAsync(email)} />
     </Screen>
   );

@@ -1,11 +1,13 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { View } from 'react-native';
 
+import { useIsOnline } from '@/api/network';
 import type { Schemas } from '@/api/types';
 import { useFamily } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { useWriteRestriction } from '@/features/shared/WriteButton';
-import { convertToLocalDate, formatDate } from '@/i18n/dates';
+import { formatLocalDate } from '@/i18n/dates';
+import { formatEmailAddress } from '@/i18n/emailAddresses';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -23,9 +25,10 @@ interface InvitationCardProps {
 export function InvitationCard({ invitation, isEditable }: InvitationCardProps) {
   const { timeZone } = useFamily();
   const restriction = useWriteRestriction();
+  const isOnline = useIsOnline();
   const inviteCoparent = useInviteCoparent();
   const cancelInvitation = useCancelInvitation();
-  const date = formatDate(convertToLocalDate(invitation.expiresAt, timeZone), 'dayMonth');
+  const date = formatLocalDate(invitation.expiresAt, timeZone, 'dayMonth');
   const resendInvitation = () =>
     inviteCoparent.mutate(invitation.email, {
       onSuccess: () => showToast(translateMessage('parents.inviteSent')),
@@ -34,7 +37,7 @@ export function InvitationCard({ invitation, isEditable }: InvitationCardProps) 
     <Card>
       <Row
         leading={<IconCircle icon={Mail} tint="yellow" />}
-        title={invitation.email}
+        title={formatEmailAddress(invitation.email)}
         subtitle={translateMessage('parents.invitationExpiry', { date })}
       />
       <ErrorNotice error={inviteCoparent.error ?? cancelInvitation.error} />
@@ -52,6 +55,7 @@ export function InvitationCard({ invitation, isEditable }: InvitationCardProps) 
             variant="dangerLink"
             size="medium"
             label={translateMessage('parents.cancelInvitation')}
+            disabled={!isOnline}
             isLoading={cancelInvitation.isPending}
             onPress={() => cancelInvitation.mutate(invitation.id)}
           />

@@ -3,7 +3,6 @@ import { useForm } from 'react-hook-form';
 
 import { hasErrorCode } from '@/api/errors';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
@@ -11,9 +10,10 @@ import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 
 import { CodeField, EmailField, NameField, PasswordField } from './AccountFields';
+import { PrivacyNoticeLink } from './PrivacyNoticeLink';
 import { useAcceptInvitation } from './queries';
 
-export function JoinFamilyScreen({ navigation }: ScreenProps<'JoinFamily'>) {
+export function JoinFamilyScreen() {
   const acceptInvitation = useAcceptInvitation();
   const form = useForm({ defaultValues: { email: '', code: '', displayName: '', password: '' } });
   const { submitForm, isSubmitting, error } = useFormSubmission(form, (values) =>
@@ -25,9 +25,9 @@ export function JoinFamilyScreen({ navigation }: ScreenProps<'JoinFamily'>) {
       footer={
         <>
           {hasErrorCode(error, 'invalid_email_code') ? (
-            <Notice variant="error" message={translateMessage('join.invalidCode')} />
+            <Notice isPinned variant="error" message={translateMessage('join.invalidCode')} />
           ) : (
-            <ErrorNotice error={error} />
+            <ErrorNotice isPinned error={error} />
           )}
           <Button
             label={translateMessage('join.submit')}
@@ -38,17 +38,20 @@ export function JoinFamilyScreen({ navigation }: ScreenProps<'JoinFamily'>) {
       }
     >
       <Notice icon={Mail} message={translateMessage('join.explanation')} />
-      <EmailField control={form.control} name="email" />
-      <CodeField control={form.control} name="code" autoFocus={false} />
-      <NameField control={form.control} name="displayName" />
-      <PasswordField isNew control={form.control} name="password" onSubmitEditing={submitForm} />
-      <Button
-        variant="link"
-        size="medium"
-        className="self-start"
-        label={translateMessage('account.privacyNotice')}
-        onPress={() => navigation.navigate('PrivacyNotice', { audience: 'parent' })}
+      <EmailField control={form.control} name="email" onNext={() => form.setFocus('code')} />
+      <CodeField
+        control={form.control}
+        name="code"
+        autoFocus={false}
+        onComplete={() => form.setFocus('displayName')}
       />
+      <NameField
+        control={form.control}
+        name="displayName"
+        onNext={() => form.setFocus('password')}
+      />
+      <PasswordField isNew control={form.control} name="password" onSubmitEditing={submitForm} />
+      <PrivacyNoticeLink />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ function renderPairing(family = {}) {
   return renderScreen(PairDeviceScreen, {
     family,
     params: { childId: MAYA.id },
-    routes: { 'POST /pair/code': { code: '482193', expiresAt } },
+    routes: { 'POST /pair/code': { code: '482193', expiresAt }, 'POST /consent/code': undefined },
   });
 }
 
@@ -19,6 +19,15 @@ test('no code is requested before consent', async () => {
   await screen.findByText('Before Maya signs in');
 
   expect(requests).toEqual([]);
+});
+
+test('a complete consent code waits for the parent to agree', async () => {
+  const { requests } = await renderPairing({ consentedAt: null });
+  await userEvent.press(await screen.findByText('Email me a consent code'));
+
+  await userEvent.type(await screen.findByLabelText('Code'), '482193');
+
+  expect(requests.map(({ route }) => route)).toEqual(['POST /consent/code']);
 });
 
 test('sharing the phone locks the parent’s profile before the child types a PIN', async () => {

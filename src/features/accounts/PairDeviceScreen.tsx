@@ -1,49 +1,50 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useEffect } from 'react';
-import { View } from 'react-native';
 
 import { useSocketEvent } from '@/api/connection';
 import type { Schemas } from '@/api/types';
 import { useProfileStore } from '@/auth/profileHooks';
-import { useCurrentTime, useFamily } from '@/auth/session';
+import { useFamily } from '@/auth/session';
+import { useChild } from '@/features/business/useChild';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { NotFoundScreen } from '@/features/shared/NotFoundScreen';
+import { NumberedSteps } from '@/features/shared/NumberedSteps';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
-import { Avatar } from '@/ui/Avatar';
-import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
-import { Text } from '@/ui/Text';
 import { showToast } from '@/ui/Toast';
 
 import { ConsentForm } from './ConsentForm';
+import { PairingCodeCard } from './PairingCodeCard';
 import { setPairingHandover } from './pairingHandover';
 import { useCreatePairingCode } from './queries';
 
-type Child = Schemas['ChildSummary'];
+const STEP_NAMES = ['open', 'tap', 'type'] as const;
 
 export function PairDeviceScreen({ route }: ScreenProps<'PairDevice'>) {
   const family = useFamily();
-  const child = family.children.find(({ id }) => id === route.params.childId);
-  if (!child) return <Screen title={translateMessage('errors.not_found')}>{null}</Screen>;
+  const child = useChild(route.params.childId);
+  if (!child) return <NotFoundScreen />;
   return family.consentedAt ? <Pairing child={child} /> : <ConsentForm childName={child.name} />;
 }
 
-function Pairing({ child }: { child: Child }) {
+function Pairing({ child }: { child: Schemas['ChildSummary'] }) {
   const navigation = useNavigation();
   const { mutate: createCode, data: pairing, error, isPending } = useCreatePairingCode();
   const profileStore = useProfileStore();
   const { privateMode } = useFamily();
-  const { name } = child;
 
   useEffect(() => createCode(child.id), [createCode, child.id]);
   useSocketEvent<{ childId: string }>('device.paired', ({ childId }) => {
     if (childId !== child.id) return;
-    showToast(translateMessage('pairing.done', { name }));
+    showToast(translateMessage('pairing.done', { name: child.name }));
     if (privateMode)
       navigation.dispatch(StackActions.replace('PrivateMode', { isSharingKey: true }));
     else navigation.goBack();
@@ -62,64 +63,41 @@ function Pairing({ child }: { child: Child }) {
 
   const refetch = () => createCode(child.id);
   return (
-    <Screen title={translateMessage('pairing.title')}>
+    <Screen
+      title={translateMessage('pairing.title')}
+      headerAction={
+        pairing && (
+          <IconButton
+            icon={RefreshCw}
+            label={translateMessage('pairing.replaceCode')}
+            onPress={refetch}
+          />
+        )
+      }
+    >
       <QueryBoundary
         query={{ data: pairing, error, isFetching: isPending, isPaused: false, refetch }}
-        fallback={<Skeleton heights={[280, 72]} />}
+        fallback={<Skeleton heights={[220, 140, 80]} />}
       >
         {(loadedPairing) => (
           <>
-            <PairingCodeCard child={child} pairing={loadedPairing} />
+            <PairingCodeCard child={child} pairing={loadedPairing} onRenew={refetch} />
+            <Card>
+              <NumberedSteps
+                steps={STEP_NAMES.map((step) => translateMessage(`pairing.step.${step}`))}
+              />
+            </Card>
             <Card>
               <Row
                 leading={<IconCircle icon={Smartphone} />}
                 title={translateMessage('pairing.sharePhone')}
-                subtitle={translateMessage('pairing.sharePhoneDetail', { name })}
+                subtitle={translateMessage('pairing.sharePhoneDetail')}
                 onPress={sharePhone}
               />
             </Card>
-            <Button variant="link" label={translateMessage('pairing.newCode')} onPress={refetch} />
           </>
         )}
       </QueryBoundary>
     </Screen>
-  );
-}
-
-function PairingCodeCard({
-  child,
-  pairing,
-}: {
-  child: Child;
-  pairing: Schemas['PairingCodeResponse'];
-}) {
-  const remainingSeconds = Math.floor(
-    (Date.parse(pairing.expiresAt) - useCurrentTime(1000)) / 1000,
-  );
-  const time = `${Math.floor(remainingSeconds / 60)}:${String(remainingSeconds % 60).padStart(2, '0')}`;
-  return (
-    <Card tint="yellow" className="items-center">
-      <Avatar name={child.avatar} size={72} />
-      <Text variant="heading" className="text-center">
-        {translateMessage('pairing.heading', { name: child.name })}
-      </Text>
-      {remainingSeconds > 0 ? (
-        <View className="items-center">
-          <Text
-            variant="amountHero"
-            maxFontSizeMultiplier={1}
-            testID="pairing-code"
-          >{`${pairing.code.slice(0, 3)} ${pairing.code.slice(3)}`}</Text>
-          <Text variant="secondary" className="text-center">
-            {translateMessage('pairing.expiry', { time })}
-          </Text>
-        </View>
-      ) : (
-        <Text variant="rowTitle" tone="danger">
-          {translateMessage('pairing.expired')}
-        </Text>
-      )}
-      <Text className="text-center">{translateMessage('pairing.steps', { name: child.name })}</Text>
-    </Card>
   );
 }

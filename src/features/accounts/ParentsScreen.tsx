@@ -8,15 +8,16 @@ import { useState } from 'react';
 import type { Schemas } from '@/api/types';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { WriteButton } from '@/features/shared/WriteButton';
+import { formatEmailAddress } from '@/i18n/emailAddresses';
 import { translateMessage } from '@/i18n/translate';
 import { IconButton } from '@/ui/Button';
 import { EmptyState, IconTiles } from '@/ui/EmptyState';
 import { IconCircle } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
 import { Row, RowGroup } from '@/ui/Row';
+import { RowSkeleton } from '@/ui/RowSkeleton';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { Skeleton } from '@/ui/Skeleton';
 
 import { InvitationCard } from './InvitationCard';
 import { InviteCoparentSheet } from './InviteCoparentSheet';
@@ -40,7 +41,7 @@ export function ParentsScreen() {
         )
       }
     >
-      <QueryBoundary query={parentsQuery} fallback={<Skeleton heights={[74, 200]} />}>
+      <QueryBoundary query={parentsQuery} fallback={<RowSkeleton rowCount={2} />}>
         {({ parents, invitations }) => (
           <>
             <RowGroup>
@@ -91,7 +92,7 @@ function ParentRow({
         title={name}
         subtitle={translateMessage('parents.detail', {
           role: translateMessage(`parents.${role}`),
-          email,
+          email: formatEmailAddress(email),
         })}
         trailing={
           isRemovable && (

@@ -7,8 +7,9 @@ import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { translateMessage } from '@/i18n/translate';
 import { PIN_LENGTH, PinPad } from '@/ui/PinPad';
 import { Text } from '@/ui/Text';
+import { useIsTextLarge } from '@/ui/useIsTextLarge';
 
-const MIN_HEIGHT_FOR_ILLUSTRATION = 740;
+const MIN_REGULAR_HEIGHT = 740;
 
 interface PinEntryProps {
   title: string;
@@ -18,7 +19,8 @@ interface PinEntryProps {
 
 /** Submits as soon as the fourth digit is typed, and clears itself after a refusal. */
 export function PinEntry({ title, illustration, onSubmit }: PinEntryProps) {
-  const { height } = useWindowDimensions();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const isTextLarge = useIsTextLarge();
   const [pin, setPin] = useState('');
   const submission = useMutation({
     mutationFn: (completePin: string) => onSubmit(completePin),
@@ -34,23 +36,28 @@ export function PinEntry({ title, illustration, onSubmit }: PinEntryProps) {
   }
 
   return (
-    <>
+    <View className="grow justify-center gap-2">
       <View className="items-center gap-1">
-        {height >= MIN_HEIGHT_FOR_ILLUSTRATION && illustration}
-        <Text variant="title" role="heading" className="text-center">
+        {!isCompact && !isTextLarge && illustration}
+        <Text variant="title" role="heading" maxFontSizeMultiplier={1.2} className="text-center">
           {title}
         </Text>
       </View>
       <View className="min-h-12 justify-center">
         {submission.error ? (
-          <ErrorNotice error={submission.error} />
+          <ErrorNotice isPinned error={submission.error} />
         ) : (
-          <Text tone="secondary" className="text-center">
+          <Text tone="secondary" maxFontSizeMultiplier={1.4} className="text-center">
             {translateMessage('pin.prompt')}
           </Text>
         )}
       </View>
-      <PinPad value={pin} onChange={changePin} disabled={submission.isPending} />
-    </>
+      <PinPad
+        value={pin}
+        onChange={changePin}
+        disabled={submission.isPending}
+        isCompact={isCompact}
+      />
+    </View>
   );
 }

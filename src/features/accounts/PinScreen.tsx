@@ -35,7 +35,7 @@ export function PinScreen({ navigation, route }: ScreenProps<'Pin'>) {
         illustration={<Avatar name={avatar} size={104} />}
         onSubmit={(pin) => unlockChildProfile(store, apiUrl, id, pin)}
       />
-      <Text variant="secondary" className="pt-2 text-center">
+      <Text variant="secondary" maxFontSizeMultiplier={1.4} className="text-center">
         {translateMessage('pin.forgot')}
       </Text>
     </Screen>

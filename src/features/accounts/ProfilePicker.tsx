@@ -40,7 +40,7 @@ export function ProfilePicker({ profiles }: { profiles: Profile[] }) {
       }
     >
       <View className="grow justify-center gap-6">
-        <Text variant="display" role="heading" maxFontSizeMultiplier={1.3} className="text-center">
+        <Text variant="display" role="heading" className="text-center">
           {translateMessage('profiles.title')}
         </Text>
         <View className="flex-row flex-wrap justify-center gap-3">

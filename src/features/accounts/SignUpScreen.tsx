@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 
-import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { SubmitButton } from '@/features/shared/SubmitButton';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
@@ -10,6 +11,7 @@ import { Screen } from '@/ui/Screen';
 
 import { EmailField, NameField, PasswordField } from './AccountFields';
 import { EmailCodeForm } from './EmailCodeForm';
+import { PrivacyNoticeLink } from './PrivacyNoticeLink';
 import { useRequestSignUpCode, useSignUp } from './queries';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
@@ -17,7 +19,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const signUp = useSignUp();
   const [isCodeSent, setIsCodeSent] = useState(false);
   const form = useForm({ defaultValues: { displayName: '', email: '', password: '' } });
-  const { submitForm, isSubmitting, error } = useFormSubmission(form, async ({ email }) => {
+  const submission = useFormSubmission(form, async ({ email }) => {
     await requestCode.mutateAsync(email);
     setIsCodeSent(true);
   });
@@ -29,6 +31,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
         title={translateMessage('signUp.codeTitle')}
         email={values.email.trim()}
         submitLabel={translateMessage('common.continue')}
+        submitsWhenComplete
         onSubmit={(code) => signUp.mutateAsync({ ...values, code })}
         onResend={() => requestCode.mutateAsync(values.email)}
         onBack={() => setIsCodeSent(false)}
@@ -38,40 +41,39 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   return (
     <Screen
       title={translateMessage('signUp.title')}
-      footer={
-        <>
-          <Button
-            label={translateMessage('signUp.submit')}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-          <Button
-            variant="link"
-            size="medium"
-            label={translateMessage('signUp.signIn')}
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        </>
+      headerAction={
+        <Button
+          variant="link"
+          size="medium"
+          label={translateMessage('signIn.submit')}
+          accessibilityLabel={translateMessage('signUp.signIn')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
       }
+      footer={<SubmitButton label={translateMessage('signUp.submit')} submission={submission} />}
     >
-      <NameField control={form.control} name="displayName" />
-      <EmailField control={form.control} name="email" />
-      <PasswordField isNew control={form.control} name="password" onSubmitEditing={submitForm} />
-      <ErrorNotice error={error} />
-      <Button
-        variant="link"
-        size="medium"
-        className="self-start"
-        label={translateMessage('signUp.invitation')}
-        onPress={() => navigation.navigate('JoinFamily')}
+      <NameField
+        autoFocus
+        control={form.control}
+        name="displayName"
+        onNext={() => form.setFocus('email')}
       />
-      <Button
-        variant="link"
-        size="medium"
-        className="self-start"
-        label={translateMessage('account.privacyNotice')}
-        onPress={() => navigation.navigate('PrivacyNotice', { audience: 'parent' })}
+      <EmailField control={form.control} name="email" onNext={() => form.setFocus('password')} />
+      <PasswordField
+        isNew
+        control={form.control}
+        name="password"
+        onSubmitEditing={submission.submitForm}
       />
+      <View>
+        <Button
+          variant="link"
+          size="medium"
+          label={translateMessage('signUp.invitation')}
+          onPress={() => navigation.navigate('JoinFamily')}
+        />
+        <PrivacyNoticeLink />
+      </View>
     </Screen>
   );
 }

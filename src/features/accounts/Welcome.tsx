@@ -10,7 +10,8 @@ import { Text } from '@/ui/Text';
 
 export function Welcome() {
   const navigation = useNavigation();
-  const jarSize = Math.min(useWindowDimensions().width * 0.52, 260);
+  const { width, fontScale } = useWindowDimensions();
+  const jarSize = Math.min((width * 0.52) / Math.sqrt(fontScale), 320);
   return (
     <Screen
       hasSunburst
@@ -25,13 +26,13 @@ export function Welcome() {
             label={translateMessage('welcome.child')}
             onPress={() => navigation.navigate('ClaimCode')}
           />
-          <Text variant="secondary" className="py-1 text-center">
+          <Text variant="secondary" maxFontSizeMultiplier={1.4} className="py-1 text-center">
             {translateMessage('welcome.trial')}
           </Text>
         </View>
       }
     >
-      <View className="grow items-center justify-center gap-2 pb-10">
+      <View className="grow items-center justify-center gap-2">
         <View className="flex-row items-stretch gap-3 pb-5">
           <View className="items-end justify-between py-2">
             <Avatar name="fox" size={jarSize * 0.32} />
@@ -43,10 +44,10 @@ export function Welcome() {
             <Avatar name="rabbit" size={jarSize * 0.32} />
           </View>
         </View>
-        <Text variant="display" role="heading" maxFontSizeMultiplier={1.3}>
+        <Text variant="display" role="heading">
           {translateMessage('common.appName')}
         </Text>
-        <Text tone="secondary" className="max-w-[280px] text-center">
+        <Text tone="secondary" className="text-center" style={{ maxWidth: 220 * fontScale }}>
           {translateMessage('welcome.tagline')}
         </Text>
       </View>

@@ -3,10 +3,9 @@ import { useForm } from 'react-hook-form';
 
 import { useFamily } from '@/auth/session';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
-import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { SubmitButton } from '@/features/shared/SubmitButton';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
-import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/Toast';
@@ -21,30 +20,18 @@ export function AddChildScreen({ navigation }: ScreenProps<'AddChild'>) {
     children: [createDefaultChild(family.children)],
   }));
   const form = useForm<ChildrenFormValues>({ defaultValues });
-  const { submitForm, isSubmitting, hasUnsavedChanges, error } = useFormSubmission(
-    form,
-    async () => {
-      const { name } = await createChild.mutateAsync(form.getValues('children.0'));
-      showToast(translateMessage('child.add.done', { name }));
-      navigation.goBack();
-    },
-  );
+  const submission = useFormSubmission(form, async () => {
+    const { name } = await createChild.mutateAsync(form.getValues('children.0'));
+    showToast(translateMessage('child.add.done', { name }));
+    navigation.goBack();
+  });
   return (
     <Screen
       title={translateMessage('child.add.title')}
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          <WriteButton
-            label={translateMessage('child.add.submit')}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
-      }
+      footer={<SubmitButton label={translateMessage('child.add.submit')} submission={submission} />}
     >
       <ChildFields control={form.control} index={0} />
-      <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
+      <DiscardGuard hasUnsavedChanges={submission.hasUnsavedChanges} />
     </Screen>
   );
 }

@@ -10,14 +10,15 @@ import { translateMessage } from '@/i18n/translate';
 import { Avatar, AVATAR_NAMES, type AvatarName } from '@/ui/Avatar';
 import { FieldFrame } from '@/ui/FieldFrame';
 import { PIN_LENGTH } from '@/ui/PinPad';
-import { SelectField } from '@/ui/SelectField';
+import { Stepper } from '@/ui/Stepper';
 import { Touchable } from '@/ui/Touchable';
 
 export interface ChildrenFormValues {
   children: Schemas['NewChildRequest'][];
 }
 
-const AGES = [7, 8, 9, 10, 11, 12, 13, 14, 15, 16];
+const MIN_AGE = 7;
+const MAX_AGE = 16;
 const DEFAULT_AGE = 9;
 
 export function createDefaultChild(siblings: { avatar: AvatarName }[]): Schemas['NewChildRequest'] {
@@ -91,16 +92,14 @@ export function ChildFields({ control, index, hasPin = true }: ChildFieldsProps)
 
 function BirthYearField({ value, onChange }: { value: number; onChange: (year: number) => void }) {
   const currentYear = new Date().getFullYear();
-  const options = [...new Set([...AGES, currentYear - value])].map((age) => ({
-    value: String(currentYear - age),
-    label: translateMessage('child.birthYearOption', { year: currentYear - age, age }),
-  }));
   return (
-    <SelectField
-      label={translateMessage('child.birthYear')}
-      options={options}
-      value={String(value)}
-      onChange={(year) => onChange(Number(year))}
+    <Stepper
+      label={translateMessage('child.age')}
+      minimum={MIN_AGE}
+      maximum={MAX_AGE}
+      formatValue={(age) => translateMessage('child.ageValue', { age, year: currentYear - age })}
+      value={currentYear - value}
+      onChange={(age) => onChange(currentYear - Math.min(age, MAX_AGE))}
     />
   );
 }

@@ -2,18 +2,18 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { useFamily } from '@/auth/session';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
-import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { SubmitButton } from '@/features/shared/SubmitButton';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
-import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/Toast';
 
-import { PaydayFields, RegionFields } from './FamilyFields';
 import { convertToFormValues, convertToSettings } from './familyForm';
+import { PaydayFields } from './PaydayFields';
 import { useUpdateFamily } from './queries';
+import { RegionFields } from './RegionFields';
 
 export function FamilySettingsScreen({ navigation, route }: ScreenProps<'FamilySettings'>) {
   const { section } = route.params;
@@ -22,27 +22,15 @@ export function FamilySettingsScreen({ navigation, route }: ScreenProps<'FamilyS
   const form = useForm({ defaultValues: convertToFormValues(family) });
   // The rate is typed in the currency, so it has to be confirmed when the currency changes.
   const hasNewCurrency = useWatch({ control: form.control, name: 'currency' }) !== family.currency;
-  const { submitForm, isSubmitting, hasUnsavedChanges, error } = useFormSubmission(
-    form,
-    async (values) => {
-      await updateFamily.mutateAsync(convertToSettings(values));
-      showToast(translateMessage('family.saved'));
-      navigation.goBack();
-    },
-  );
+  const submission = useFormSubmission(form, async (values) => {
+    await updateFamily.mutateAsync(convertToSettings(values));
+    showToast(translateMessage('family.saved'));
+    navigation.goBack();
+  });
   return (
     <Screen
       title={translateMessage(`setup.${section}.title`)}
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          <WriteButton
-            label={translateMessage('common.save')}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
-      }
+      footer={<SubmitButton label={translateMessage('common.save')} submission={submission} />}
     >
       {section === 'family' && (
         <RegionFields control={form.control} isCurrencyLocked={family.isCurrencyLocked} />
@@ -53,7 +41,7 @@ export function FamilySettingsScreen({ navigation, route }: ScreenProps<'FamilyS
           <Notice message={translateMessage('family.rateChangeNote')} />
         </>
       )}
-      <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
+      <DiscardGuard hasUnsavedChanges={submission.hasUnsavedChanges} />
     </Screen>
   );
 }

@@ -5,16 +5,19 @@ import { useFieldArray, useForm, type UseFormReturn } from 'react-hook-form';
 import { fieldLimits } from '@/api/fieldLimits';
 import { useSignOut } from '@/features/accounts/queries';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { SubmitButton } from '@/features/shared/SubmitButton';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
+import { ProgressBar } from '@/ui/ProgressBar';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 
 import { ChildFields, type ChildrenFormValues, createDefaultChild } from './ChildFields';
-import { PaydayFields, RegionFields } from './FamilyFields';
 import { convertToSettings, createDefaultFamilyValues } from './familyForm';
+import { PaydayFields } from './PaydayFields';
 import { useSetUpFamily } from './queries';
+import { RegionFields } from './RegionFields';
 
 const STEPS = ['family', 'payday', 'children'] as const;
 
@@ -23,19 +26,20 @@ export function FamilySetupScreen() {
   const signOut = useSignOut();
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex] ?? 'children';
+  const progressText = translateMessage('setup.step', { step: stepIndex + 1, total: STEPS.length });
   const familyForm = useForm({ defaultValues: createDefaultFamilyValues() });
   const childrenForm = useForm<ChildrenFormValues>({
     defaultValues: { children: [createDefaultChild([])] },
   });
-  const nextStep = useFormSubmission(familyForm, async () => setStepIndex(stepIndex + 1));
-  const lastStep = useFormSubmission(childrenForm, ({ children }) =>
+  const stepSubmission = useFormSubmission(familyForm, async () => setStepIndex(stepIndex + 1));
+  const setupSubmission = useFormSubmission(childrenForm, ({ children }) =>
     setUpFamily.mutateAsync({ settings: convertToSettings(familyForm.getValues()), children }),
   );
 
   return (
     <Screen
       key={step}
-      overline={translateMessage('setup.step', { step: stepIndex + 1, total: STEPS.length })}
+      overline={progressText}
       title={translateMessage(`setup.${step}.title`)}
       onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
       headerAction={
@@ -50,20 +54,20 @@ export function FamilySetupScreen() {
       }
       footer={
         <>
-          <ErrorNotice error={lastStep.error ?? signOut.error} />
+          <ErrorNotice isPinned error={signOut.error} />
           {step === 'children' ? (
-            <Button
-              label={translateMessage('setup.finish')}
-              isLoading={lastStep.isSubmitting}
-              onPress={lastStep.submitForm}
-            />
+            <SubmitButton label={translateMessage('setup.finish')} submission={setupSubmission} />
           ) : (
-            <Button label={translateMessage('common.continue')} onPress={nextStep.submitForm} />
+            <Button
+              label={translateMessage('common.continue')}
+              onPress={stepSubmission.submitForm}
+            />
           )}
         </>
       }
     >
-      {step === 'family' && <RegionFields control={familyForm.control} />}
+      <ProgressBar fraction={(stepIndex + 1) / STEPS.length} label={progressText} />
+      {step === 'family' && <RegionFields autoFocus control={familyForm.control} />}
       {step === 'payday' && <PaydayFields control={familyForm.control} />}
       {step === 'children' && <ChildrenStep form={childrenForm} />}
     </Screen>

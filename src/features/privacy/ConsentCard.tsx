@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useFamily } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { WriteButton } from '@/features/shared/WriteButton';
-import { convertToLocalDate, formatDate } from '@/i18n/dates';
+import { formatLocalDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
@@ -47,7 +47,7 @@ export function ConsentCard() {
       <Row
         leading={<IconCircle icon={ShieldCheck} tint="green" />}
         title={translateMessage('privacy.consent.given')}
-        subtitle={formatDate(convertToLocalDate(consentedAt, timeZone), 'withYear')}
+        subtitle={formatLocalDate(consentedAt, timeZone, 'withYear')}
       />
       <WriteButton
         worksWhenLapsed

@@ -1,47 +1,40 @@
 import Download from 'lucide-react-native/icons/download';
+import FileText from 'lucide-react-native/icons/file-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFamily } from '@/auth/session';
-import { convertToLocalDate, formatDate } from '@/i18n/dates';
+import { formatLocalDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
-import { IconCircle } from '@/ui/Icon';
-import { Row } from '@/ui/Row';
+import { IconTiles } from '@/ui/EmptyState';
+import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
 import { useMarkExportsSeen, useUnseenExport } from './queries';
 
-/** Tells the child about an export. It is not a Modal, since iOS cannot open one over another. */
+/** Tells the child that a parent exported their data. */
 export function ExportNotice() {
   const { timeZone } = useFamily();
-  const { bottom } = useSafeAreaInsets();
   const unseenExport = useUnseenExport().data?.export;
   const markSeen = useMarkExportsSeen();
-
   // Offline, the notice closes anyway and returns at the next unlock.
   if (!unseenExport || markSeen.isError) return null;
+
   const name = unseenExport.parentName ?? translateMessage('privacy.notice.unknownParent');
-  const date = formatDate(convertToLocalDate(unseenExport.createdAt, timeZone), 'dayMonth');
+  const date = formatLocalDate(unseenExport.createdAt, timeZone, 'dayMonth');
+  const closeNotice = () => markSeen.mutate();
   return (
-    <View
-      role="alert"
-      className="absolute inset-0 items-center justify-end bg-scrim p-5"
-      style={{ paddingBottom: bottom + 20 }}
-    >
-      <Card className="w-full max-w-content">
-        <Row
-          leading={<IconCircle icon={Download} />}
-          title={translateMessage('privacy.notice.title', { name })}
-        />
-        <Text>{translateMessage('privacy.notice.message', { date })}</Text>
-        <Button
-          label={translateMessage('privacy.notice.confirm')}
-          isLoading={markSeen.isPending}
-          onPress={() => markSeen.mutate()}
-        />
-      </Card>
-    </View>
+    <Sheet title={translateMessage('privacy.notice.title', { name })} onClose={closeNotice}>
+      <View className="items-center">
+        <IconTiles icons={[FileText, Download, ShieldCheck]} />
+      </View>
+      <Text>{translateMessage('privacy.notice.message', { date })}</Text>
+      <Button
+        label={translateMessage('privacy.notice.confirm')}
+        isLoading={markSeen.isPending}
+        onPress={closeNotice}
+      />
+    </Sheet>
   );
 }

@@ -13,8 +13,8 @@ import { ChipGroup } from '@/ui/Chip';
 import { EmptyState, IconTiles } from '@/ui/EmptyState';
 import { Notice } from '@/ui/Notice';
 import { SwitchRow } from '@/ui/Row';
+import { RowSkeleton } from '@/ui/RowSkeleton';
 import { Screen } from '@/ui/Screen';
-import { Skeleton } from '@/ui/Skeleton';
 import { Stepper } from '@/ui/Stepper';
 
 import {
@@ -42,7 +42,7 @@ export function RemindersScreen() {
         title={translateMessage(`reminders.${role}.heading`)}
         message={translateMessage(`reminders.${role}.explanation`)}
       />
-      <QueryBoundary query={settingsQuery} fallback={<Skeleton heights={[80]} />}>
+      <QueryBoundary query={settingsQuery} fallback={<RowSkeleton rowCount={1} />}>
         {(settings) => <ReminderForm savedSettings={settings} />}
       </QueryBoundary>
     </Screen>
@@ -77,6 +77,7 @@ function ReminderForm({ savedSettings }: { savedSettings: ReminderSettings }) {
       {isEnabled && (
         <>
           <ChipGroup
+            layout="stretch"
             label={translateMessage('reminders.preset')}
             options={PRESET_NAMES.map((name) => ({
               value: PRESET_MINUTES[name],

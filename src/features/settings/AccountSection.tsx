@@ -13,8 +13,9 @@ import { useFamily, useSession } from '@/auth/session';
 import { NameField } from '@/features/accounts/AccountFields';
 import { useSignOut, useUpdateAccount } from '@/features/accounts/queries';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { SubmitButton } from '@/features/shared/SubmitButton';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
-import { WriteButton } from '@/features/shared/WriteButton';
+import { formatEmailAddress } from '@/i18n/emailAddresses';
 import { translateMessage } from '@/i18n/translate';
 import { IconCircle } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
@@ -36,7 +37,7 @@ export function AccountSection() {
         <Row
           leading={<IconCircle icon={User} tint="orange" />}
           title={name}
-          subtitle={email}
+          subtitle={email && formatEmailAddress(email)}
           onPress={() => setOpenSheet('name')}
         />
         <Row
@@ -66,19 +67,19 @@ export function AccountSection() {
 function NameSheet({ displayName, onClose }: { displayName: string; onClose: () => void }) {
   const updateAccount = useUpdateAccount();
   const form = useForm({ defaultValues: { displayName } });
-  const { submitForm, isSubmitting, error } = useFormSubmission(form, async (values) => {
+  const submission = useFormSubmission(form, async (values) => {
     await updateAccount.mutateAsync(values);
     onClose();
   });
   return (
     <Sheet title={translateMessage('settings.rename')} onClose={onClose}>
-      <NameField autoFocus control={form.control} name="displayName" onSubmitEditing={submitForm} />
-      <ErrorNotice error={error} />
-      <WriteButton
-        label={translateMessage('common.save')}
-        isLoading={isSubmitting}
-        onPress={submitForm}
+      <NameField
+        autoFocus
+        control={form.control}
+        name="displayName"
+        onSubmitEditing={submission.submitForm}
       />
+      <SubmitButton label={translateMessage('common.save')} submission={submission} />
     </Sheet>
   );
 }

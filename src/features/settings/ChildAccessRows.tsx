@@ -11,8 +11,9 @@ import { useResetPin } from '@/features/accounts/queries';
 import { PinField } from '@/features/families/ChildFields';
 import { useSetCompassAccess } from '@/features/families/queries';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
+import { SubmitButton } from '@/features/shared/SubmitButton';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
-import { useWriteRestriction, WriteButton } from '@/features/shared/WriteButton';
+import { useWriteRestriction } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { IconCircle } from '@/ui/Icon';
 import { Row, RowGroup, SwitchRow } from '@/ui/Row';
@@ -33,7 +34,10 @@ export function ChildAccessRows({ child }: { child: Child }) {
         <SwitchRow
           leading={<IconCircle icon={Compass} tint="purple" />}
           title={translateMessage('tabs.compass')}
-          subtitle={restriction ?? translateMessage('settings.compassDetail')}
+          subtitle={
+            restriction ??
+            translateMessage(child.isCompassEnabled ? 'settings.compassOn' : 'settings.compassOff')
+          }
           value={setCompassAccess.isPending ? setCompassAccess.variables : child.isCompassEnabled}
           disabled={restriction !== null}
           onChange={(isEnabled) => setCompassAccess.mutate(isEnabled)}
@@ -63,7 +67,7 @@ export function ChildAccessRows({ child }: { child: Child }) {
 function PinResetSheet({ child: { id, name }, onClose }: { child: Child; onClose: () => void }) {
   const resetPin = useResetPin(id);
   const form = useForm({ defaultValues: { pin: '' } });
-  const { submitForm, isSubmitting, error } = useFormSubmission(form, async (values) => {
+  const submission = useFormSubmission(form, async (values) => {
     await resetPin.mutateAsync(values);
     showToast(translateMessage('settings.pin.done', { name }));
     onClose();
@@ -72,12 +76,10 @@ function PinResetSheet({ child: { id, name }, onClose }: { child: Child; onClose
     <Sheet title={translateMessage('settings.pin.title')} onClose={onClose}>
       <Text tone="secondary">{translateMessage('settings.pin.explanation', { name })}</Text>
       <PinField autoFocus control={form.control} name="pin" />
-      <ErrorNotice error={error} />
-      <WriteButton
+      <SubmitButton
         worksWhenLapsed
         label={translateMessage('settings.pin.submit')}
-        isLoading={isSubmitting}
-        onPress={submitForm}
+        submission={submission}
       />
     </Sheet>
   );

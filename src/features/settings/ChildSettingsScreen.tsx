@@ -1,4 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -34,13 +33,7 @@ export function ChildSettingsScreen({ navigation }: ScreenProps<'ChildSettings'>
           onPress={() => void profileStore.activateProfile(null)}
         />
       </Card>
-      <PreferenceRows>
-        <Row
-          leading={<IconCircle icon={Bell} tint="yellow" />}
-          title={translateMessage('reminders.title')}
-          onPress={() => navigation.navigate('Reminders')}
-        />
-      </PreferenceRows>
+      <PreferenceRows />
       <RowGroup>
         <Row
           leading={<IconCircle icon={LifeBuoy} tint="orange" />}

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
 import type { Schemas } from '@/api/types';
-import { useFamily } from '@/auth/session';
+import { useChild } from '@/features/business/useChild';
 import { ChildFields, type ChildrenFormValues } from '@/features/families/ChildFields';
 import { useUpdateChild } from '@/features/families/queries';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
-import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { NotFoundScreen } from '@/features/shared/NotFoundScreen';
+import { SubmitButton } from '@/features/shared/SubmitButton';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
-import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
@@ -18,8 +18,8 @@ import { showToast } from '@/ui/Toast';
 import { ChildAccessRows } from './ChildAccessRows';
 
 export function EditChildScreen({ route }: ScreenProps<'EditChild'>) {
-  const child = useFamily().children.find(({ id }) => id === route.params.childId);
-  if (!child) return <Screen title={translateMessage('errors.not_found')}>{null}</Screen>;
+  const child = useChild(route.params.childId);
+  if (!child) return <NotFoundScreen />;
   return <ChildEditor child={child} />;
 }
 
@@ -27,31 +27,21 @@ function ChildEditor({ child }: { child: Schemas['ChildProfile'] }) {
   const navigation = useNavigation();
   const updateChild = useUpdateChild(child.id);
   const form = useForm<ChildrenFormValues>({ defaultValues: { children: [child] } });
-  const { submitForm, isSubmitting, hasUnsavedChanges, error } = useFormSubmission(
-    form,
-    async () => {
-      const { name, birthYear, avatar } = form.getValues('children.0');
-      await updateChild.mutateAsync({ name, birthYear, avatar });
-      showToast(translateMessage('family.saved'));
-      navigation.goBack();
-    },
-  );
+  const submission = useFormSubmission(form, async () => {
+    const { name, birthYear, avatar } = form.getValues('children.0');
+    await updateChild.mutateAsync({ name, birthYear, avatar });
+    showToast(translateMessage('family.saved'));
+    navigation.goBack();
+  });
   const saveAction = (
-    <>
-      <ErrorNotice error={error} />
-      <WriteButton
-        label={translateMessage('common.save')}
-        isLoading={isSubmitting}
-        onPress={submitForm}
-      />
-    </>
+    <SubmitButton label={translateMessage('common.save')} submission={submission} />
   );
   return (
     <Screen title={child.name} footer={form.formState.isDirty && saveAction}>
       <ChildAccessRows child={child} />
       <SectionHeader title={translateMessage('settings.childProfile')} />
       <ChildFields control={form.control} index={0} hasPin={false} />
-      <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
+      <DiscardGuard hasUnsavedChanges={submission.hasUnsavedChanges} />
     </Screen>
   );
 }

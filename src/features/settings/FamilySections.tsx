@@ -7,6 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 
 import { fieldLimits } from '@/api/fieldLimits';
 import { useFamily, useSession } from '@/auth/session';
+import { formatTimeZone } from '@/features/families/regions';
 import { formatWeekday } from '@/i18n/dates';
 import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
@@ -56,7 +57,7 @@ export function FamilySection() {
         <Row
           leading={<IconCircle icon={House} tint="orange" />}
           title={family.name}
-          subtitle={`${family.currency} · ${family.timeZone.replaceAll('_', ' ')}`}
+          subtitle={`${family.currency} · ${formatTimeZone(family.timeZone)}`}
           onPress={() => navigation.navigate('FamilySettings', { section: 'family' })}
         />
         <Row

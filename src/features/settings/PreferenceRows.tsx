@@ -1,20 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import type { ReactNode } from 'react';
 
 import { translateMessage } from '@/i18n/translate';
 import { type Appearance, usePreferences } from '@/services/preferences';
 import { ChipGroup } from '@/ui/Chip';
 import { IconCircle } from '@/ui/Icon';
-import { RowGroup, SwitchRow } from '@/ui/Row';
+import { Row, RowGroup, SwitchRow } from '@/ui/Row';
 
 const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];
 
-/** This device's sound and appearance, below the rows in `children`. */
-export function PreferenceRows({ children }: { children: ReactNode }) {
+/** This device's reminders, sound and appearance. */
+export function PreferenceRows() {
+  const navigation = useNavigation();
   const { appearance, isSoundEnabled } = usePreferences();
   return (
     <RowGroup>
-      {children}
+      <Row
+        leading={<IconCircle icon={Bell} tint="yellow" />}
+        title={translateMessage('reminders.title')}
+        onPress={() => navigation.navigate('Reminders')}
+      />
       <SwitchRow
         leading={<IconCircle icon={Volume2} tint="green" />}
         title={translateMessage('settings.sound')}
@@ -22,6 +28,7 @@ export function PreferenceRows({ children }: { children: ReactNode }) {
         onChange={(value) => usePreferences.setState({ isSoundEnabled: value })}
       />
       <ChipGroup
+        layout="stretch"
         label={translateMessage('settings.appearance')}
         options={APPEARANCES.map((value) => ({
           value,

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Bell from 'lucide-react-native/icons/bell';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
@@ -37,13 +36,7 @@ export function SettingsScreen() {
         />
       </RowGroup>
       <SectionHeader title={translateMessage('settings.thisDevice')} />
-      <PreferenceRows>
-        <Row
-          leading={<IconCircle icon={Bell} tint="yellow" />}
-          title={translateMessage('reminders.title')}
-          onPress={() => navigation.navigate('Reminders')}
-        />
-      </PreferenceRows>
+      <PreferenceRows />
       <AccountSection />
     </Screen>
   );

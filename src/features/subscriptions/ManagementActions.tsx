@@ -4,12 +4,12 @@ import type { Schemas } from '@/api/types';
 import { useFamily } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { WriteButton } from '@/features/shared/WriteButton';
+import { formatLocalDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { useServices } from '@/services/appServices';
 import { Notice } from '@/ui/Notice';
 import { ConfirmSheet } from '@/ui/Sheet';
 
-import { formatLocalDate } from './describeSubscription';
 import { useOpenManagementPage } from './queries';
 
 export function ManagementActions({ purchase }: { purchase: Schemas['PurchaseSummary'] }) {
@@ -49,7 +49,7 @@ export function ManagementActions({ purchase }: { purchase: Schemas['PurchaseSum
           title={translateMessage('subscription.cancelTitle')}
           message={translateMessage('subscription.cancelMessage', {
             store,
-            date: formatLocalDate(purchase.expiresAt, timeZone),
+            date: formatLocalDate(purchase.expiresAt, timeZone, 'withYear'),
           })}
           confirmLabel={translateMessage('subscription.cancelConfirm', { store })}
           cancelLabel={translateMessage('subscription.keep')}

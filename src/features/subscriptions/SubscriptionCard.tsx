@@ -6,7 +6,7 @@ import { Card } from '@/ui/Card';
 import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
 import { Row } from '@/ui/Row';
 
-import { describeSubscription, STATUS_TINTS } from './describeSubscription';
+import { describeSubscription } from './describeSubscription';
 import { useSubscription } from './queries';
 
 /** Opens the Subscription screen. Until the status has loaded, it is a plain link. */
@@ -16,7 +16,7 @@ export function SubscriptionCard() {
   const { data: subscription } = useSubscription();
   const description = subscription && describeSubscription(subscription, timeZone);
   return (
-    <Card tint={STATUS_TINTS[subscription?.status ?? 'trial']}>
+    <Card tint={description?.tint ?? 'yellow'}>
       <Row
         leading={<MoneyJarIllustration size={48} />}
         title={description?.title ?? translateMessage('subscription.title')}

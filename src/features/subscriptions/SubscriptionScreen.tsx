@@ -3,21 +3,19 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Users from 'lucide-react-native/icons/users';
 
 import { useFamily } from '@/auth/session';
-import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { PrivacyNoticeLink } from '@/features/accounts/PrivacyNoticeLink';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
 import { useServices } from '@/services/appServices';
-import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { IconCircle } from '@/ui/Icon';
+import { IconList } from '@/ui/IconList';
 import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
 import { Notice } from '@/ui/Notice';
-import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Skeleton } from '@/ui/Skeleton';
 
-import { describeSubscription, STATUS_TINTS, type Subscription } from './describeSubscription';
+import { describeSubscription, type Subscription } from './describeSubscription';
 import { ManagementActions } from './ManagementActions';
 import { PurchaseForm } from './PurchaseForm';
 import { useSubscription } from './queries';
@@ -28,7 +26,7 @@ const BENEFITS = [
   { name: 'privacy', icon: EyeOff, tint: 'green' },
 ] as const;
 
-export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) {
+export function SubscriptionScreen() {
   const subscriptionQuery = useSubscription();
   return (
     <Screen title={translateMessage('subscription.title')}>
@@ -38,22 +36,14 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
             <StatusCard subscription={subscription} />
             <SubscriptionActions subscription={subscription} />
             <SectionHeader title={translateMessage('subscription.benefits')} />
-            <RowGroup>
-              {BENEFITS.map(({ name, icon, tint }) => (
-                <Row
-                  key={name}
-                  leading={<IconCircle icon={icon} tint={tint} />}
-                  title={translateMessage(`subscription.benefit.${name}`)}
-                  subtitle={translateMessage(`subscription.benefit.${name}Detail`)}
-                />
-              ))}
-            </RowGroup>
-            <Button
-              variant="link"
-              size="medium"
-              label={translateMessage('account.privacyNotice')}
-              onPress={() => navigation.navigate('PrivacyNotice', { audience: 'parent' })}
+            <IconList
+              items={BENEFITS.map(({ name, ...benefit }) => ({
+                ...benefit,
+                title: translateMessage(`subscription.benefit.${name}`),
+                text: translateMessage(`subscription.benefit.${name}Detail`),
+              }))}
             />
+            <PrivacyNoticeLink />
           </>
         )}
       </QueryBoundary>
@@ -62,10 +52,10 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
 }
 
 function StatusCard({ subscription }: { subscription: Subscription }) {
-  const { title, detail } = describeSubscription(subscription, useFamily().timeZone);
+  const { title, detail, tint } = describeSubscription(subscription, useFamily().timeZone);
   return (
     <EmptyState
-      tint={STATUS_TINTS[subscription.status]}
+      tint={tint}
       illustration={<MoneyJarIllustration size={84} />}
       title={title}
       message={detail}

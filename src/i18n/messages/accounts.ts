@@ -2,7 +2,7 @@ export const accountsMessages = {
   'welcome.tagline': 'Chores, pocket money and good days, together.',
   'welcome.parent': 'I’m a parent',
   'welcome.child': 'I’m a kid with a code',
-  'welcome.trial': '7 days free, no card needed. No ads, ever.',
+  'welcome.trial': '7 days free. No card, no ads.',
 
   'account.name': 'Your first name',
   'account.email': 'Email',
@@ -16,14 +16,14 @@ export const accountsMessages = {
   'account.privacyNotice': 'Read the privacy notice',
   'account.signOut': 'Sign out',
 
-  'signUp.title': 'Create your account',
+  'signUp.title': 'Sign up',
   'signUp.submit': 'Create account',
   'signUp.signIn': 'Sign in instead',
   'signUp.invitation': 'I have an invitation',
   'signUp.codeTitle': 'Check your email',
 
   'signIn.title': 'Welcome back',
-  'signIn.explanation': 'Sign in to see how your family is getting on.',
+  'signIn.explanation': 'See how your family is getting on.',
   'signIn.submit': 'Sign in',
   'signIn.forgotPassword': 'Forgot password?',
 
@@ -32,7 +32,7 @@ export const accountsMessages = {
   'profiles.addChild': 'Add a kid with a code',
   'profiles.parentSignIn': 'Parent sign-in',
   'profiles.greeting': 'Hi, {name}!',
-  'profiles.passwordPrompt': 'Type your password to go back to the parent side.',
+  'profiles.passwordPrompt': 'Type your password to open your side.',
   'profiles.unlock': 'Unlock',
 
   'pin.prompt': 'Type your secret PIN',
@@ -40,7 +40,7 @@ export const accountsMessages = {
   'pin.forgot': 'Forgot it? Ask your grown-up.',
 
   'claim.title': 'Type your code',
-  'claim.explanation': 'Your grown-up can find it on their phone. It has 6 numbers.',
+  'claim.explanation': 'It’s the 6 numbers on your grown-up’s phone.',
   'claim.pinTitle': 'Nearly there!',
 
   'consent.title': 'Your consent',
@@ -56,13 +56,16 @@ export const accountsMessages = {
 
   'pairing.title': 'Pair a device',
   'pairing.heading': '{name}’s code',
-  'pairing.expiry': 'Works once, for the next {time}',
-  'pairing.expired': 'This code has expired.',
+  'pairing.expiry': 'Expires in {time}',
+  'pairing.expired': 'This code has expired',
+  'pairing.expiredDetail': 'Each code works for 10 minutes.',
+  'pairing.replaceCode': 'Replace this code',
   'pairing.newCode': 'Get a new code',
-  'pairing.steps':
-    'On {name}’s device, open Pennyglow and tap “I’m a kid with a code”. Type this code, then {name}’s PIN.',
+  'pairing.step.open': 'Open Pennyglow on their device.',
+  'pairing.step.tap': 'Tap “I’m a kid with a code”.',
+  'pairing.step.type': 'Type this code, then their PIN.',
   'pairing.sharePhone': 'Share this phone instead',
-  'pairing.sharePhoneDetail': '{name} gets a profile here. Your side stays behind your password.',
+  'pairing.sharePhoneDetail': 'Your side stays behind your password.',
   'pairing.done': '{name}’s device is paired',
 
   'password.reset.title': 'Reset your password',
@@ -94,6 +97,7 @@ export const accountsMessages = {
   'devices.removeParent': '{name} is signed out there straight away, and it gets no more alerts.',
   'devices.removeConfirm': 'Remove device',
   'devices.pair': 'Pair a device',
+  'devices.add': 'Add a device',
   'devices.pairChild': 'Pair a device for {name}',
 
   'parents.title': 'Parents',

@@ -1,7 +1,7 @@
 export const settingsMessages = {
   'settings.children': 'Children',
-  'settings.childWithCompass': 'Born {year} · Compass on',
-  'settings.childWithoutCompass': 'Born {year} · Compass off',
+  'settings.childWithCompass': 'Born {year} · Compass\u00A0on',
+  'settings.childWithoutCompass': 'Born {year} · Compass\u00A0off',
   'settings.family': 'Family',
   'settings.paydayDetail': '{tokens} = {amount} · every {weekday}',
   'settings.devicesDetail': 'Pair one, or sign one out',
@@ -29,7 +29,8 @@ export const settingsMessages = {
   'settings.signOut.confirm': 'Sign out of this device',
 
   'settings.childProfile': 'Profile',
-  'settings.compassDetail': 'The computer helper to talk to. The help card stays either way.',
+  'settings.compassOn': 'A computer helper to talk to',
+  'settings.compassOff': 'Off. The help card stays.',
   'settings.childData': 'Export or delete data',
   'settings.pin.title': 'Reset PIN',
   'settings.pin.explanation':

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { fieldLimits } from '@/api/fieldLimits';
 import { AmountField, FormField } from '@/features/shared/FormField';
-import { createIntegerRule, createTextRule } from '@/features/shared/formRules';
+import { createIntegerRule } from '@/features/shared/formRules';
 import { formatWeekday } from '@/i18n/dates';
 import { formatAmount } from '@/i18n/numbers';
 import { parseAmount } from '@/i18n/parseAmount';
@@ -12,89 +12,13 @@ import { Card } from '@/ui/Card';
 import { ChipGroup } from '@/ui/Chip';
 import { TokenIllustration } from '@/ui/illustrations/TokenIllustration';
 import { Row } from '@/ui/Row';
-import { SelectField } from '@/ui/SelectField';
 import { Stepper } from '@/ui/Stepper';
+import { useIsTextLarge } from '@/ui/useIsTextLarge';
 
-import {
-  COMMON_CURRENCIES,
-  COMMON_TIME_ZONES,
-  COUNTRIES,
-  createCurrency,
-  createDefaultFamilyValues,
-  type FamilyFormValues,
-} from './familyForm';
+import { createCurrency, type FamilyFormValues } from './familyForm';
 
 const LIMITS = fieldLimits.FamilySettingsRequest;
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-
-function createOptions(values: string[]) {
-  return [...new Set(values)].map((value) => ({ value, label: value.replaceAll('_', ' ') }));
-}
-
-export function RegionFields({
-  control,
-  isCurrencyLocked,
-}: {
-  control: Control<FamilyFormValues>;
-  isCurrencyLocked?: boolean;
-}) {
-  const deviceValues = createDefaultFamilyValues();
-  const countryOptions = COUNTRIES.map((value) => ({
-    value: value as string,
-    label: translateMessage(`family.country.${value}`),
-  }));
-  return (
-    <>
-      <FormField
-        control={control}
-        name="name"
-        label={translateMessage('family.name')}
-        placeholder={translateMessage('family.namePlaceholder')}
-        rule={createTextRule(LIMITS.name)}
-        autoCapitalize="words"
-      />
-      <Controller
-        control={control}
-        name="country"
-        render={({ field: { value, onChange } }) => (
-          <SelectField
-            label={translateMessage('family.country')}
-            hint={translateMessage('family.countryHint')}
-            options={countryOptions}
-            value={value}
-            onChange={onChange}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="currency"
-        render={({ field: { value, onChange } }) => (
-          <SelectField
-            label={translateMessage('family.currency')}
-            hint={isCurrencyLocked ? translateMessage('family.currencyLocked') : undefined}
-            disabled={isCurrencyLocked}
-            options={createOptions([deviceValues.currency, ...COMMON_CURRENCIES, value])}
-            value={value}
-            onChange={onChange}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="timeZone"
-        render={({ field: { value, onChange } }) => (
-          <SelectField
-            label={translateMessage('family.timeZone')}
-            options={createOptions([deviceValues.timeZone, ...COMMON_TIME_ZONES, value])}
-            value={value}
-            onChange={onChange}
-          />
-        )}
-      />
-    </>
-  );
-}
 
 export function PaydayFields({ control }: { control: Control<FamilyFormValues> }) {
   const [currencyCode, tokenText, amountText] = useWatch({
@@ -103,6 +27,8 @@ export function PaydayFields({ control }: { control: Control<FamilyFormValues> }
   });
   const currency = createCurrency(currencyCode);
   const parsedAmount = parseAmount(amountText, currency);
+  const isStacked = useIsTextLarge();
+  const columnClassName = isStacked ? '' : 'flex-1';
   const weekdayOptions = WEEKDAYS.map((value) => ({
     value,
     label: formatWeekday(value, 'weekdayShort'),
@@ -112,7 +38,7 @@ export function PaydayFields({ control }: { control: Control<FamilyFormValues> }
     <>
       <Card tint="yellow">
         <Row
-          leading={<TokenIllustration size={44} />}
+          leading={!isStacked && <TokenIllustration size={44} />}
           title={translateMessage('family.rateExample', {
             tokens: translateMessage('common.tokens', { count: Number(tokenText) || 0 }),
             amount: parsedAmount.error ? '…' : formatAmount(parsedAmount.amount, currency),
@@ -120,8 +46,8 @@ export function PaydayFields({ control }: { control: Control<FamilyFormValues> }
           subtitle={translateMessage('family.rateExampleDetail')}
         />
       </Card>
-      <View className="flex-row gap-3">
-        <View className="flex-1">
+      <View className={`gap-3 ${isStacked ? '' : 'flex-row'}`}>
+        <View className={columnClassName}>
           <FormField
             control={control}
             name="rateTokenCount"
@@ -130,11 +56,11 @@ export function PaydayFields({ control }: { control: Control<FamilyFormValues> }
             inputMode="numeric"
           />
         </View>
-        <View className="flex-1">
+        <View className={columnClassName}>
           <AmountField
             control={control}
             name="rateAmount"
-            label={translateMessage('family.rateAmount', { currency: currencyCode })}
+            label={translateMessage('family.rateAmount')}
             currency={currency}
           />
         </View>
@@ -144,6 +70,7 @@ export function PaydayFields({ control }: { control: Control<FamilyFormValues> }
         name="paydayWeekday"
         render={({ field: { value, onChange } }) => (
           <ChipGroup
+            layout="fourColumns"
             label={translateMessage('family.paydayWeekday')}
             options={weekdayOptions}
             value={value}
