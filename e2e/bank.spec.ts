@@ -26,6 +26,18 @@ async function submitTransfer(page, amountText: string) {
   await getButton(page, 'Move to Savings').click();
 }
 
+test('a transfer goes to Everyday by default while Everyday is empty', async ({
+  family,
+  openKidBank,
+}) => {
+  await recordGift(family, 300, 'savings');
+  const page = await openKidBank(family);
+
+  await getButton(page, 'Move').click();
+
+  await expect(getButton(page, 'Move to Everyday')).toBeVisible();
+});
+
 test('a transfer above the balance is rejected', async ({ family, openKidBank }) => {
   await recordGift(family, 300);
   const page = await openKidBank(family);

@@ -1,3 +1,5 @@
+import { recordGift } from './support/bank';
+import { markCelebrationsSeen } from './support/celebrations';
 import {
   backdateChore,
   createChore,
@@ -150,10 +152,12 @@ test('approvals are disabled offline, with the reason', async ({ family, openPar
   await disconnectNetwork(page);
 
   await expect(getButton(page, `Approve: ${TITLE}`)).toBeDisabled();
-  await expect(getText(page, 'You need to be online to do this.').first()).toBeVisible();
+  await expect(getText(page, 'These will wait here until you’re back online.')).toBeVisible();
 });
 
 test('money actions are disabled offline, with the reason', async ({ family, openChildDevice }) => {
+  await recordGift(family, 300);
+  await markCelebrationsSeen(family.children[0]);
   const page = await openChildDevice(family);
   await openTab(page, 'Bank');
   await expect(getButton(page, 'Move')).toBeEnabled();

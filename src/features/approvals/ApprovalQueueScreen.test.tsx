@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse } from '@/testing/fakeServer';
+import { createFamilyPaydayStatus } from '@/testing/homeData';
 import { MAYA, renderScreen, TODAY } from '@/testing/renderScreen';
 import { ToastHost } from '@/ui/Toast';
 
@@ -94,4 +95,12 @@ test('decisions are disabled while the subscription is lapsed', async () => {
   await renderQueue([createCompletion('bed')], {}, { isLapsed: true });
 
   expect(await screen.findByRole('button', { name: 'Approve: bed' })).toBeDisabled();
+});
+
+test('an empty queue offers a due Payday', async () => {
+  const payday = createFamilyPaydayStatus({ isDue: true });
+
+  await renderQueue([], { 'GET /home/parent': { payday } });
+
+  expect(await screen.findByRole('button', { name: 'Run Payday' })).toBeOnTheScreen();
 });
