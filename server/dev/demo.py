@@ -11,6 +11,7 @@ from sqlalchemy import select
 from structlog.testing import capture_logs
 
 from dev import demo_content as content
+from dev.demo_business import create_business_records
 from dev.demo_client import DemoClient
 from pennyglow.accounts.models import Device, Parent
 from pennyglow.clock import get_current_time
@@ -93,6 +94,7 @@ class DemoFamily:
             self._parent.create_record(f"/children/{self._child_ids[name]}/{action}", **body)
         if memory := content.MEMORIES.get(day_index):
             self._children["Maya"].create_record("/memories", date=str(day), **memory)
+        create_business_records(self._parent, self._children["Maya"], day_index, day)
         self._talk_to_compass(day_index)
 
     def _talk_to_compass(self, day_index: int) -> None:
