@@ -1,7 +1,7 @@
 import { getDate } from './support/family';
 import { expect, getButton, getField, getText, openTab, test } from './support/fixtures';
 import { expectLoadedImage, listMediaFiles } from './support/media';
-import { addMemory, createMemory, listMemories } from './support/memories';
+import { addMemory, createMemory, deleteMemory, listMemories } from './support/memories';
 import { runSql } from './support/server';
 
 test('a photo shows as pending until a parent approves it', async ({
@@ -46,11 +46,10 @@ test('a child deletes an entry', async ({ family, openChildDevice }) => {
   const page = await openChildDevice(family);
   await openTab(page, 'Jar');
 
-  await getText(page, 'My warm bed').click();
-  await getButton(page, 'Delete this memory').click();
-  await getButton(page, 'Delete').click();
+  await deleteMemory(page, 'My warm bed');
 
   await expect(getText(page, 'Start your jar')).toBeVisible();
+  await expect.poll(() => listMemories(family.children[0])).toEqual([]);
 });
 
 test('picking again shows another entry', async ({ family, openChildDevice }) => {

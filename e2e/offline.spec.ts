@@ -11,7 +11,7 @@ import { openCompass } from './support/compass';
 import { createFamily, getDate, getWeekday } from './support/family';
 import { expect, getButton, getField, getText, openTab, test } from './support/fixtures';
 import { listMediaFiles } from './support/media';
-import { addMemory, createMemory, listMemories } from './support/memories';
+import { addMemory, createMemory, deleteMemory, listMemories } from './support/memories';
 import {
   countQueuedData,
   disconnectNetwork,
@@ -44,6 +44,18 @@ async function setDeviceToYesterday(page, child) {
   });
   await restartApp(page, child);
   await expect.poll(() => readDeviceStorage(page)).toContain(`"date":"${getDate(-1)}"`);
+  await page.unrouteAll({ behavior: 'wait' });
+}
+
+/** Leaves the entry stored on the server and queued on the device, which is then offline. */
+async function addMemoryWithLostResponse(page, child, text: string) {
+  await page.route(matchApiPath('/memories'), async (route) => {
+    if (route.request().method() === 'POST') await route.fetch();
+    await route.abort();
+  });
+  await addMemory(page, text, { hasPhoto: true });
+  await expect.poll(() => listMemories(child)).toHaveLength(1);
+  await disconnectNetwork(page);
   await page.unrouteAll({ behavior: 'wait' });
 }
 
@@ -107,14 +119,7 @@ test('a lost response and a restart leave one entry and one photo', async ({
 }) => {
   const [child] = family.children;
   const page = await openChildDevice(family);
-  await page.route(matchApiPath('/memories'), async (route) => {
-    if (route.request().method() === 'POST') await route.fetch();
-    await route.abort();
-  });
-  await addMemory(page, 'Biscuit in the snow', { hasPhoto: true });
-  await expect.poll(() => listMemories(child)).toHaveLength(1);
-  await disconnectNetwork(page);
-  await page.unrouteAll({ behavior: 'wait' });
+  await addMemoryWithLostResponse(page, child, 'Biscuit in the snow');
   await restartApp(page, child);
   expect(await countQueuedData(page)).toEqual({ itemCount: 1, photoCount: 1 });
 
@@ -123,6 +128,22 @@ test('a lost response and a restart leave one entry and one photo', async ({
   await expect.poll(() => countQueuedData(page)).toEqual(EMPTY_QUEUE);
   expect(await listMemories(child)).toMatchObject([{ photo: { state: 'pending' } }]);
   expect(listMediaFiles(child).filter((name) => name.includes('.full.'))).toHaveLength(1);
+});
+
+test('an entry deleted offline after a lost response stays deleted', async ({
+  family,
+  openChildDevice,
+}) => {
+  const [child] = family.children;
+  const page = await openChildDevice(family);
+  await addMemoryWithLostResponse(page, child, 'Biscuit in the snow');
+  await deleteMemory(page, 'Biscuit in the snow');
+  await restartApp(page, child);
+
+  await page.context().setOffline(false);
+
+  await expect.poll(() => countQueuedData(page)).toEqual(EMPTY_QUEUE);
+  expect(await listMemories(child)).toEqual([]);
 });
 
 test('a refused chore shows its reason and a later entry still syncs', async ({

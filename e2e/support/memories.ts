@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getDate } from './family';
-import { expect, getButton, getField, openTab } from './fixtures';
+import { expect, getButton, getField, getText, openTab } from './fixtures';
 import { takePhoto } from './media';
 
 export function createMemory(child, text: string, overrides = {}) {
@@ -21,4 +21,11 @@ export async function addMemory(page, text: string, { hasPhoto = false } = {}) {
   if (hasPhoto) await takePhoto(page, 'Add a photo');
   await getButton(page, 'Put it in the jar').click();
   await expect(getButton(page, 'Put it in the jar')).toBeHidden();
+}
+
+export async function deleteMemory(page, text: string) {
+  await getText(page, text).click();
+  await getButton(page, 'Delete this memory').click();
+  await getButton(page, 'Delete').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
 }

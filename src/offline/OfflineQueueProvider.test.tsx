@@ -26,6 +26,7 @@ const MEMORY = {
   sealedText: null,
   date: TODAY,
 };
+const DELETION = { kind: 'memoryDeletion', id: 'd1', memoryId: MEMORY.id, date: TODAY };
 const PHOTO_MEMORY = { ...MEMORY, photoUri: 'file:///camera.jpg' };
 const ROUTES = { 'POST /completions': {}, 'POST /memories': {}, 'POST /media': {} };
 const RETRY_TIMEOUT = { timeout: 10_000 };
@@ -143,6 +144,35 @@ test('an item discarded during its upload creates no record', async () => {
 
   await waitForEmptyQueue();
   expect(listRoutes(requests)).toEqual(['POST /media', 'POST /completions']);
+});
+
+test('a deletion waits for the request that creates its entry', async () => {
+  await storeItems([MEMORY, DELETION]);
+  let finishCreation;
+  const creation = new Promise((resolve) => (finishCreation = resolve));
+  const { requests } = await startApp({
+    routes: { 'POST /memories': () => creation, 'DELETE /memories/m1': undefined },
+  });
+  await waitFor(() => expect(requests).toHaveLength(1));
+  await act(() => queue.discardItem(MEMORY.id));
+  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+  expect(requests).toHaveLength(1);
+
+  await act(async () => finishCreation({}));
+
+  await waitForEmptyQueue();
+  expect(listRoutes(requests)).toEqual(['POST /memories', 'DELETE /memories/m1']);
+});
+
+test('the deletion of an entry that the server lacks is complete', async () => {
+  onlineManager.setOnline(false);
+  await storeItems([DELETION]);
+  await startApp({ routes: { 'DELETE /memories/m1': createErrorResponse('not_found', 404) } });
+  await waitFor(() => expect(queue.items).toHaveLength(1));
+
+  act(() => onlineManager.setOnline(true));
+
+  await waitForEmptyQueue();
 });
 
 test('an expired token is refreshed and the item is sent', async () => {

@@ -7,7 +7,8 @@ import { useRequiredContext } from '@/services/useRequiredContext';
 
 import type { NewItem, QueuedItem, QueueFields } from './queuedItems';
 import { QueueStore } from './queueStore';
-import { useQueueSealing, useQueueSync } from './useQueueSync';
+import { useQueueSealing } from './useQueueSealing';
+import { useQueueSync } from './useQueueSync';
 
 export interface OfflineQueue {
   /** Oldest first. An item can briefly be here and in the server's data, under the same id. */

@@ -14,8 +14,13 @@ export interface MemoryContent extends StoredText {
   memoryKind: 'gratitude' | 'moment';
 }
 
+export interface MemoryDeletionContent {
+  kind: 'memoryDeletion';
+  memoryId: string;
+}
+
 export interface QueueFields {
-  /** The id of the record on the server, so that sending twice creates one. */
+  /** A created record gets the same id on the server, so that sending twice creates one. */
   id: string;
   /** The date in the family's time zone. */
   date: IsoDate;
@@ -27,9 +32,9 @@ export interface QueueFields {
 
 export type QueuedCompletion = CompletionContent & QueueFields;
 export type QueuedMemory = MemoryContent & QueueFields;
-export type QueuedItem = QueuedCompletion | QueuedMemory;
+export type QueuedItem = QueuedCompletion | QueuedMemory | (MemoryDeletionContent & QueueFields);
 
-export type NewItem = (CompletionContent | MemoryContent) &
+export type NewItem = (CompletionContent | MemoryContent | MemoryDeletionContent) &
   Pick<QueueFields, 'id' | 'date'> & {
     /** A temporary file. The queue keeps a copy and deletes this one. */
     photoUri?: string | null;

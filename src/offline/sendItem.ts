@@ -5,8 +5,9 @@ import type { QueuedItem } from './queuedItems';
 import type { QueueStore } from './queueStore';
 import { uploadPhoto } from './uploads';
 
-/** Uploads the item's photo, then creates its record. Both steps are safe to repeat. */
+/** Uploads the item's photo, then creates or deletes its record. Each step is safe to repeat. */
 export async function sendItem(api: ApiClient, store: QueueStore, item: QueuedItem): Promise<void> {
+  if (item.kind === 'memoryDeletion') return deleteMemory(api, item.memoryId);
   const { id, date, photoId } = item;
   if (photoId) {
     const file = await store.readPhoto(photoId);
@@ -23,6 +24,16 @@ export async function sendItem(api: ApiClient, store: QueueStore, item: QueuedIt
     const { memoryKind: kind, text, sealedText } = item;
     const body = { id, date, photoId, kind, text, sealedText };
     await unwrapResponse(api.POST('/memories', { body }));
+  }
+}
+
+async function deleteMemory(api: ApiClient, memoryId: string): Promise<void> {
+  const params = { path: { memory_id: memoryId } };
+  try {
+    await unwrapResponse(api.DELETE('/memories/{memory_id}', { params }));
+  } catch (error) {
+    // The entry never reached the server, or an earlier attempt deleted it.
+    if (!hasErrorCode(error, 'not_found')) throw error;
   }
 }
 

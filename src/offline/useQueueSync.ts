@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useIsSocketConnected } from '@/api/connection';
@@ -18,17 +18,8 @@ const MAX_RETRY_DELAY_MILLISECONDS = 60_000;
 const CHANGED_TOPICS: Record<QueuedItem['kind'], Topic[]> = {
   completion: ['chores', 'streaks'],
   memory: ['memories', 'streaks', 'celebrations'],
+  memoryDeletion: ['memories'],
 };
-
-/** Seals the text that was queued before Private Mode began, as soon as the key is present. */
-export function useQueueSealing(store: QueueStore): void {
-  const cipher = useFamilyCipher();
-  const item = useStore(store.state, ({ items }) => items.find(hasPlaintext));
-  useEffect(() => {
-    const sealedFields = item && cipher.isPrivateMode && cipher.encodeText(item.id, item.text);
-    if (sealedFields) void store.updateItem(item.id, sealedFields);
-  }, [store, cipher, item]);
-}
 
 /**
  * Sends the oldest item that can be sent, and retries it with backoff until it is accepted or
@@ -42,6 +33,7 @@ export function useQueueSync(store: QueueStore): unknown {
   const isInForeground = useIsInForeground();
   const isSocketConnected = useIsSocketConnected();
   const [failure, setFailure] = useState<{ item: QueuedItem; error: unknown } | null>(null);
+  const startedRequests = useRef<Promise<void>>(Promise.resolve());
   const nextItem = useStore(store.state, ({ items }) =>
     items.find((item) => item.refusal === null && !(isPrivateMode && hasPlaintext(item))),
   );
@@ -52,8 +44,14 @@ export function useQueueSync(store: QueueStore): unknown {
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
     async function syncItem(item: QueuedItem): Promise<void> {
+      // A deletion must not overtake the request that creates its record.
+      if (item.kind === 'memoryDeletion') await startedRequests.current;
+      const request = sendItem(api, store, item);
+      startedRequests.current = Promise.allSettled([startedRequests.current, request]).then(
+        () => {},
+      );
       try {
-        await sendItem(api, store, item);
+        await request;
       } catch (error) {
         if (!isRefusal(error)) throw error;
         const refusal = { code: error.code, details: error.details };

@@ -5,6 +5,7 @@ import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { MemoryJarIllustration } from '@/ui/illustrations/MemoryJarIllustration';
 import { Text } from '@/ui/Text';
+import { useIsTextLarge } from '@/ui/useIsTextLarge';
 
 const NARROW_WIDTH = 360;
 
@@ -16,14 +17,15 @@ interface MemoryJarHeaderProps {
 
 export function MemoryJarHeader({ totalCount, isPicking, onPick }: MemoryJarHeaderProps) {
   const { width } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const hasEntries = totalCount > 0;
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1 items-start">
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={1.2}>
           {translateMessage('memories.title')}
         </Text>
-        <Text variant="secondary">
+        <Text variant="secondary" maxFontSizeMultiplier={1.4}>
           {hasEntries
             ? translateMessage('memories.count', { count: totalCount })
             : translateMessage('memories.tagline')}
@@ -40,7 +42,9 @@ export function MemoryJarHeader({ totalCount, isPicking, onPick }: MemoryJarHead
           />
         )}
       </View>
-      {hasEntries && <MemoryJarIllustration size={width < NARROW_WIDTH ? 78 : 132} />}
+      {hasEntries && !isTextLarge && (
+        <MemoryJarIllustration size={width < NARROW_WIDTH ? 78 : 132} />
+      )}
     </View>
   );
 }

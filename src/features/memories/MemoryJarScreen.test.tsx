@@ -1,5 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { sealEnvelope } from '@/auth/envelope';
 import { OfflineQueueProvider } from '@/offline/OfflineQueueProvider';
@@ -16,6 +17,9 @@ import { renderScreen, TODAY } from '@/testing/renderScreen';
 
 import { MemoryCacheGuard } from './MemoryCacheGuard';
 import { MemoryJarScreen } from './MemoryJarScreen';
+
+// FlashList lays out over several frames. Fake timers run them inside act(), and none after a test.
+jest.useFakeTimers();
 
 const RECORD = {
   id: 'm1',
@@ -60,8 +64,24 @@ function queueMemory(overrides = {}) {
 }
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const createPendingResponse = () => new Promise(() => {});
+
+async function deleteMemory(text) {
+  fireEvent.press(await screen.findByText(text));
+  await pressButton('Delete this memory');
+  await pressButton('Delete');
+  await waitFor(() => expect(screen.queryByText('Delete this memory?')).not.toBeOnTheScreen());
+}
+
+function waitForEmptyQueue() {
+  return waitFor(async () =>
+    expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringContaining('.queue.')),
+  );
+}
 
 beforeEach(() => onlineManager.setOnline(true));
+// The cache's throttled write would otherwise reach the next test's storage.
+afterEach(() => jest.clearAllTimers());
 
 test('an empty jar invites the first entry', async () => {
   await renderJar([]);
@@ -129,26 +149,25 @@ test('an entry refused for its date can be sent with the date of today', async (
   );
 });
 
-test('deleting a queued entry also deletes the copy behind a lost response', async () => {
+test('an entry deleted offline is deleted on the server after reconnecting', async () => {
+  onlineManager.setOnline(false);
   await queueMemory();
-  const deleteMemory = jest.fn();
-  await renderJar([], { routes: { 'DELETE /memories/queued': deleteMemory } });
+  const deleteRecord = jest.fn();
+  await renderJar([], { routes: { 'DELETE /memories/queued': deleteRecord } });
+  await deleteMemory('Snow day');
 
-  fireEvent.press(await screen.findByText('Snow day'));
-  await pressButton('Delete this memory');
-  await pressButton('Delete');
+  act(() => onlineManager.setOnline(true));
 
-  await waitFor(() => expect(deleteMemory).toHaveBeenCalled());
+  await waitFor(() => expect(deleteRecord).toHaveBeenCalled());
+  await waitForEmptyQueue();
 });
 
-test('a failed deletion shows its error', async () => {
-  await renderJar([RECORD]);
+test('an entry stays hidden while the server has not answered its deletion', async () => {
+  await renderJar([RECORD], { routes: { 'DELETE /memories/m1': createPendingResponse } });
 
-  fireEvent.press(await screen.findByText(RECORD.text));
-  await pressButton('Delete this memory');
-  await pressButton('Delete');
+  await deleteMemory(RECORD.text);
 
-  expect(await screen.findByText(/We can’t reach Pennyglow/)).toBeOnTheScreen();
+  expect(await screen.findByText('Start your jar')).toBeOnTheScreen();
 });
 
 test('an envelope of another record is locked, and the rest are readable', async () => {

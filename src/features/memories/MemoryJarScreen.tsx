@@ -27,6 +27,7 @@ const MIN_COLUMN_WIDTH = 150;
 const MAX_COLUMN_COUNT = 3;
 // Each tile adds half of the gap to the gutter. The bottom padding clears the Add button.
 const GRID_STYLE = { paddingHorizontal: 14, paddingBottom: 72 };
+const ADD_BUTTON_STYLE = { boxShadow: '0 6px 16px rgba(10, 8, 6, 0.28)' };
 
 export function MemoryJarScreen() {
   const navigation = useNavigation();
@@ -80,7 +81,7 @@ export function MemoryJarScreen() {
         }
       />
       {canAdd && !isEmpty && (
-        <View className="absolute bottom-4 right-5">
+        <View className="absolute bottom-4 right-5 rounded-full" style={ADD_BUTTON_STYLE}>
           <Button
             icon={Plus}
             label={translateMessage('memories.add')}

@@ -2,12 +2,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { hasErrorCode } from '@/api/errors';
 import { useFamilyCipher } from '@/auth/familyCipher';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
-import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
-import { useOfflineQueue } from '@/offline/OfflineQueueProvider';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
@@ -59,9 +56,7 @@ export function MemorySheet({ memory, onPickAnother, isPicking, onClose }: Memor
           onPress={onPickAnother}
         />
       )}
-      <WriteButton
-        worksWhenLapsed
-        worksOffline={memory.queuedItem !== undefined}
+      <Button
         variant="dangerLink"
         size="medium"
         icon={Trash}
@@ -81,19 +76,7 @@ function DeleteConfirmation({
   onDeleted: () => void;
   onCancel: () => void;
 }) {
-  const { discardItem } = useOfflineQueue();
-  const deleteMutation = useDeleteMemory();
-
-  async function deleteMemory(): Promise<void> {
-    // After a lost response an entry is both stored and queued, and would be sent again.
-    await discardItem(memory.id);
-    deleteMutation.mutate(memory.id, {
-      onSettled: (_data, error) => (!error || hasErrorCode(error, 'not_found')) && onDeleted(),
-    });
-    // The server rarely has a queued entry, so the sheet does not wait for its answer.
-    if (memory.queuedItem) onDeleted();
-  }
-
+  const deleteMutation = useDeleteMemory(memory.id, onDeleted);
   return (
     <>
       <Text tone="secondary">
@@ -104,7 +87,7 @@ function DeleteConfirmation({
         variant="danger"
         label={translateMessage('common.delete')}
         isLoading={deleteMutation.isPending}
-        onPress={() => void deleteMemory()}
+        onPress={() => deleteMutation.mutate()}
       />
       <Button
         variant="outline"

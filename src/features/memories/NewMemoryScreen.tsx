@@ -36,13 +36,13 @@ const KIND_OPTIONS = (['gratitude', 'moment'] as const).map((kind) => ({
   label: translateMessage(`memories.kind.${kind}`),
 }));
 
-export function NewMemoryScreen({ navigation }: ScreenProps<'NewMemory'>) {
+export function NewMemoryScreen({ navigation, route }: ScreenProps<'NewMemory'>) {
   const id = useRecordId();
   const today = useToday();
   const cipher = useFamilyCipher();
   const { enqueueItem } = useOfflineQueue();
   const form = useForm<MemoryValues>({
-    defaultValues: { kind: 'gratitude', text: '', photoUri: null },
+    defaultValues: { kind: route.params?.kind ?? 'gratitude', text: '', photoUri: null },
   });
   const [kind, text, photoUri] = useWatch({
     control: form.control,

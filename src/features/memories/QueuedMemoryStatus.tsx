@@ -1,6 +1,6 @@
 import { useIsOnline } from '@/api/network';
 import { useFamilyCipher } from '@/auth/familyCipher';
-import { useToday } from '@/auth/session';
+import { useFamily, useToday } from '@/auth/session';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
@@ -14,21 +14,27 @@ function chooseRetry(code: string, today: string) {
     return { label: translateMessage('memories.retry.withoutPhoto'), changes: { photoId: null } };
   if (['date_too_old', 'date_in_future'].includes(code))
     return { label: translateMessage('memories.retry.today'), changes: { date: today } };
-  return { label: translateMessage('common.retry') };
+  return { label: translateMessage('memories.retry.send') };
 }
 
 /** Says why an entry has not reached the server, and offers a way to keep a refused one. */
 export function QueuedMemoryStatus({ item }: { item: QueuedMemory }) {
   const { retryItem, syncError } = useOfflineQueue();
   const { isLocked } = useFamilyCipher();
+  const { isLapsed } = useFamily();
   const isOnline = useIsOnline();
   const today = useToday();
 
+  if (item.refusal && isLapsed)
+    return <Notice variant="warning" message={translateMessage('memories.status.lapsed')} />;
   if (item.refusal) {
     const { label, changes } = chooseRetry(item.refusal.code, today);
     return (
       <>
-        <ErrorNotice error={getRefusalError(item)} />
+        {/* A lapse that has ended is no longer a reason. */}
+        {item.refusal.code !== 'subscription_lapsed' && (
+          <ErrorNotice error={getRefusalError(item)} />
+        )}
         <WriteButton worksOffline label={label} onPress={() => void retryItem(item.id, changes)} />
       </>
     );

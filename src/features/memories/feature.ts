@@ -1,3 +1,4 @@
+import type { Schemas } from '@/api/types';
 import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 import { MemoryCacheGuard } from './MemoryCacheGuard';
@@ -5,7 +6,7 @@ import { NewMemoryScreen } from './NewMemoryScreen';
 
 declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
-    NewMemory: undefined;
+    NewMemory: { kind: Schemas['MemoryKind'] } | undefined;
   }
 }
 

@@ -22,21 +22,30 @@ function convertQueuedItem(queuedItem: QueuedMemory): Omit<Memory, 'tint'> {
   return { id, kind, date, text, sealedText, photo, photoNote: null, queuedItem };
 }
 
-/** Lists queued and stored entries, newest first. `storedCount` includes pages not yet loaded. */
+/**
+ * Lists queued and stored entries, newest first, without those whose deletion is queued.
+ * `storedCount` includes pages not yet loaded.
+ */
 export function mergeMemories(
   queuedItems: QueuedItem[],
   records: MemoryRecord[],
   storedCount: number,
 ): { memories: Memory[]; totalCount: number } {
   const storedIds = new Set(records.map(({ id }) => id));
+  const deletedIds = new Set(
+    queuedItems.flatMap((item) =>
+      item.kind === 'memoryDeletion' && !item.refusal ? item.memoryId : [],
+    ),
+  );
   const queuedMemories = queuedItems
     .flatMap((item) =>
       item.kind === 'memory' && !storedIds.has(item.id) ? convertQueuedItem(item) : [],
     )
     .reverse();
-  const totalCount = storedCount + queuedMemories.length;
+  const entries = [...queuedMemories, ...records].filter(({ id }) => !deletedIds.has(id));
+  const totalCount = storedCount - records.length + entries.length;
   // Counted from the oldest entry, so that a new one does not recolour the others.
-  const memories = [...queuedMemories, ...records].map((memory, index) => ({
+  const memories = entries.map((memory, index) => ({
     ...memory,
     tint: TINTS[Math.abs(totalCount - 1 - index) % TINTS.length] as Tint,
   }));

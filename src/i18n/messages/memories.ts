@@ -25,7 +25,10 @@ export const memoriesMessages = {
   'memories.status.offline': 'This is safe on this device. It will send when you’re back online.',
   'memories.status.sending': 'This is safe on this device, and it’s on its way.',
   'memories.status.retrying': 'This is safe on this device. We’ll keep trying to send it.',
+  'memories.status.lapsed':
+    'This is safe on this device. Sending is paused for now, so ask your grown-up.',
   'memories.status.needsKey': 'This will send once this device has your family key.',
+  'memories.retry.send': 'Send it now',
   'memories.retry.withoutPhoto': 'Keep it without the photo',
   'memories.retry.today': 'Keep it with today’s date',
 
