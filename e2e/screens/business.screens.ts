@@ -32,9 +32,9 @@ async function saveExports(page, name: string, customer: RegExp) {
   await documentPage.close();
 }
 
-async function approveCard(family) {
+async function decideCard(family, decision = { isApproved: true, note: null }) {
   const { business } = await family.api.get(`/children/${family.children[0].id}/business`);
-  await family.api.post(`/business-cards/${business.card.id}/decision`, { isApproved: true });
+  await family.api.post(`/business-cards/${business.card.id}/decision`, decision);
 }
 
 test('a child starts a business', async ({ family, openChildDevice, openParentDevice }) => {
@@ -48,8 +48,14 @@ test('a child starts a business', async ({ family, openChildDevice, openParentDe
   await captureScreen(page, 'business/start-safety');
   await getButton(page, 'Washing cars').click();
   await captureScreen(page, 'business/designer');
+  await page.getByRole('radio', { name: 'Music' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'business/designer-options');
   await submitCard(page);
   await captureScreen(page, 'business/overview-empty');
+  await openTab(page, 'Invoices');
+  await expect(getText(page, 'No invoices yet')).toBeVisible();
+  await captureScreen(page, 'business/invoices-empty');
+  await openTab(page, 'Bookings');
   await getButton(page, 'Ask to book a job').click();
   await getButton(page, 'Ask my grown-up').click();
   await captureScreen(page, 'business/booking-form-invalid');
@@ -69,12 +75,16 @@ test('a child starts a business', async ({ family, openChildDevice, openParentDe
   await openTab(parentPage, 'Approvals');
   await expect(getButton(parentPage, 'Approve: Payment from Grandad')).toBeVisible();
   await captureScreen(parentPage, 'business/approvals');
-  await approveCard(family);
   await openChildBusiness(parentPage);
+  await expect(getButton(parentPage, 'Open Approvals')).toBeVisible();
+  await captureScreen(parentPage, 'business/parent-card-pending');
+  await decideCard(family);
   await expect(getButton(parentPage, 'Share card')).toBeVisible();
   await captureScreen(parentPage, 'business/parent-overview');
   await saveExports(parentPage, 'short', /^Grandad/);
   await captureScreen(parentPage, 'business/parent-invoice');
+  await getButton(parentPage, 'Mark as paid').click();
+  await captureScreen(parentPage, 'business/parent-invoice-payment');
 });
 
 test('a child invoices a job', async ({ family, openChildDevice }) => {
@@ -95,6 +105,10 @@ test('a child invoices a job', async ({ family, openChildDevice }) => {
   await getButton(page, /^Mr Patel/).click();
   await captureScreen(page, 'business/booking-declined');
   await getButton(page, 'Close').click();
+  await getButton(page, 'Ask to book a job').click();
+  await page.getByRole('radio', { name: 'Grandad' }).click();
+  await captureScreen(page, 'business/booking-form-repeat');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Invoice Auntie Jo').click();
   await addInvoiceLine(page, 2, ['Wheels', '0', '0.50']);
   await getButton(page, 'Save and preview').click();
@@ -144,7 +158,7 @@ test('a business has long text', async ({ family, openChildDevice, openParentDev
   await getField(page, 'Tagline').fill(LONG_TEXT);
   await captureScreen(page, 'business/designer-long');
   await submitCard(page);
-  await approveCard(family);
+  await decideCard(family);
   const invoice = await createSentInvoice(family, {
     customerLabel: 'The Featherstonehaugh-Cholmondeley house',
     price: 99_999_999,
@@ -155,4 +169,35 @@ test('a business has long text', async ({ family, openChildDevice, openParentDev
   await captureScreen(parentPage, 'business/overview-long');
   await saveExports(parentPage, 'long', /^The Feather/);
   await captureScreen(parentPage, 'business/invoice-long');
+});
+
+test('a parent sends things back', async ({ family, openChildDevice }) => {
+  const [child] = family.children;
+  const page = await openChildDevice(family);
+  await openTab(page, 'Business');
+  await getButton(page, 'Lemonade stand').click();
+  await submitCard(page);
+  await decideCard(family, { isApproved: false, note: 'Let’s leave your name off it' });
+  await expect(getText(page, 'Your card needs a change')).toBeVisible();
+  await captureScreen(page, 'business/card-rejected');
+
+  const invoice = await createSentInvoice(family, { service: 'Lemonade' });
+  await child.api.post(`/invoices/${invoice.id}/payment-report`);
+  await family.api.post(`/invoices/${invoice.id}/payment-decision`, {
+    isApproved: false,
+    note: 'Let’s count it together',
+  });
+  await expect(getText(page, 'Not paid')).toBeVisible();
+  await getButton(page, /^Auntie Jo/).click();
+  await expect(getText(page, 'count it together')).toBeVisible();
+  await captureScreen(page, 'business/invoice-disputed');
+  await getButton(page, 'Cancel this invoice').click();
+  await captureScreen(page, 'business/invoice-cancel');
+  await getButton(page, 'Yes, cancel it').click();
+  await expect(getText(page, 'This invoice was cancelled')).toBeVisible();
+  await captureScreen(page, 'business/invoice-cancelled');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Auntie Jo/).click();
+  await getButton(page, 'Cancel this job').click();
+  await captureScreen(page, 'business/booking-cancel');
 });

@@ -3,7 +3,7 @@ import { Platform, View } from 'react-native';
 
 import { deviceDatePicker } from '@/services/datePicker';
 import { BOOKING } from '@/testing/businessData';
-import { renderScreen } from '@/testing/renderScreen';
+import { renderScreen, TODAY } from '@/testing/renderScreen';
 
 import { BookingRequestScreen } from './BookingRequestScreen';
 
@@ -16,6 +16,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 test('the request holds the picked date and the price in minor units', async () => {
   const { requests } = await renderScreen(BookingRequestScreen, {
     role: 'child',
+    params: {},
     routes: { 'POST /bookings': BOOKING },
     services: { datePicker: deviceDatePicker },
   });
@@ -29,4 +30,19 @@ test('the request holds the picked date and the price in minor units', async () 
   await userEvent.press(screen.getByRole('button', { name: 'Ask my grown-up' }));
 
   await waitFor(() => expect(requests[0].body).toMatchObject({ date: '2027-01-16', price: 650 }));
+});
+
+test('choosing a recent customer fills in the job and its price', async () => {
+  const { requests } = await renderScreen(BookingRequestScreen, {
+    role: 'child',
+    params: { repeatableBookings: [BOOKING] },
+    routes: { 'POST /bookings': BOOKING },
+    services: { datePicker: deviceDatePicker },
+  });
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Auntie Jo' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Ask my grown-up' }));
+
+  const expectedBody = { customerLabel: 'Auntie Jo', service: 'Car wash', price: 600, date: TODAY };
+  await waitFor(() => expect(requests[0].body).toMatchObject(expectedBody));
 });

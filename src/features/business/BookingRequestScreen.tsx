@@ -1,19 +1,21 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { fieldLimits } from '@/api/fieldLimits';
 import { useRecordId } from '@/api/hooks';
+import type { Schemas } from '@/api/types';
 import { useFamily, useToday } from '@/auth/session';
 import { DateField } from '@/features/shared/DateField';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
-import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { AmountField, FormField } from '@/features/shared/FormField';
 import { createTextRule, readAmount } from '@/features/shared/formRules';
+import { SubmitButton } from '@/features/shared/SubmitButton';
 import { useFormSubmission } from '@/features/shared/useFormSubmission';
-import { WriteButton } from '@/features/shared/WriteButton';
 import { addDays } from '@/i18n/dates';
+import { type Currency, formatAmountInput } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
+import { ChipGroup } from '@/ui/Chip';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/Toast';
@@ -23,38 +25,55 @@ import { useRequestBooking } from './queries';
 const MAX_DAYS_AHEAD = 365;
 const limits = fieldLimits.BookingRequest;
 
-export function BookingRequestScreen({ navigation }: ScreenProps<'BookingRequest'>) {
+/** Copies everything but the date from `template`, or returns blank fields without one. */
+function convertToFields(template: Schemas['BookingSummary'] | undefined, currency: Currency) {
+  return {
+    customerLabel: template?.customerLabel ?? '',
+    service: template?.service ?? '',
+    price: template ? formatAmountInput(template.price, currency) : '',
+  };
+}
+
+export function BookingRequestScreen({ navigation, route }: ScreenProps<'BookingRequest'>) {
+  const { template, repeatableBookings = [] } = route.params;
   const family = useFamily();
   const today = useToday();
   const id = useRecordId();
   const requestBooking = useRequestBooking();
   const form = useForm({
-    defaultValues: { customerLabel: '', service: '', date: today, price: '' },
+    defaultValues: { ...convertToFields(template, family), date: today },
   });
   const date = useController({ control: form.control, name: 'date' });
-  const { submitForm, isSubmitting, hasUnsavedChanges, error } = useFormSubmission(
-    form,
-    async (values) => {
-      await requestBooking.mutateAsync({ ...values, id, price: readAmount(values.price, family) });
-      showToast(translateMessage('business.booking.submitted'));
-      navigation.goBack();
-    },
-  );
+  const customerLabel = useWatch({ control: form.control, name: 'customerLabel' });
+  const submission = useFormSubmission(form, async (values) => {
+    await requestBooking.mutateAsync({ ...values, id, price: readAmount(values.price, family) });
+    showToast(translateMessage('business.booking.submitted'));
+    navigation.goBack();
+  });
+
+  function repeatBooking(label: string): void {
+    const booking = repeatableBookings.find((item) => item.customerLabel === label);
+    form.reset({ ...convertToFields(booking, family), date: date.field.value });
+  }
 
   return (
     <Screen
       title={translateMessage('business.booking.formTitle')}
       footer={
-        <>
-          <ErrorNotice error={error} />
-          <WriteButton
-            label={translateMessage('business.booking.submit')}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitButton label={translateMessage('business.booking.submit')} submission={submission} />
       }
     >
+      {repeatableBookings.length > 0 && (
+        <ChipGroup
+          label={translateMessage('business.booking.repeat')}
+          options={repeatableBookings.map((booking) => ({
+            value: booking.customerLabel,
+            label: booking.customerLabel,
+          }))}
+          value={customerLabel}
+          onChange={repeatBooking}
+        />
+      )}
       <FormField
         control={form.control}
         name="customerLabel"
@@ -62,8 +81,7 @@ export function BookingRequestScreen({ navigation }: ScreenProps<'BookingRequest
         placeholder={translateMessage('business.booking.customerPlaceholder')}
         hint={translateMessage('business.booking.customerHint')}
         autoCapitalize="words"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('service')}
+        onNext={() => form.setFocus('service')}
         rule={createTextRule(limits.customerLabel)}
       />
       <FormField
@@ -88,7 +106,7 @@ export function BookingRequestScreen({ navigation }: ScreenProps<'BookingRequest
         currency={family}
       />
       <Notice icon={ShieldCheck} message={translateMessage('business.safety.known')} />
-      <DiscardGuard hasUnsavedChanges={hasUnsavedChanges} />
+      <DiscardGuard hasUnsavedChanges={submission.hasUnsavedChanges} />
     </Screen>
   );
 }

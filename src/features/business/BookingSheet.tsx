@@ -14,46 +14,33 @@ import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
 
+import { formatBookingTitle } from './bookings';
 import { DetailLine } from './DetailLine';
+import { OpenApprovalsButton } from './OpenApprovalsButton';
 import { useCancelBooking } from './queries';
 import { BookingBadge } from './StatusBadges';
 
 interface BookingSheetProps {
-  booking: Schemas['BookingResponse'];
+  booking: Schemas['BookingSummary'];
   onClose: () => void;
-}
-
-export function formatBookingTitle({ service, customerLabel }: Schemas['BookingSummary']): string {
-  return translateMessage('business.booking.title', { service, customer: customerLabel });
 }
 
 function NextStep({ booking, onClose }: BookingSheetProps) {
   const navigation = useNavigation();
   const { role } = useProfile();
-  const { invoice, state } = booking;
-  if (invoice) {
+  const { state } = booking;
+  if (role === 'parent') return state === 'requested' && <OpenApprovalsButton onPress={onClose} />;
+  if (state === 'declined' || state === 'cancelled') {
     return (
-      <Button
-        label={translateMessage('business.booking.openInvoice')}
+      <WriteButton
+        label={translateMessage('business.booking.requestAgain')}
         onPress={() => {
           onClose();
-          navigation.navigate('Invoice', { invoiceId: invoice.id });
+          navigation.navigate('BookingRequest', { template: booking });
         }}
       />
     );
   }
-  if (role === 'parent' && state === 'requested') {
-    return (
-      <Button
-        label={translateMessage('business.openApprovals')}
-        onPress={() => {
-          onClose();
-          navigation.navigate('ParentTabs', { screen: 'Approvals' }, { pop: true });
-        }}
-      />
-    );
-  }
-  if (role === 'parent' || (state !== 'requested' && state !== 'approved')) return null;
   return (
     <>
       {state === 'requested' && (
@@ -71,12 +58,13 @@ function NextStep({ booking, onClose }: BookingSheetProps) {
   );
 }
 
+/** A booking that has no invoice. */
 export function BookingSheet({ booking, onClose }: BookingSheetProps) {
   const family = useFamily();
   const isRestricted = useWriteRestriction() !== null;
   const [isConfirming, setIsConfirming] = useState(false);
   const cancelBooking = useCancelBooking(booking.id, onClose);
-  const isCancellable = !booking.invoice && ['requested', 'approved'].includes(booking.state);
+  const isCancellable = ['requested', 'approved'].includes(booking.state);
   return (
     <Sheet title={formatBookingTitle(booking)} onClose={onClose}>
       <Card>
@@ -107,7 +95,7 @@ export function BookingSheet({ booking, onClose }: BookingSheetProps) {
           />
           <Button
             variant="outline"
-            label={translateMessage('business.booking.keep')}
+            label={translateMessage('business.keep')}
             onPress={() => setIsConfirming(false)}
           />
         </>

@@ -7,7 +7,7 @@ import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { Text } from '@/ui/Text';
 
-import { formatBookingTitle } from './BookingSheet';
+import { formatBookingTitle } from './bookings';
 import { CARD_ASPECT_RATIO } from './CardArtwork';
 import { useDecideApproval } from './queries';
 

@@ -1,7 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Coins from 'lucide-react-native/icons/coins';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 
 import type { Schemas } from '@/api/types';
@@ -10,7 +8,10 @@ import { GoalsSection } from '@/features/bank/GoalsSection';
 import { PagedList } from '@/features/shared/PagedList';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
-import { EmptyState, IconTiles } from '@/ui/EmptyState';
+import { Card } from '@/ui/Card';
+import { IconCircle } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { RowSkeleton } from '@/ui/RowSkeleton';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Skeleton } from '@/ui/Skeleton';
 
@@ -29,12 +30,13 @@ function EmptyList({ section }: { section: 'bookings' | 'invoices' }) {
   const { role } = useProfile();
   const icon = section === 'bookings' ? CalendarDays : ReceiptText;
   return (
-    <EmptyState
-      tint="surface"
-      illustration={<IconTiles icons={[Store, icon, Coins]} />}
-      title={translateMessage(`business.${section}.empty.title`)}
-      message={translateMessage(`business.${section}.empty.${role}`)}
-    />
+    <Card tint="blue">
+      <Row
+        leading={<IconCircle icon={icon} tint="surface" />}
+        title={translateMessage(`business.${section}.empty.title`)}
+        subtitle={translateMessage(`business.${section}.empty.${role}`)}
+      />
+    </Card>
   );
 }
 
@@ -51,7 +53,7 @@ export function BusinessOverview({ child, business, businessQuery }: BusinessOve
   const invoicesQuery = useInvoices(child.id, section === 'invoices');
   const bookings = businessQuery.data?.pages.flatMap((page) => page.bookings) ?? [];
   const invoices = invoicesQuery.data?.pages.flatMap((page) => page.invoices) ?? [];
-  const selectedBooking = bookings.find(({ id }) => id === selectedBookingId);
+  const selectedBooking = bookings.find(({ id, invoice }) => id === selectedBookingId && !invoice);
 
   const listProps = {
     bookings: {
@@ -63,7 +65,7 @@ export function BusinessOverview({ child, business, businessQuery }: BusinessOve
       query: invoicesQuery,
       items: invoices,
       emptyState: (
-        <QueryBoundary query={invoicesQuery} fallback={<Skeleton heights={[140]} />}>
+        <QueryBoundary query={invoicesQuery} fallback={<RowSkeleton rowCount={2} />}>
           {() => <EmptyList section="invoices" />}
         </QueryBoundary>
       ),
@@ -95,7 +97,7 @@ export function BusinessOverview({ child, business, businessQuery }: BusinessOve
           'number' in item ? (
             <InvoiceRow invoice={item} />
           ) : (
-            <BookingRow booking={item} onPress={() => setSelectedBookingId(item.id)} />
+            <BookingRow booking={item} onSelect={() => setSelectedBookingId(item.id)} />
           )
         }
       />

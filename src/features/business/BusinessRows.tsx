@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useProfile } from '@/auth/profileHooks';
@@ -12,6 +11,7 @@ import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import {
   BOOKING_STYLES,
@@ -20,14 +20,6 @@ import {
   INVOICE_STYLES,
   InvoiceBadge,
 } from './StatusBadges';
-
-const MIN_WIDTH_FOR_ICON = 360;
-
-/** On a narrow screen or with large text, the text takes the space of the row's icon. */
-function useIsRowIconVisible(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= MIN_WIDTH_FOR_ICON;
-}
 
 function BookingAction({ booking }: { booking: Schemas['BookingResponse'] }) {
   const navigation = useNavigation();
@@ -50,20 +42,23 @@ function BookingAction({ booking }: { booking: Schemas['BookingResponse'] }) {
 
 interface BookingRowProps {
   booking: Schemas['BookingResponse'];
-  onPress: () => void;
+  /** Called for a booking without an invoice. Any other row opens its invoice. */
+  onSelect: () => void;
 }
 
-export function BookingRow({ booking, onPress }: BookingRowProps) {
-  const price = formatAmount(booking.price, useFamily());
-  const isIconVisible = useIsRowIconVisible();
+export function BookingRow({ booking, onSelect }: BookingRowProps) {
+  const navigation = useNavigation();
+  const { invoice } = booking;
+  const price = formatAmount(invoice?.total ?? booking.price, useFamily());
+  const isCompact = useIsLayoutCompact();
   const { tint } = BOOKING_STYLES[booking.state];
   return (
     <Row
       title={booking.customerLabel}
       subtitle={`${formatDate(booking.date, 'short')} · ${price}`}
-      leading={isIconVisible && <IconCircle icon={CalendarDays} tint={tint} />}
+      leading={!isCompact && <IconCircle icon={CalendarDays} tint={tint} />}
       trailing={<BookingAction booking={booking} />}
-      onPress={onPress}
+      onPress={invoice ? () => navigation.navigate('Invoice', { invoiceId: invoice.id }) : onSelect}
     />
   );
 }
@@ -71,13 +66,13 @@ export function BookingRow({ booking, onPress }: BookingRowProps) {
 export function InvoiceRow({ invoice }: { invoice: Schemas['InvoiceResponse'] }) {
   const navigation = useNavigation();
   const total = formatAmount(invoice.total, useFamily());
-  const isIconVisible = useIsRowIconVisible();
+  const isCompact = useIsLayoutCompact();
   const { tint } = INVOICE_STYLES[getInvoiceStatus(invoice)];
   return (
     <Row
       title={invoice.booking.customerLabel}
       subtitle={`${translateMessage('business.invoice.number', { number: invoice.number })} · ${total}`}
-      leading={isIconVisible && <IconCircle icon={ReceiptText} tint={tint} />}
+      leading={!isCompact && <IconCircle icon={ReceiptText} tint={tint} />}
       trailing={<InvoiceBadge invoice={invoice} />}
       onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
     />

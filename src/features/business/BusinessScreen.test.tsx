@@ -1,10 +1,13 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { BOOKING, createBusinessRoutes } from '@/testing/businessData';
+import { BOOKING, createBusinessRoutes, INVOICE } from '@/testing/businessData';
 import { MAYA, renderScreen } from '@/testing/renderScreen';
 
 import { BusinessScreen } from './BusinessScreen';
 import { ChildBusinessScreen } from './ChildBusinessScreen';
+
+// FlashList lays out over several frames. Fake timers run them inside act(), and none after a test.
+jest.useFakeTimers();
 
 const params = { childId: MAYA.id };
 
@@ -38,6 +41,13 @@ test('a declined booking shows the note', async () => {
   await openBooking({ state: 'declined', note: 'Too far' });
 
   expect(screen.getByText('“Too far”')).toBeOnTheScreen();
+});
+
+test('an invoiced booking shows the total of its invoice', async () => {
+  const bookings = [{ ...BOOKING, invoice: { ...INVOICE, total: 850 } }];
+  await renderScreen(BusinessScreen, { role: 'child', routes: createBusinessRoutes({ bookings }) });
+
+  expect(await screen.findByText(/£8\.50/)).toBeOnTheScreen();
 });
 
 test('a booking is cancelled after confirmation', async () => {

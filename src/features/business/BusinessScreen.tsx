@@ -3,24 +3,25 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { useProfile } from '@/auth/profileHooks';
+import { useChild } from '@/features/shared/children';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 
+import { listRepeatableBookings } from './bookings';
 import { BusinessOverview, BusinessSkeleton } from './BusinessOverview';
 import { BLANK_DESIGN, type CardDesign } from './cardDesign';
 import { useBusiness } from './queries';
 import { StartBusiness } from './StartBusiness';
-import { useChild } from './useChild';
 
 export function BusinessScreen() {
   const navigation = useNavigation();
   const childId = useProfile().id;
   const child = useChild(childId);
   const businessQuery = useBusiness(childId);
-  const business = businessQuery.data?.pages[0]?.business;
+  const { business, bookings = [] } = businessQuery.data?.pages[0] ?? {};
 
   function openDesigner({ name, tagline, color, icon }: CardDesign): void {
     const isApproved = business?.card.state === 'approved';
@@ -31,7 +32,11 @@ export function BusinessScreen() {
     <WriteButton
       icon={Plus}
       label={translateMessage('business.booking.request')}
-      onPress={() => navigation.navigate('BookingRequest')}
+      onPress={() =>
+        navigation.navigate('BookingRequest', {
+          repeatableBookings: listRepeatableBookings(bookings),
+        })
+      }
     />
   ) : (
     <WriteButton

@@ -17,6 +17,7 @@ import type { Tint } from '@/ui/tints';
 import { useCountUp } from '@/ui/useCountUp';
 
 import { CardPreview } from './CardArtwork';
+import { OpenApprovalsButton } from './OpenApprovalsButton';
 import { ReviewNotice } from './ReviewNotice';
 import { useShareCard } from './sharing';
 
@@ -55,12 +56,15 @@ function CardStatus({ business }: { business: Schemas['BusinessSummary'] }) {
   const { state, note, photoId } = business.card;
   if (state !== 'approved') {
     return (
-      <ReviewNotice
-        variant="warning"
-        icon={state === 'pending' ? Clock : undefined}
-        message={translateMessage(`business.card.${state}.${role}`)}
-        note={note}
-      />
+      <>
+        <ReviewNotice
+          variant="warning"
+          icon={state === 'pending' ? Clock : undefined}
+          message={translateMessage(`business.card.${state}.${role}`)}
+          note={note}
+        />
+        {role === 'parent' && state === 'pending' && <OpenApprovalsButton size="medium" />}
+      </>
     );
   }
   if (role === 'parent') return <ShareCardButton photoId={photoId} />;

@@ -4,6 +4,7 @@ import { PixelRatio, View } from 'react-native';
 
 import { fieldLimits } from '@/api/fieldLimits';
 import { useProfile } from '@/auth/profileHooks';
+import { useChild } from '@/features/shared/children';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
@@ -19,7 +20,6 @@ import type { CardDesign } from './cardDesign';
 import { ColorChoice, IconChoice } from './CardOptions';
 import { useSubmitCard } from './queries';
 import { useCardUpload } from './useCardUpload';
-import { useChild } from './useChild';
 
 /** 3.5 inches at 400 pixels per inch. */
 const EXPORT_WIDTH_PIXELS = 1400;
@@ -62,6 +62,7 @@ export function CardDesignerScreen({ navigation, route }: ScreenProps<'CardDesig
         name="name"
         label={translateMessage('business.card.name')}
         autoCapitalize="words"
+        onNext={() => form.setFocus('tagline')}
         rule={createTextRule(limits.name)}
       />
       <FormField

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { translateMessage } from '@/i18n/translate';
 import { cardColors } from '@/theme/cardColors';
@@ -9,6 +9,8 @@ import { Icon } from '@/ui/Icon';
 import { Touchable } from '@/ui/Touchable';
 
 import { CARD_ICONS, type CardDesign } from './cardDesign';
+
+const MIN_WIDTH_FOR_SIX_COLUMNS = 360;
 
 interface ChoiceProps<Value> {
   value: Value;
@@ -23,20 +25,22 @@ interface SwatchGroupProps<Value extends string> extends ChoiceProps<Value> {
 }
 
 function SwatchGroup<Value extends string>({ label, value, ...props }: SwatchGroupProps<Value>) {
+  const cellWidth = useWindowDimensions().width < MIN_WIDTH_FOR_SIX_COLUMNS ? 'w-1/4' : 'w-1/6';
   return (
     <FieldFrame label={label}>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-y-2">
         {(Object.keys(props.options) as Value[]).map((option) => (
-          <Touchable
-            key={option}
-            role="radio"
-            aria-checked={option === value}
-            aria-label={props.getLabel(option)}
-            className="h-12 w-12 overflow-hidden rounded-full border border-input-border"
-            onPress={() => props.onChange(option)}
-          >
-            {props.renderSwatch(option, option === value)}
-          </Touchable>
+          <View key={option} className={`items-center ${cellWidth}`}>
+            <Touchable
+              role="radio"
+              aria-checked={option === value}
+              aria-label={props.getLabel(option)}
+              className="h-12 w-12 overflow-hidden rounded-full border border-input-border"
+              onPress={() => props.onChange(option)}
+            >
+              {props.renderSwatch(option, option === value)}
+            </Touchable>
+          </View>
         ))}
       </View>
     </FieldFrame>

@@ -3,6 +3,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Store from 'lucide-react-native/icons/store';
 import { View } from 'react-native';
 
+import { useChild } from '@/features/shared/children';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
@@ -11,7 +12,6 @@ import { Screen } from '@/ui/Screen';
 
 import { BusinessOverview, BusinessSkeleton } from './BusinessOverview';
 import { useBusiness } from './queries';
-import { useChild } from './useChild';
 
 export function ChildBusinessScreen({ route }: ScreenProps<'ChildBusiness'>) {
   const child = useChild(route.params.childId);

@@ -21,7 +21,7 @@ interface InvoiceProps {
 
 const CONFIRMED_ACTIONS = {
   send: { messageKey: 'send', buttonProps: { icon: Send } },
-  payment: { messageKey: 'markPaid', buttonProps: { icon: Coins, variant: 'outline' } },
+  payment: { messageKey: 'markPaid', buttonProps: { icon: Coins } },
   void: { messageKey: 'void', buttonProps: { variant: 'dangerLink', size: 'medium' } },
 } as const satisfies Partial<Record<InvoiceAction, unknown>>;
 
@@ -53,6 +53,7 @@ export function ConfirmedActionButton({
           title={translateMessage(`business.invoice.${messageKey}Title`, parameters)}
           message={translateMessage(`business.invoice.${messageKey}Message`, parameters)}
           confirmLabel={translateMessage(`business.invoice.${messageKey}Confirm`)}
+          cancelLabel={translateMessage(action === 'void' ? 'business.keep' : 'business.notYet')}
           variant={action === 'void' ? 'danger' : 'primary'}
           isLoading={mutation.isPending}
           onConfirm={() => mutation.mutate()}
@@ -88,13 +89,14 @@ export function ParentInvoiceActions({ invoice }: InvoiceProps) {
   return (
     <>
       <ErrorNotice error={shareInvoice.error} />
-      {invoice.state === 'sent' && <ConfirmedActionButton invoice={invoice} action="payment" />}
       <Button
+        variant="outline"
         icon={Share}
         label={translateMessage('business.invoice.share')}
         isLoading={shareInvoice.isPending}
         onPress={() => shareInvoice.mutate()}
       />
+      {invoice.state === 'sent' && <ConfirmedActionButton invoice={invoice} action="payment" />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type Control, useWatch } from 'react-hook-form';
+import { type Control, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { fieldLimits } from '@/api/fieldLimits';
@@ -10,6 +10,7 @@ import { formatAmount } from '@/i18n/numbers';
 import { translateMessage } from '@/i18n/translate';
 import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { FieldError } from '@/ui/FieldFrame';
 import { Text } from '@/ui/Text';
 
 import {
@@ -20,6 +21,8 @@ import {
 } from './invoiceForm';
 
 const validateDescription = createTextRule(fieldLimits.InvoiceItemRequest.description);
+/** These share a row, so their errors are shown below it at full width. */
+const NUMERIC_FIELD_NAMES = ['quantity', 'unitPrice'] as const;
 
 interface InvoiceLineEditorProps {
   control: Control<InvoiceFormValues>;
@@ -30,6 +33,7 @@ interface InvoiceLineEditorProps {
 export function InvoiceLineEditor({ control, index, onRemove }: InvoiceLineEditorProps) {
   const family = useFamily();
   const line: InvoiceLine | undefined = useWatch({ control, name: `lines.${index}` });
+  const errors = useFormState({ control, name: `lines.${index}` }).errors.lines?.[index];
   const position = index + 1;
 
   function createFieldProps(fieldName: keyof InvoiceLine) {
@@ -59,18 +63,26 @@ export function InvoiceLineEditor({ control, index, onRemove }: InvoiceLineEdito
         />
       </View>
       <FormField {...createFieldProps('description')} rule={validateDescription} />
-      <View className="flex-row gap-3">
-        <View className="flex-1">
-          <FormField
-            {...createFieldProps('quantity')}
-            inputMode="numeric"
-            selectTextOnFocus
-            rule={validateQuantity}
-          />
+      <View className="gap-1">
+        <View className="flex-row items-end gap-3">
+          <View className="flex-1">
+            <FormField
+              {...createFieldProps('quantity')}
+              isErrorHidden
+              inputMode="numeric"
+              selectTextOnFocus
+              rule={validateQuantity}
+            />
+          </View>
+          <View className="flex-1">
+            <AmountField {...createFieldProps('unitPrice')} isErrorHidden currency={family} />
+          </View>
         </View>
-        <View className="flex-1">
-          <AmountField {...createFieldProps('unitPrice')} currency={family} />
-        </View>
+        {NUMERIC_FIELD_NAMES.map((fieldName) => {
+          const message = errors?.[fieldName]?.message;
+          const label = translateMessage(`business.invoice.${fieldName}`);
+          return message && <FieldError key={fieldName} label={label} message={message} />;
+        })}
       </View>
     </Card>
   );

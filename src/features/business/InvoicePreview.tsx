@@ -12,7 +12,7 @@ import { formatInvoiceContent } from './invoiceContent';
 export function InvoicePreview({ invoice }: { invoice: Schemas['InvoiceResponse'] }) {
   const { details, items, total } = formatInvoiceContent(invoice, useFamily());
   const colors = cardColors[invoice.color];
-  const headerTextProps = { maxFontSizeMultiplier: 2, style: { color: colors.text } };
+  const headerTextProps = { maxFontSizeMultiplier: 1.4, style: { color: colors.text } };
   return (
     <View className="overflow-hidden rounded-card border border-border bg-surface">
       <View className="gap-0.5 px-4 py-5" style={{ backgroundColor: colors.background }}>
@@ -32,12 +32,9 @@ export function InvoicePreview({ invoice }: { invoice: Schemas['InvoiceResponse'
           </DetailLine>
         ))}
         {items.map((item, index) => (
-          <View key={index} className="flex-row gap-3 border-t border-border pt-3">
-            <View className="flex-1">
-              <Text variant="label">{item.description}</Text>
-              <Text variant="secondary">{`${item.quantity} × ${item.unitPrice}`}</Text>
-            </View>
-            <Text variant="label">{item.amount}</Text>
+          <View key={index} className="gap-0.5 border-t border-border pt-3">
+            <Text variant="label">{item.description}</Text>
+            <DetailLine label={`${item.quantity} × ${item.unitPrice}`}>{item.amount}</DetailLine>
           </View>
         ))}
         <View className="rounded-field bg-tint-yellow px-4 py-3">

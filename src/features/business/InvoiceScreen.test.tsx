@@ -24,12 +24,12 @@ const listButtonLabels = () =>
   screen.queryAllByRole('button').map(({ props }) => props.accessibilityLabel);
 
 test.each([
-  ['child', { state: 'draft' }, ['Edit invoice', 'Void this invoice', 'Send invoice']],
-  ['child', { state: 'sent' }, ['Void this invoice', 'I got paid']],
-  ['child', { paymentState: 'pending' }, ['Void this invoice']],
+  ['child', { state: 'draft' }, ['Edit invoice', 'Cancel this invoice', 'Send invoice']],
+  ['child', { state: 'sent' }, ['Cancel this invoice', 'I got paid']],
+  ['child', { paymentState: 'pending' }, ['Cancel this invoice']],
   ['child', { state: 'paid' }, []],
-  ['parent', { state: 'draft' }, ['Void this invoice']],
-  ['parent', { state: 'sent' }, ['Void this invoice', 'Mark as paid', 'Share PDF']],
+  ['parent', { state: 'draft' }, ['Cancel this invoice']],
+  ['parent', { state: 'sent' }, ['Cancel this invoice', 'Share PDF', 'Mark as paid']],
   ['parent', { state: 'paid' }, ['Share PDF']],
   ['parent', { state: 'void' }, []],
 ])('a %s with %j has the buttons %j', async (role, overrides, expectedLabels) => {

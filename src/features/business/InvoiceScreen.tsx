@@ -1,5 +1,6 @@
 import type { Schemas } from '@/api/types';
 import { useProfile } from '@/auth/profileHooks';
+import { useChildName } from '@/features/shared/children';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
@@ -24,13 +25,14 @@ const NOTICE_VARIANTS = {
 
 function InvoiceDetails({ invoice }: { invoice: Schemas['InvoiceResponse'] }) {
   const { role } = useProfile();
+  const name = useChildName(invoice.childId);
   const status = getInvoiceStatus(invoice);
   return (
     <>
       <ReviewNotice
         variant={NOTICE_VARIANTS[status]}
         icon={INVOICE_STYLES[status].icon}
-        message={translateMessage(`business.invoice.${role}.${status}`)}
+        message={translateMessage(`business.invoice.${role}.${status}`, { name })}
         note={invoice.note}
       />
       <InvoicePreview invoice={invoice} />

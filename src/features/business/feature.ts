@@ -12,7 +12,10 @@ declare module '@/features/shared/featureDefinition' {
   interface RouteParams {
     ChildBusiness: { childId: string };
     CardDesigner: { design: CardDesign; isApproved?: boolean };
-    BookingRequest: undefined;
+    BookingRequest: {
+      template?: Schemas['BookingSummary'];
+      repeatableBookings?: Schemas['BookingSummary'][];
+    };
     InvoiceBuilder: { booking: Schemas['BookingSummary']; draft?: Schemas['InvoiceResponse'] };
     Invoice: { invoiceId: string };
   }
