@@ -4,24 +4,11 @@ import {
   submitCompassMessage,
   URGENT_TEXT,
 } from '../support/compass';
-import { createFamily, PIN } from '../support/family';
-import {
-  expect,
-  getButton,
-  getField,
-  getText,
-  openTab,
-  test,
-  typeDigits,
-} from '../support/fixtures';
+import { createFamily } from '../support/family';
+import { expect, getButton, getField, getText, openTab, test } from '../support/fixtures';
+import { restartApp } from '../support/offline';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 import { lapseFamily, runSql } from '../support/server';
-
-async function reopenProfile(page) {
-  await page.reload();
-  await getButton(page, 'Maya').click();
-  await typeDigits(page, PIN);
-}
 
 test('a child talks to Compass', async ({ family, openChildDevice }) => {
   const page = await openChildDevice(family);
@@ -38,6 +25,7 @@ test('a child talks to Compass', async ({ family, openChildDevice }) => {
   await captureScreen(page, 'compass/report');
   await getButton(page, 'Close').click();
   await getButton(page, 'What your grown-ups can see').click();
+  await expect(getText(page, 'Compass is a computer')).toBeVisible();
   await captureScreen(page, 'compass/notice');
   await getButton(page, 'Close').click();
   await runSql('UPDATE compass_conversation SET break_due_at = now() WHERE child_id = :id', {
@@ -56,7 +44,7 @@ test('Compass is unavailable', async ({ family, openChildDevice }) => {
     client.connectToServer();
     client.onMessage(() => {});
   });
-  await reopenProfile(page);
+  await restartApp(page, family.children[0]);
   await openCompass(page);
   await submitCompassMessage(page, 'guess what happened today');
   await captureScreen(page, 'compass/chat-typing');
@@ -84,19 +72,22 @@ test('a device lacks the family key', async ({ family, openChildDevice }) => {
   await captureScreen(page, 'compass/chat-keyless');
 });
 
-test('Compass is paused or switched off', async ({ family, openChildDevice }) => {
+test('Compass is paused', async ({ family, openChildDevice }) => {
   const page = await openChildDevice(family);
   await openCompass(page);
   await sendCompassMessage(page, 'i scored a goal today');
   await lapseFamily(family);
-  await reopenProfile(page);
+  await restartApp(page, family.children[0]);
   await openTab(page, 'Compass');
   await expect(getText(page, /Compass is paused/)).toBeVisible();
   await captureScreen(page, 'compass/chat-lapsed');
+});
+
+test('Compass is switched off', async ({ family, openChildDevice }) => {
   await runSql('UPDATE child SET is_compass_enabled = false WHERE family_id = :id', {
     id: family.id,
   });
-  await reopenProfile(page);
+  const page = await openChildDevice(family);
   await openTab(page, 'Compass');
   await expect(getText(page, 'Compass is switched off')).toBeVisible();
   await captureScreen(page, 'compass/chat-disabled');
@@ -108,6 +99,7 @@ test('a child tries the activities', async ({ family, openChildDevice }) => {
   await getButton(page, 'Things to try').click();
   await captureScreen(page, 'compass/activities');
   await getButton(page, /^Breathe slowly/).click();
+  await captureScreen(page, 'compass/activity-breathing-ready');
   await getButton(page, 'Start').click();
   await captureScreen(page, 'compass/activity-breathing');
   await getButton(page, 'Back').click();
@@ -115,7 +107,9 @@ test('a child tries the activities', async ({ family, openChildDevice }) => {
   await getButton(page, 'Things to try').click();
   await getButton(page, /^Make a plan/).click();
   await captureScreen(page, 'compass/activity-worry');
-  for (const choice of ['School or a test', 'Practise for ten minutes', 'A teacher', 'Tomorrow'])
+  await getButton(page, 'School or a test').click();
+  await captureScreen(page, 'compass/activity-worry-step');
+  for (const choice of ['Practise for ten minutes', 'A teacher', 'Tomorrow'])
     await getButton(page, choice).click();
   await captureScreen(page, 'compass/activity-worry-plan');
   await getButton(page, 'Done').click();
@@ -139,4 +133,11 @@ test('a child asks for help from the PIN screen', async ({ openChildDevice }) =>
   await getButton(page, 'Tell Ada').click();
   await expect(getText(page, /We’ve told Ada/)).toBeVisible();
   await captureScreen(page, 'compass/help-told');
+});
+
+test('a child asks for help in a country without listed numbers', async ({ openChildDevice }) => {
+  const page = await openChildDevice(await createFamily({ settings: { country: 'FR' } }));
+  await openTab(page, 'Compass');
+  await getButton(page, /^Talk to a grown-up/).click();
+  await captureScreen(page, 'compass/help-unlisted-country');
 });

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { openCompass, sendCompassMessage, URGENT_TEXT } from '../support/compass';
 import { createFamily, MAYA, THEO } from '../support/family';
 import { expect, getButton, getText, openTab, test } from '../support/fixtures';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
-import { runSql } from '../support/server';
+import { lapseFamily, runSql } from '../support/server';
 
 function createSnapshots(child) {
   return runSql(
@@ -73,6 +75,8 @@ test('a parent reads an alert and the snapshots', async ({ openParentDevice }) =
   await expect(getText(page, /Marked handled by/)).toBeVisible();
   await captureScreen(page, 'wellbeing/alert-handled');
   await getButton(page, 'Back').click();
+  await getButton(page, 'Earlier weeks').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'wellbeing/overview-snapshot');
   await captureLoadingAndError(page, 'wellbeing/snapshots', /snapshots$/, () =>
     getButton(page, 'Earlier weeks').click(),
   );
@@ -102,4 +106,29 @@ test('alerts arrive without a readable excerpt', async ({ openChildDevice, openP
   await sendCompassMessage(childPage, URGENT_TEXT);
   await expect(page.getByTestId('alert-banner')).toBeVisible();
   await captureScreen(page, 'wellbeing/alert-banner');
+  await getButton(page, /may need you Today/)
+    .first()
+    .click();
+  await expect(getText(page, 'What to do')).toBeVisible();
+  await expect(page.getByTestId('alert-banner')).toBeHidden();
+  await captureScreen(page, 'wellbeing/alert-life-threatening');
+});
+
+test('a lapsed parent reads a talk request, then goes offline', async ({
+  family,
+  openParentDevice,
+}) => {
+  const [child] = family.children;
+  const { parents } = await child.api.get('/session');
+  await child.api.post('/talk-requests', { id: randomUUID(), recipientId: parents[0].id });
+  await lapseFamily(family);
+  const page = await openParentDevice(family);
+  await openTab(page, 'Wellbeing');
+  await expect(getText(page, 'Only you were told')).toBeVisible();
+  await captureScreen(page, 'wellbeing/overview-lapsed');
+  await page.context().setOffline(true);
+  await expect(getButton(page, 'Mark handled')).toBeDisabled();
+  await captureScreen(page, 'wellbeing/overview-offline');
+  await getButton(page, 'How to help').last().click();
+  await captureScreen(page, 'wellbeing/alert-offline');
 });

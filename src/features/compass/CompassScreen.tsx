@@ -3,13 +3,10 @@ import Wind from 'lucide-react-native/icons/wind';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { useIsSocketConnected } from '@/api/connection';
-import { useIsOnline } from '@/api/network';
 import { useProfile } from '@/auth/profileHooks';
-import { useFamily } from '@/auth/session';
+import { useChild } from '@/features/shared/children';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { HelpCard } from '@/features/wellbeing/HelpCard';
-import { useFamilyChild } from '@/features/wellbeing/queries';
 import { translateMessage } from '@/i18n/translate';
 import { IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -17,39 +14,29 @@ import { Icon } from '@/ui/Icon';
 import { CompassIllustration } from '@/ui/illustrations/CompassIllustration';
 import { Screen } from '@/ui/Screen';
 import { Sheet } from '@/ui/Sheet';
-import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 import { useIsKeyboardVisible } from '@/ui/useIsKeyboardVisible';
 
 import { ActivitySheet } from './activities/ActivityMenu';
 import { Composer } from './Composer';
+import { TranscriptSkeleton } from './MessageBubble';
 import { MessageList } from './MessageList';
 import { FirstUseNotice, NoticePoints } from './PrivacyNotice';
 import { useCompassHistory } from './queries';
 import { useConversation } from './useConversation';
+import { useSendRestriction } from './useSendRestriction';
 
-const LARGE_FONT_SCALE = 1.5;
-
-/** Returns why a message cannot be sent right now, in the child's words, or null. */
-function useSendRestriction(isEnabled: boolean | undefined): string | null {
-  const { isLapsed } = useFamily();
-  const isOnline = useIsOnline();
-  const isConnected = useIsSocketConnected();
-  if (!isEnabled) return translateMessage('errors.compass_disabled');
-  if (isLapsed) return translateMessage('compass.lapsed');
-  if (!isOnline) return translateMessage('compass.offline');
-  return isConnected ? null : translateMessage('compass.connecting');
-}
+const MIN_HEIGHT_FOR_FULL_HEADER = 700;
 
 export function CompassScreen() {
-  const isEnabled = useFamilyChild(useProfile().id)?.isCompassEnabled;
+  const isEnabled = useChild(useProfile().id)?.isCompassEnabled;
   const historyQuery = useCompassHistory();
   const conversation = useConversation(historyQuery.data?.pages);
   const restriction = useSendRestriction(isEnabled);
-  const { fontScale } = useWindowDimensions();
-  // The keyboard or large text would leave the transcript only a few lines below the full header.
-  const isCompact = useIsKeyboardVisible() || fontScale >= LARGE_FONT_SCALE;
+  const { height, fontScale } = useWindowDimensions();
+  // The full header would leave the transcript only a few lines.
+  const isCompact = useIsKeyboardVisible() || height / fontScale < MIN_HEIGHT_FOR_FULL_HEADER;
   const [openSheet, setOpenSheet] = useState<'notice' | 'activities' | null>(null);
   const hasAgreed = historyQuery.data?.pages[0]?.hasAgreed;
   // An urgent message is answered even if Compass was switched off while it was on its way.
@@ -63,7 +50,7 @@ export function CompassScreen() {
       isScrollable={false}
       title={translateMessage('tabs.compass')}
       subtitle={translateMessage('compass.subtitle')}
-      headerLeading={<CompassIllustration size={48} />}
+      headerLeading={!isCompact && <CompassIllustration size={48} />}
       headerAction={isCompact && <IconButton icon={Eye} label={noticeLabel} onPress={openNotice} />}
       footer={
         (isTranscriptVisible || (isEnabled && hasAgreed !== false)) && (
@@ -98,7 +85,7 @@ export function CompassScreen() {
       ) : (
         <ScrollView contentContainerClassName="gap-3 px-5 pb-3">
           {isEnabled ? (
-            <QueryBoundary query={historyQuery} fallback={<Skeleton heights={[64, 88, 64]} />}>
+            <QueryBoundary query={historyQuery} fallback={<TranscriptSkeleton />}>
               {() => <FirstUseNotice />}
             </QueryBoundary>
           ) : (

@@ -10,6 +10,7 @@ import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
+import { SkeletonFrame } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
@@ -17,7 +18,7 @@ import type { ChatMessage } from './transcript';
 
 const BUBBLE_CLASS_NAMES = {
   child: 'max-w-[84%] self-end rounded-field rounded-br-md bg-primary px-4 py-3',
-  compass: 'shrink rounded-field rounded-bl-md border border-border bg-surface px-4 py-3',
+  compass: 'max-w-md shrink rounded-field rounded-bl-md border border-border bg-surface px-4 py-3',
 };
 
 const DOT_ANIMATION = {
@@ -114,5 +115,15 @@ export function TypingIndicator() {
         </Animated.View>
       ))}
     </View>
+  );
+}
+
+export function TranscriptSkeleton() {
+  return (
+    <SkeletonFrame>
+      <View className="h-12 w-3/5 self-end rounded-field rounded-br-md bg-border" />
+      <View className="h-24 w-4/5 rounded-field rounded-bl-md bg-border" />
+      <View className="h-12 w-2/5 self-end rounded-field rounded-br-md bg-border" />
+    </SkeletonFrame>
   );
 }

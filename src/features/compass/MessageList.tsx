@@ -1,18 +1,16 @@
 import { useEffect, useRef, useState } from 'react';
-import { FlatList, Keyboard, ScrollView, View } from 'react-native';
+import { FlatList, Keyboard, View } from 'react-native';
 
-import { useProfile } from '@/auth/profileHooks';
 import { useFamily, useToday } from '@/auth/session';
 import { convertToLocalDate, formatRelativeDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
-import { CompassIllustration } from '@/ui/illustrations/CompassIllustration';
 import { Text } from '@/ui/Text';
 
 import { ActivityButton } from './activities/ActivityMenu';
 import { MessageBubble, TypingIndicator } from './MessageBubble';
 import type { useCompassHistory } from './queries';
+import { ConversationStart, QuickReplies } from './QuickReplies';
 import { ReportSheet } from './ReportSheet';
 import type { useConversation } from './useConversation';
 
@@ -26,7 +24,6 @@ interface MessageListProps extends ReturnType<typeof useConversation> {
 export function MessageList({ query, canSend, ...conversation }: MessageListProps) {
   const { messages, quickReplies, isTyping, sendMessage, retryMessage } = conversation;
   const { timeZone } = useFamily();
-  const { name } = useProfile();
   const today = useToday();
   const listRef = useRef<FlatList>(null);
   const [reportedReplyId, setReportedReplyId] = useState<string | null>(null);
@@ -44,34 +41,7 @@ export function MessageList({ query, canSend, ...conversation }: MessageListProp
     return () => clearTimeout(timer);
   }, [latestMessage?.id, isLatestUrgent]);
 
-  function renderQuickReplies(texts: string[]) {
-    return texts.map((text) => (
-      <Button
-        key={text}
-        variant="outline"
-        size="medium"
-        className="max-w-full"
-        label={text}
-        disabled={!canSend}
-        onPress={() => sendMessage(text)}
-      />
-    ));
-  }
-
-  if (!latestMessage) {
-    return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 pb-2">
-        <EmptyState
-          illustration={<CompassIllustration size={72} />}
-          title={translateMessage('compass.emptyTitle', { name })}
-          message={translateMessage('compass.emptyMessage')}
-        />
-        <View className="flex-row flex-wrap justify-center gap-2">
-          {renderQuickReplies(translateMessage('compass.starters').split('\n'))}
-        </View>
-      </ScrollView>
-    );
-  }
+  if (!latestMessage) return <ConversationStart canSend={canSend} onSend={sendMessage} />;
   return (
     <>
       <FlatList
@@ -107,7 +77,7 @@ export function MessageList({ query, canSend, ...conversation }: MessageListProp
           <View className="flex-row flex-wrap gap-2 pb-1">
             {isTyping && <TypingIndicator />}
             {latestMessage.activity && <ActivityButton activity={latestMessage.activity} />}
-            {renderQuickReplies(quickReplies)}
+            <QuickReplies texts={quickReplies} canSend={canSend} onSend={sendMessage} />
           </View>
         }
         ListFooterComponent={

@@ -1,27 +1,16 @@
-import {
-  createContext,
-  type ReactNode,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { createContext, type ReactNode, useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { useConnection, useIsSocketConnected, useSocketEvent } from '@/api/connection';
+import { useSocketEvent } from '@/api/connection';
 import { ApiError, hasErrorCode, isTransientError } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { useFamilyCipher } from '@/auth/familyCipher';
-import { useProfile } from '@/auth/profileHooks';
-import type { ChildProfile } from '@/auth/profiles';
 import { useRequiredContext } from '@/services/useRequiredContext';
 
-import { createOutboxStorage } from './outboxStorage';
 import { useStoreSealedReply } from './queries';
 import { appendExchanges, type Exchange, needsSending, type ReplyEvent } from './transcript';
-
-const RESEND_INTERVAL_MILLISECONDS = 10_000;
+import { useDelivery } from './useDelivery';
+import { usePersistedExchanges } from './usePersistedExchanges';
 
 interface Outbox {
   /** Oldest first. Answered ones stay until the profile closes, since some are stored nowhere. */
@@ -77,45 +66,4 @@ export function OutboxProvider({ children }: { children: ReactNode }) {
 
 export function useOutbox(): Outbox {
   return useRequiredContext(OutboxContext, 'OutboxContext');
-}
-
-/** State whose exchanges survive a restart or a locked profile for as long as they need sending. */
-function usePersistedExchanges() {
-  const profile = useProfile() as ChildProfile;
-  const [storage] = useState(() => createOutboxStorage(profile));
-  const [exchanges, setExchanges] = useState<Exchange[]>([]);
-  const [isLoaded, setIsLoaded] = useState(false);
-
-  useEffect(() => {
-    void storage.loadExchanges().then((stored) => {
-      setExchanges((current) => appendExchanges(stored, current));
-      setIsLoaded(true);
-    });
-  }, [storage]);
-  useEffect(() => {
-    if (isLoaded) void storage.saveExchanges(exchanges.filter(needsSending));
-  }, [storage, isLoaded, exchanges]);
-
-  return [exchanges, setExchanges] as const;
-}
-
-/** Sends each of `outgoing` when it appears, and all of them after a reconnection or an interval. */
-function useDelivery(outgoing: Exchange[]): void {
-  const { socket } = useConnection();
-  const isConnected = useIsSocketConnected();
-  const sentIds = useRef(new Set<string>());
-  const outgoingIds = outgoing.map(({ event }) => event.id).join();
-
-  const sendExchanges = useEffectEvent((skippedIds?: Set<string>) => {
-    for (const { event } of outgoing)
-      if (!skippedIds?.has(event.id)) socket.sendEvent('compass.send', event);
-    sentIds.current = new Set(outgoing.map(({ event }) => event.id));
-  });
-  useEffect(() => {
-    if (!isConnected) return sentIds.current.clear();
-    sendExchanges(sentIds.current);
-    if (outgoingIds === '') return;
-    const timer = setInterval(() => sendExchanges(), RESEND_INTERVAL_MILLISECONDS);
-    return () => clearInterval(timer);
-  }, [isConnected, outgoingIds]);
 }

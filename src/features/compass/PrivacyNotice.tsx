@@ -7,8 +7,7 @@ import { View } from 'react-native';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
-import { IconCircle } from '@/ui/Icon';
-import { Row, RowGroup } from '@/ui/Row';
+import { IconList } from '@/ui/IconList';
 import { SectionHeader } from '@/ui/SectionHeader';
 
 import { useAgreeToNotice } from './queries';
@@ -21,18 +20,12 @@ const POINTS = [
 ] as const;
 
 export function NoticePoints() {
-  return (
-    <RowGroup>
-      {POINTS.map(({ name, icon, tint }) => (
-        <Row
-          key={name}
-          leading={<IconCircle icon={icon} tint={tint} />}
-          title={translateMessage(`compass.notice.${name}.title`)}
-          subtitle={translateMessage(`compass.notice.${name}.text`)}
-        />
-      ))}
-    </RowGroup>
-  );
+  const items = POINTS.map(({ name, ...appearance }) => ({
+    ...appearance,
+    title: translateMessage(`compass.notice.${name}.title`),
+    text: translateMessage(`compass.notice.${name}.text`),
+  }));
+  return <IconList items={items} />;
 }
 
 /** The button follows the points, so that a small phone must scroll through them to agree. */

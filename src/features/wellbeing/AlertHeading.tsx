@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 
 import type { Schemas } from '@/api/types';
 import { useFamily, useToday } from '@/auth/session';
+import { useChild } from '@/features/shared/children';
 import { convertToLocalDate, formatRelativeDate, formatTime } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Avatar } from '@/ui/Avatar';
 import { Row } from '@/ui/Row';
-
-import { useFamilyChild } from './queries';
 
 /** Returns a function that formats a timestamp as "Today, 16:05" in the family's time zone. */
 export function useAlertTimeFormatter() {
@@ -26,7 +25,7 @@ interface AlertHeadingProps {
 }
 
 export function AlertHeading({ alert, trailing }: AlertHeadingProps) {
-  const child = useFamilyChild(alert.childId);
+  const child = useChild(alert.childId);
   const formatAlertTime = useAlertTimeFormatter();
   if (!child) return null;
   return (

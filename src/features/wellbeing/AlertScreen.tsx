@@ -17,14 +17,21 @@ import { Text } from '@/ui/Text';
 import { AlertDetails } from './AlertDetails';
 import { AlertHeading, useAlertTimeFormatter } from './AlertHeading';
 import { EmergencyCard, HelplineRows } from './ContactCards';
-import { Prompt } from './Prompt';
+import { ConversationStarter } from './ConversationStarter';
 import { type Alert, useAlert, useMarkAlertHandled } from './queries';
+
+/** For these, the emergency number precedes the guidance. */
+const LIFE_THREATENING_CATEGORIES: Alert['category'][] = ['self_harm', 'medical', 'violence'];
 
 export function AlertScreen({ route }: ScreenProps<'Alert'>) {
   const { alertId } = route.params;
   const { country } = useSession().family;
   const alertQuery = useAlert(alertId);
   const mutation = useMarkAlertHandled(alertId);
+  const isLifeThreatening = LIFE_THREATENING_CATEGORIES.includes(alertQuery.data?.category ?? null);
+  const emergencyCard = (
+    <EmergencyCard title={translateMessage('alerts.emergency')} country={country} />
+  );
 
   return (
     <Screen
@@ -45,9 +52,15 @@ export function AlertScreen({ route }: ScreenProps<'Alert'>) {
       }
     >
       <QueryBoundary query={alertQuery} fallback={<Skeleton heights={[150, 260]} />}>
-        {(alert) => <AlertGuidance alert={alert} />}
+        {(alert) => (
+          <>
+            <AlertSummary alert={alert} />
+            {isLifeThreatening && emergencyCard}
+            <AlertGuidance alert={alert} />
+          </>
+        )}
       </QueryBoundary>
-      <EmergencyCard title={translateMessage('alerts.emergency')} country={country} />
+      {!isLifeThreatening && emergencyCard}
       <HelplineRows country={country} />
       <Text variant="secondary">{translateMessage('alerts.limits')}</Text>
     </Screen>
@@ -59,30 +72,35 @@ function getGuidanceName({ kind, category }: Alert) {
   return category === null || category === 'abuse' ? 'general' : category;
 }
 
-function AlertGuidance({ alert }: { alert: Alert }) {
+function AlertSummary({ alert }: { alert: Alert }) {
   const { parents } = useSession();
   const formatAlertTime = useAlertTimeFormatter();
-  const guidanceName = getGuidanceName(alert);
   const handler = parents.find(({ id }) => id === alert.handledById);
   return (
+    <Card tint={alert.handledAt ? 'surface' : 'alert'}>
+      <AlertHeading alert={alert} />
+      <AlertDetails alert={alert} />
+      {alert.handledAt && (
+        <Notice
+          variant="success"
+          message={translateMessage('alerts.handledBy', {
+            name: handler?.displayName ?? translateMessage('alerts.formerParent'),
+            time: formatAlertTime(alert.handledAt),
+          })}
+        />
+      )}
+    </Card>
+  );
+}
+
+function AlertGuidance({ alert }: { alert: Alert }) {
+  const guidanceName = getGuidanceName(alert);
+  return (
     <>
-      <Card tint={alert.handledAt ? 'surface' : 'alert'}>
-        <AlertHeading alert={alert} />
-        <AlertDetails alert={alert} />
-        {alert.handledAt && (
-          <Notice
-            variant="success"
-            message={translateMessage('alerts.handledBy', {
-              name: handler?.displayName ?? translateMessage('alerts.formerParent'),
-              time: formatAlertTime(alert.handledAt),
-            })}
-          />
-        )}
-      </Card>
       <SectionHeader title={translateMessage('alerts.steps')} />
       <Card>
         <NumberedSteps steps={translateMessage(`guidance.${guidanceName}.steps`).split('\n')} />
-        <Prompt
+        <ConversationStarter
           label={translateMessage('alerts.trySaying')}
           text={translateMessage(`guidance.${guidanceName}.opener`)}
         />

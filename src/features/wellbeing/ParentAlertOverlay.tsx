@@ -6,6 +6,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSocketEvent } from '@/api/connection';
+import { useChild } from '@/features/shared/children';
 import { translateMessage } from '@/i18n/translate';
 import { Avatar } from '@/ui/Avatar';
 import { IconButton } from '@/ui/Button';
@@ -14,7 +15,6 @@ import { Row } from '@/ui/Row';
 
 import { ParentTapRouter } from './notificationTaps';
 import { PushPermissionSheet } from './PushPrompts';
-import { useFamilyChild } from './queries';
 
 const BANNER_DURATION_MILLISECONDS = 12_000;
 
@@ -45,7 +45,7 @@ export function ParentAlertOverlay() {
 
 function AlertBanner({ alertId, childId, onClose }: AlertCreatedEvent & { onClose: () => void }) {
   const navigation = useNavigation();
-  const child = useFamilyChild(childId);
+  const child = useChild(childId);
   const { top } = useSafeAreaInsets();
   if (!child) return null;
   return (

@@ -1,8 +1,10 @@
+import { useChildName } from '@/features/shared/children';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
 import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
+import { Text } from '@/ui/Text';
 
 import { useSnapshots } from './queries';
 import { SnapshotCard } from './SnapshotCard';
@@ -10,8 +12,10 @@ import { SnapshotsEmptyState } from './SnapshotsEmptyState';
 
 export function SnapshotsScreen({ route }: ScreenProps<'Snapshots'>) {
   const snapshotsQuery = useSnapshots(route.params.childId);
+  const name = useChildName(route.params.childId);
   return (
-    <Screen title={translateMessage('snapshots.heading')}>
+    <Screen title={translateMessage('snapshots.earlier')} subtitle={name}>
+      <Text variant="secondary">{translateMessage('snapshots.disclaimer')}</Text>
       <QueryBoundary query={snapshotsQuery} fallback={<Skeleton heights={[240, 240]} />}>
         {({ items }) =>
           items.length === 0 ? (

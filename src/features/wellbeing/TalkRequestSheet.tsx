@@ -15,7 +15,6 @@ interface TalkRequestSheetProps {
 
 export function TalkRequestSheet({ profileId, onClose }: TalkRequestSheetProps) {
   const { parents, hasFailed, mutation } = useTalkRequest(profileId);
-  const title = translateMessage('help.pickTitle');
 
   if (mutation.isSuccess) {
     const message = translateMessage('help.told', { name: mutation.variables.displayName });
@@ -27,7 +26,10 @@ export function TalkRequestSheet({ profileId, onClose }: TalkRequestSheetProps) 
     );
   }
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={translateMessage(hasFailed ? 'help.notSentTitle' : 'help.pickTitle')}
+      onClose={onClose}
+    >
       {hasFailed ? (
         <>
           <Text role="alert">{translateMessage('help.notSent')}</Text>
@@ -44,6 +46,7 @@ export function TalkRequestSheet({ profileId, onClose }: TalkRequestSheetProps) 
       {parents?.map((parent) => (
         <Button
           key={parent.id}
+          variant={hasFailed ? 'outline' : 'primary'}
           label={translateMessage('help.pick', { name: parent.displayName })}
           isLoading={mutation.isPending && mutation.variables.id === parent.id}
           disabled={mutation.isPending}

@@ -33,17 +33,18 @@ function createPushNotifications(initialPermission = 'granted') {
   };
 }
 
-function openWellbeing({ alert, snapshots = [], keys = [], permission, routes } = {}) {
+/** Resolves once both of the screen's queries have rendered: the alerts, then the permission. */
+async function openWellbeing({ alert, snapshots = [], keys = [], routes } = {}) {
   const openAlerts = alert ? [{ ...ALERT, ...alert }] : [];
-  return renderScreen(WellbeingScreen, {
-    services: { pushNotifications: createPushNotifications(permission) },
+  await renderScreen(WellbeingScreen, {
+    services: { pushNotifications: createPushNotifications('undetermined') },
     routes: {
       'GET /wellbeing': { openAlerts, openAlertCount: openAlerts.length, snapshots },
-      'PUT /push-token': undefined,
       ...routes,
     },
     Provider: ({ children }) => <FamilyKeysContext value={keys}>{children}</FamilyKeysContext>,
   });
+  await screen.findByText('Notifications are off');
 }
 
 test('parents are told that detection can miss things', async () => {
@@ -97,7 +98,7 @@ test('the mood trend is read out in words', async () => {
 
 test('granting permission registers the push token', async () => {
   const registerToken = jest.fn();
-  await openWellbeing({ permission: 'undetermined', routes: { 'PUT /push-token': registerToken } });
+  await openWellbeing({ routes: { 'PUT /push-token': registerToken } });
 
   await userEvent.press(await screen.findByText('Turn on notifications'));
 
@@ -114,6 +115,20 @@ test('a handled alert names the parent who handled it', async () => {
   });
 
   expect(await screen.findByText(/Marked handled by Ada/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['self_harm', ['If anyone is in danger now', 'What to do']],
+  ['bullying', ['What to do', 'If anyone is in danger now']],
+])('a %s alert has the sections %j', async (category, expectedHeadings) => {
+  await renderScreen(AlertScreen, {
+    params: { alertId: ALERT.id },
+    routes: { 'GET /alerts/alert-id': { ...ALERT, category } },
+  });
+
+  await screen.findByText('What to do');
+  const headings = screen.getAllByText(/^(What to do|If anyone is in danger now)$/);
+  expect(headings.map(({ props }) => props.children)).toEqual(expectedHeadings);
 });
 
 test('alert.created shows a banner', async () => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 
 import type { Schemas } from '@/api/types';
+import { useFamily } from '@/auth/session';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
@@ -84,6 +85,7 @@ function OpenAlerts({ openAlerts, openAlertCount }: Schemas['WellbeingResponse']
 
 function LatestSnapshots({ snapshots }: Schemas['WellbeingResponse']) {
   const navigation = useNavigation();
+  const { children } = useFamily();
   return (
     <>
       <SectionHeader title={translateMessage('snapshots.heading')} />
@@ -92,16 +94,17 @@ function LatestSnapshots({ snapshots }: Schemas['WellbeingResponse']) {
         <SnapshotCard
           key={snapshot.id}
           snapshot={snapshot}
+          child={children.find(({ id }) => id === snapshot.childId)}
           moodTrend={moodTrend}
-          action={
-            <Button
-              variant="outline"
-              size="medium"
-              label={translateMessage('snapshots.earlier')}
-              onPress={() => navigation.navigate('Snapshots', { childId: snapshot.childId })}
-            />
-          }
-        />
+        >
+          <Text variant="secondary">{translateMessage('snapshots.disclaimer')}</Text>
+          <Button
+            variant="outline"
+            size="medium"
+            label={translateMessage('snapshots.earlier')}
+            onPress={() => navigation.navigate('Snapshots', { childId: snapshot.childId })}
+          />
+        </SnapshotCard>
       ))}
     </>
   );

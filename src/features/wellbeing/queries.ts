@@ -1,6 +1,5 @@
 import { useApiMutation, useApiPages, useApiQuery } from '@/api/hooks';
 import type { Schemas } from '@/api/types';
-import { useFamily } from '@/auth/session';
 
 export type Alert = Schemas['AlertResponse'];
 export type Snapshot = Schemas['SnapshotResponse'];
@@ -33,9 +32,4 @@ export function useMarkAlertHandled(alertId: string) {
   return useApiMutation((api) =>
     api.POST('/alerts/{alert_id}/handle', { params: { path: { alert_id: alertId } } }),
   );
-}
-
-/** Undefined for a child who was deleted after the record that names them was loaded. */
-export function useFamilyChild(childId: string) {
-  return useFamily().children.find(({ id }) => id === childId);
 }

@@ -91,11 +91,12 @@ export const compassMessages = {
     'Say the worry out loud to someone\nMove about for ten minutes\nDo the first tiny bit',
   'worryPlan.helpers': 'A grown-up at home\nA teacher\nA friend\nAnother grown-up I trust',
   'worryPlan.times': 'Right now\nLater today\nTomorrow',
+  'worryPlan.finished': 'One small step is enough',
   'worryPlan.result': 'Your plan',
   'worryPlan.resultStep': 'My small step',
   'worryPlan.resultHelper': 'Who can help',
   'worryPlan.resultTime': 'When',
-  'worryPlan.resultHint': 'If the worry is big or keeps coming back, you don’t have to wait.',
+  'worryPlan.resultHint': 'If the worry is big or keeps coming back, talk to a grown-up today.',
 
   'friendScript.question': 'What’s happening?',
   'friendScript.result': 'You could say',

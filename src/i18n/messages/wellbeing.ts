@@ -14,7 +14,7 @@ export const wellbeingMessages = {
   'alerts.announcement': 'New wellbeing alert',
   'alerts.open': 'Open',
   'alerts.handled': 'Handled',
-  'alerts.handledBy': 'Marked handled by {name} · {time}',
+  'alerts.handledBy': 'Marked handled by {name}\n{time}',
   'alerts.formerParent': 'a parent',
   'alerts.bannerHint': 'Tap to see how to help',
   'alerts.more': { one: 'See {count} more open alert', other: 'See {count} more open alerts' },
@@ -116,6 +116,7 @@ export const wellbeingMessages = {
   'help.pick': 'Tell {name}',
   'help.toldTitle': 'Well done for asking',
   'help.told': 'We’ve told {name} that you’d like to talk. If it can’t wait, find a grown-up now.',
+  'help.notSentTitle': 'That didn’t send',
   'help.notSent': 'We can’t send that right now. You can show this to a grown-up instead:',
   'help.showCard': 'I’d like to talk. Can you listen?',
 } as const;

@@ -20,26 +20,34 @@ const ACTIVITIES = {
   save_memory: { routeName: 'NewMemory', icon: Sparkles, tint: 'yellow' },
 } as const satisfies Record<Activity, object>;
 
-export function ActivityButton({ activity }: { activity: Activity }) {
+function useOpenActivity() {
   const navigation = useNavigation();
-  const { routeName, icon } = ACTIVITIES[activity];
+  return (activity: Activity) => {
+    const { routeName } = ACTIVITIES[activity];
+    if (routeName === 'NewMemory') navigation.navigate(routeName, { kind: 'moment' });
+    else navigation.navigate(routeName);
+  };
+}
+
+export function ActivityButton({ activity }: { activity: Activity }) {
+  const openActivity = useOpenActivity();
   return (
     <Button
       size="medium"
-      icon={icon}
+      icon={ACTIVITIES[activity].icon}
       label={translateMessage(`activities.${activity}`)}
-      onPress={() => navigation.navigate(routeName)}
+      onPress={() => openActivity(activity)}
     />
   );
 }
 
 export function ActivitySheet({ onClose }: { onClose: () => void }) {
-  const navigation = useNavigation();
+  const openActivity = useOpenActivity();
   return (
     <Sheet title={translateMessage('activities.title')} onClose={onClose}>
       <RowGroup>
         {(Object.keys(ACTIVITIES) as Activity[]).map((activity) => {
-          const { routeName, icon, tint } = ACTIVITIES[activity];
+          const { icon, tint } = ACTIVITIES[activity];
           return (
             <Row
               key={activity}
@@ -48,7 +56,7 @@ export function ActivitySheet({ onClose }: { onClose: () => void }) {
               subtitle={translateMessage(`activities.${activity}.hint`)}
               onPress={() => {
                 onClose();
-                navigation.navigate(routeName);
+                openActivity(activity);
               }}
             />
           );

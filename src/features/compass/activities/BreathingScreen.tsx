@@ -46,6 +46,7 @@ export function BreathingScreen({ navigation }: ScreenProps<'Breathing'>) {
   return (
     <Screen
       title={translateMessage('activities.breathing')}
+      subtitle={isRunning ? progressLabel : translateMessage('activities.breathing.hint')}
       footer={
         <>
           <Button

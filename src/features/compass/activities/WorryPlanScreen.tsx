@@ -75,6 +75,7 @@ export function WorryPlanScreen({ navigation }: ScreenProps<'WorryPlan'>) {
   return (
     <Screen
       title={translateMessage('activities.worry_plan')}
+      subtitle={currentQuestion ? progressLabel : translateMessage('worryPlan.finished')}
       onBack={
         answerIndexes.length > 0 ? () => setAnswerIndexes(answerIndexes.slice(0, -1)) : undefined
       }
@@ -84,7 +85,10 @@ export function WorryPlanScreen({ navigation }: ScreenProps<'WorryPlan'>) {
         )
       }
     >
-      <ProgressBar fraction={answerIndexes.length / questions.length} label={progressLabel} />
+      <ProgressBar
+        fraction={(answerIndexes.length + 1) / (questions.length + 1)}
+        label={progressLabel}
+      />
       {currentQuestion ? (
         <ChoiceList
           {...currentQuestion}
