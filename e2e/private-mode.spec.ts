@@ -191,7 +191,7 @@ test('a parent who lost the key starts a new one', async ({ family, openParentDe
   await getField(page, 'Password').fill(PASSWORD);
   await getButton(page, 'Start a new key').click();
 
-  await expect(getButton(page, 'Share the key with a device')).toBeVisible();
+  await expect(getButton(page, 'Share the family key')).toBeVisible();
 });
 
 test('the export is decrypted on the device', async ({ family, openParentDevice }) => {

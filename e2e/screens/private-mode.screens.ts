@@ -1,4 +1,4 @@
-import { expect, getButton, getText, test } from '../support/fixtures';
+import { expect, getButton, getField, getText, test } from '../support/fixtures';
 import { createMemory } from '../support/memories';
 import { confirmRecoveryCode, openPrivateMode } from '../support/privateMode';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
@@ -41,6 +41,8 @@ test('a parent turns Private Mode on and shares the key', async ({
   await captureScreen(page, 'private-mode/share-key');
   await captureScreen(childPage, 'private-mode/missing-key');
   await getButton(childPage, 'Add the family key').click();
+  await captureScreen(childPage, 'private-mode/add-key');
+  await getField(childPage, 'Recovery code').fill('CA4G-E8KJ');
   await getButton(childPage, 'Use this code').click();
   await captureScreen(childPage, 'private-mode/add-key-invalid');
 });
@@ -68,5 +70,6 @@ test('a parent opens Private Mode without the key', async ({ family, openParentD
   await getButton(page, 'Not now').click();
   await openPrivateMode(page);
   await expect(getButton(page, 'Turn off Private Mode')).toBeDisabled();
+  await getButton(page, 'Turn off Private Mode').scrollIntoViewIfNeeded();
   await captureScreen(page, 'private-mode/lapsed');
 });

@@ -2,29 +2,24 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Eye from 'lucide-react-native/icons/eye';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 
 import { translateMessage } from '@/i18n/translate';
-import { IconCircle } from '@/ui/Icon';
-import { Row, RowGroup } from '@/ui/Row';
+import { IconList } from '@/ui/IconList';
 
 const POINTS = [
   { name: 'covered', icon: LockKeyhole, tint: 'purple' },
   { name: 'alerts', icon: BellRing, tint: 'green' },
   { name: 'notCovered', icon: Eye, tint: 'blue' },
+  { name: 'devices', icon: TabletSmartphone, tint: 'orange' },
   { name: 'recovery', icon: KeyRound, tint: 'yellow' },
 ] as const;
 
 export function CoverageList() {
-  return (
-    <RowGroup>
-      {POINTS.map(({ name, icon, tint }) => (
-        <Row
-          key={name}
-          leading={<IconCircle icon={icon} tint={tint} />}
-          title={translateMessage(`privateMode.${name}`)}
-          subtitle={translateMessage(`privateMode.${name}Detail`)}
-        />
-      ))}
-    </RowGroup>
-  );
+  const items = POINTS.map(({ name, ...appearance }) => ({
+    ...appearance,
+    title: translateMessage(`privateMode.${name}`),
+    text: translateMessage(`privateMode.${name}Detail`),
+  }));
+  return <IconList items={items} />;
 }

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -43,14 +44,14 @@ export function NewFamilyKeyScreen({ navigation }: ScreenProps<'NewFamilyKey'>) 
     navigation.goBack();
   });
 
-  function shareCode(): void {
-    const content = new TextEncoder().encode(translateMessage('privateMode.codeFile', { code }));
-    void sharing.shareFile({
-      name: 'pennyglow-recovery-code.txt',
-      mimeType: 'text/plain',
-      content,
-    });
-  }
+  const shareCode = useMutation({
+    mutationFn: () =>
+      sharing.shareFile({
+        name: 'pennyglow-recovery-code.txt',
+        mimeType: 'text/plain',
+        content: new TextEncoder().encode(translateMessage('privateMode.codeFile', { code })),
+      }),
+  });
 
   if (!isConfirming) {
     return (
@@ -69,8 +70,9 @@ export function NewFamilyKeyScreen({ navigation }: ScreenProps<'NewFamilyKey'>) 
           variant="outline"
           icon={Share}
           label={translateMessage('privateMode.saveCopy')}
-          onPress={shareCode}
+          onPress={() => shareCode.mutate()}
         />
+        <ErrorNotice error={shareCode.error} />
         <Notice
           variant="warning"
           message={translateMessage(

@@ -9,7 +9,7 @@ import { createKeyStorage, KEYED_FAMILY, RECOVERY_CODE } from '@/testing/recover
 import { renderScreen } from '@/testing/renderScreen';
 
 import { FamilyKeysProvider } from './FamilyKeysProvider';
-import { ParentPrivateModeOverlay } from './PrivateModeOverlays';
+import { ParentPrivateModeOverlay } from './ParentPrivateModeOverlay';
 import { PrivateModeScreen } from './PrivateModeScreen';
 import { deriveFamilyKey } from './recoveryCode';
 

@@ -23,6 +23,7 @@ export function RecoveryCodeCard({ code, hasQrCode }: { code: string; hasQrCode?
       <Text
         selectable
         variant={hasQrCode ? 'amountSmall' : 'amount'}
+        maxFontSizeMultiplier={hasQrCode ? 1.2 : 1.7}
         testID="recovery-code"
         className="py-2 text-center tracking-wider"
       >

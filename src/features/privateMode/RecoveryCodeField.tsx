@@ -13,6 +13,7 @@ interface RecoveryCodeFieldProps {
 
 export function RecoveryCodeField({ control, validateCode }: RecoveryCodeFieldProps) {
   function validateText(text: string): string | undefined {
+    if (text.trim() === '') return translateMessage('form.required');
     const recoveryCode = parseRecoveryCode(text);
     return recoveryCode
       ? validateCode?.(recoveryCode)
@@ -24,6 +25,7 @@ export function RecoveryCodeField({ control, validateCode }: RecoveryCodeFieldPr
       name="code"
       label={translateMessage('privateMode.code')}
       hint={translateMessage('privateMode.codeHint')}
+      placeholder={translateMessage('privateMode.codePlaceholder')}
       rule={validateText}
       multiline
       autoCapitalize="characters"

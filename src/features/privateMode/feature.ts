@@ -2,8 +2,9 @@ import type { FeatureDefinition } from '@/features/shared/featureDefinition';
 
 import { FamilyKeyScreen } from './FamilyKeyScreen';
 import { FamilyKeysProvider } from './FamilyKeysProvider';
+import { MissingKeyPrompt } from './MissingKeyPrompt';
 import { NewFamilyKeyScreen } from './NewFamilyKeyScreen';
-import { MissingKeyPrompt, ParentPrivateModeOverlay } from './PrivateModeOverlays';
+import { ParentPrivateModeOverlay } from './ParentPrivateModeOverlay';
 import { PrivateModeScreen } from './PrivateModeScreen';
 
 declare module '@/features/shared/featureDefinition' {

@@ -19,6 +19,8 @@ export const privateModeMessages = {
   'privateMode.notCovered': 'What isn’t locked',
   'privateMode.notCoveredDetail':
     'Photos, and labels such as mood and risk. A Compass message passes through our server to be answered and checked.',
+  'privateMode.devices': 'Each device needs the key',
+  'privateMode.devicesDetail': 'It scans the key from your phone, once.',
   'privateMode.recovery': 'You keep the recovery code',
   'privateMode.recoveryDetail': 'We never see it, so we can’t get it back for you.',
 
@@ -30,6 +32,7 @@ export const privateModeMessages = {
   'privateMode.disableConfirm': 'Turn off',
 
   'privateMode.code': 'Recovery code',
+  'privateMode.codePlaceholder': 'XXXX-XXXX-XXXX-XXXX-XXXX-XXXX-XXXX-XXXX',
   'privateMode.codeHint': '32 letters and numbers. Spaces and dashes don’t matter.',
   'privateMode.saveCode':
     'This code is your family key. Write it down or keep it in a password manager. You’ll type it back next.',
@@ -49,7 +52,9 @@ export const privateModeMessages = {
   'privateMode.codeDifferent': 'That’s a different code from the one we just showed you.',
   'privateMode.codeNotCurrent': 'That code is an old one, or belongs to another family.',
 
-  'privateMode.share': 'Share the key with a device',
+  'privateMode.share': 'Share the family key',
+  'privateMode.shareReminder':
+    'Your children’s devices need the key before they can use the Memory Jar.',
   'privateMode.shareSteps':
     'On the other device, tap “Add the family key”. Then scan this square or type the code.',
   'privateMode.qrCode': 'QR code of the family key',

@@ -1,13 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useFamilyCipher } from '@/auth/familyCipher';
-import { useFamily } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
 import { ConfirmSheet } from '@/ui/Sheet';
-
-import { useRecoveryCodes } from './FamilyKeysProvider';
-import { usePrivateModeProgress, useSealPlaintextBatch } from './queries';
 
 /** Offers to add the key when a profile opens without it, as it does right after pairing. */
 export function MissingKeyPrompt() {
@@ -29,21 +25,4 @@ export function MissingKeyPrompt() {
       }}
     />
   );
-}
-
-/** Encrypts earlier rows whenever any are left. */
-export function ParentPrivateModeOverlay() {
-  const { privateMode, isLapsed } = useFamily();
-  const { currentCode } = useRecoveryCodes();
-  const { data, dataUpdatedAt } = usePrivateModeProgress();
-  const sealBatch = useSealPlaintextBatch();
-  const canSeal = privateMode && currentCode !== undefined && !isLapsed;
-  const hasPlaintext = Boolean(data?.plaintextCount);
-
-  // Each stored batch refetches the count, which starts the next batch.
-  useEffect(() => {
-    if (canSeal && hasPlaintext) sealBatch();
-  }, [canSeal, hasPlaintext, dataUpdatedAt, sealBatch]);
-
-  return <MissingKeyPrompt />;
 }
