@@ -7,7 +7,7 @@ import { useSocketEvent } from '@/api/connection';
 import type { Schemas } from '@/api/types';
 import { useProfileStore } from '@/auth/profileHooks';
 import { useFamily } from '@/auth/session';
-import { useChild } from '@/features/business/useChild';
+import { useChild } from '@/features/shared/children';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { NotFoundScreen } from '@/features/shared/NotFoundScreen';
 import { NumberedSteps } from '@/features/shared/NumberedSteps';

@@ -46,7 +46,7 @@ export function CardDesignerScreen({ navigation, route }: ScreenProps<'CardDesig
       title={translateMessage('business.card.designTitle')}
       footer={
         <>
-          <ErrorNotice error={error} />
+          <ErrorNotice isPinned error={error} />
           <WriteButton
             label={translateMessage('business.card.submit')}
             disabled={route.params.isApproved && !form.formState.isDirty}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useChild } from '@/features/shared/children';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { NotFoundScreen } from '@/features/shared/NotFoundScreen';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
 import { EmptyState, IconTiles } from '@/ui/EmptyState';
@@ -17,12 +18,12 @@ export function ChildBusinessScreen({ route }: ScreenProps<'ChildBusiness'>) {
   const child = useChild(route.params.childId);
   const businessQuery = useBusiness(route.params.childId);
   const business = businessQuery.data?.pages[0]?.business;
+  if (!child) return <NotFoundScreen />;
   return (
-    <Screen title={child && translateMessage('business.parentTitle', child)} isScrollable={false}>
+    <Screen title={translateMessage('business.parentTitle', child)} isScrollable={false}>
       <QueryBoundary query={businessQuery} fallback={<BusinessSkeleton />} hasGutter>
         {() =>
-          child &&
-          (business ? (
+          business ? (
             <BusinessOverview child={child} business={business} businessQuery={businessQuery} />
           ) : (
             <View className="px-5">
@@ -32,7 +33,7 @@ export function ChildBusinessScreen({ route }: ScreenProps<'ChildBusiness'>) {
                 message={translateMessage('business.none.message', child)}
               />
             </View>
-          ))
+          )
         }
       </QueryBoundary>
     </Screen>

@@ -72,7 +72,7 @@ export function ChildInvoiceActions({ invoice }: InvoiceProps) {
   if (invoice.state !== 'sent' || invoice.paymentState === 'pending') return null;
   return (
     <>
-      <ErrorNotice error={reportPayment.error} />
+      <ErrorNotice isPinned error={reportPayment.error} />
       <WriteButton
         icon={Coins}
         label={translateMessage('business.invoice.report')}
@@ -88,7 +88,7 @@ export function ParentInvoiceActions({ invoice }: InvoiceProps) {
   if (invoice.state !== 'sent' && invoice.state !== 'paid') return null;
   return (
     <>
-      <ErrorNotice error={shareInvoice.error} />
+      <ErrorNotice isPinned error={shareInvoice.error} />
       <Button
         variant="outline"
         icon={Share}

@@ -75,8 +75,8 @@ export function InvoiceBuilderScreen({ navigation, route }: ScreenProps<'Invoice
       subtitle={translateMessage('business.invoice.for', { customer: booking.customerLabel })}
       footer={
         <>
-          {linesError && <Notice variant="error" message={linesError} />}
-          <ErrorNotice error={error} />
+          {linesError && <Notice isPinned variant="error" message={linesError} />}
+          <ErrorNotice isPinned error={error} />
           <RunningTotal control={form.control} />
           <WriteButton
             label={translateMessage('business.invoice.save')}

@@ -73,7 +73,7 @@ export function NewMemoryScreen({ navigation, route }: ScreenProps<'NewMemory'>)
         !cipher.isLocked && (
           <>
             {error !== null && (
-              <Notice variant="error" message={translateMessage('memories.new.failed')} />
+              <Notice isPinned variant="error" message={translateMessage('memories.new.failed')} />
             )}
             <WriteButton
               worksOffline
@@ -90,6 +90,7 @@ export function NewMemoryScreen({ navigation, route }: ScreenProps<'NewMemory'>)
       ) : (
         <>
           <ChipGroup
+            layout="stretch"
             label={translateMessage('memories.new.kind')}
             options={KIND_OPTIONS}
             value={kind}

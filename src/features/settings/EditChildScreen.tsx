@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
 import type { Schemas } from '@/api/types';
-import { useChild } from '@/features/business/useChild';
+import { useChild } from '@/features/shared/children';
 import { ChildFields, type ChildrenFormValues } from '@/features/families/ChildFields';
 import { useUpdateChild } from '@/features/families/queries';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';

@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { hasErrorCode } from '@/api/errors';
-import { useChild } from '@/features/business/useChild';
 import { translateMessage } from '@/i18n/translate';
 import { Avatar } from '@/ui/Avatar';
 import { Button, IconButton } from '@/ui/Button';
@@ -13,6 +12,7 @@ import { Row } from '@/ui/Row';
 import { showToast } from '@/ui/Toast';
 import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
+import { useChild } from './children';
 import { DecisionNoteSheet } from './DecisionNoteSheet';
 import { ErrorNotice, translateError } from './ErrorNotice';
 import { useWriteRestriction } from './WriteButton';

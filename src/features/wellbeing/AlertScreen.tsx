@@ -39,7 +39,7 @@ export function AlertScreen({ route }: ScreenProps<'Alert'>) {
       footer={
         alertQuery.data?.handledAt === null && (
           <>
-            <ErrorNotice error={mutation.error} />
+            <ErrorNotice isPinned error={mutation.error} />
             <WriteButton
               worksWhenLapsed
               icon={Check}
