@@ -1,6 +1,6 @@
 const ZERO_WIDTH_SPACE = '\u200B';
 
-/** Lets a displayed address wrap before its punctuation instead of inside a word. */
+/** Lets a displayed address wrap before its domain or at punctuation in the name, not inside a word. */
 export function formatEmailAddress(address: string): string {
-  return address.replace(/[@.+_]/g, `${ZERO_WIDTH_SPACE}$&`);
+  return address.replace(/@|[.+_](?=.*@)/g, `${ZERO_WIDTH_SPACE}$&`);
 }

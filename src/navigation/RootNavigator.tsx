@@ -3,19 +3,15 @@ import { useStore } from 'zustand';
 
 import { ConnectionProvider } from '@/auth/ConnectionProvider';
 import { ActiveProfileContext, useProfile, useProfileStore } from '@/auth/profileHooks';
-import {
-  type Session,
-  SessionContext,
-  TodayContext,
-  useLocalDate,
-  useSessionQuery,
-} from '@/auth/session';
+import { type Session, SessionContext, TodayContext, useSessionQuery } from '@/auth/session';
 import { useBackgroundLock } from '@/auth/useBackgroundLock';
 import { useLiveUpdates } from '@/auth/useLiveUpdates';
 import { useRevocationSender } from '@/auth/useRevocationSender';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
+import { convertToLocalDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { useServices } from '@/services/appServices';
+import { useCurrentTime } from '@/services/useCurrentTime';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 
@@ -73,7 +69,7 @@ function ProfileNavigator() {
 
 function FamilyNavigator({ session }: { session: Session }) {
   const { role } = useProfile();
-  const today = useLocalDate(session.family.timeZone);
+  const today = convertToLocalDate(useCurrentTime(), session.family.timeZone);
   useLiveUpdates(today);
 
   return (

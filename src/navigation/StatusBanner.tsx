@@ -12,6 +12,7 @@ import { translateMessage } from '@/i18n/translate';
 import { Icon } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
 import { Touchable } from '@/ui/Touchable';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 /** The offline and read-only banners at the top of every screen of a family. */
 export function StatusBanner() {
@@ -19,6 +20,7 @@ export function StatusBanner() {
   const isOnline = useIsOnline();
   const family = useOptionalFamily();
   const role = use(ActiveProfileContext)?.role;
+  const isCompact = useIsLayoutCompact();
   const routeName = useRoute().name;
   const isLapseShown = family?.isLapsed && routeName !== 'Subscription';
   if (!family || !role || (isOnline && !isLapseShown)) return null;
@@ -28,7 +30,7 @@ export function StatusBanner() {
       isPinned
       variant="warning"
       icon={Lock}
-      trailing={role === 'parent' && <Icon icon={ChevronRight} size={18} />}
+      trailing={role === 'parent' && !isCompact && <Icon icon={ChevronRight} size={18} />}
       message={translateMessage(`common.lapsedBanner.${role}`)}
     />
   );

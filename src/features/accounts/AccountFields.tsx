@@ -86,7 +86,7 @@ export function CodeField<Values extends FieldValues>({
       onChangeText={(text) => isCodeComplete(text) && onComplete?.()}
       inputMode="numeric"
       autoComplete="one-time-code"
-      placeholder={pattern}
+      placeholder={pattern.replaceAll('0', '•')}
       autoFocus
       {...props}
     />

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
-import { useCurrentTime } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
+import { useCurrentTime } from '@/services/useCurrentTime';
 import { Avatar } from '@/ui/Avatar';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';

@@ -1,6 +1,7 @@
 import type { Schemas } from '@/api/types';
-import { useCurrentTime, useToday } from '@/auth/session';
+import { useToday } from '@/auth/session';
 import { useOfflineQueue } from '@/offline/OfflineQueueProvider';
+import { useCurrentTime } from '@/services/useCurrentTime';
 
 import { buildChoreItems, type ChoreItem } from './choreItems';
 

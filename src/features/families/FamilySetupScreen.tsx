@@ -86,7 +86,7 @@ function ChildrenStep({
         <Fragment key={field.id}>
           {fields.length > 1 && (
             <SectionHeader
-              title={translateMessage('setup.childNumber', { number: index + 1 })}
+              title={translateMessage(index === 0 ? 'setup.firstChild' : 'setup.nextChild')}
               trailing={
                 <Button
                   variant="dangerLink"

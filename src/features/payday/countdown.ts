@@ -1,5 +1,5 @@
-import { useCurrentTime } from '@/auth/session';
 import { translateMessage } from '@/i18n/translate';
+import { useCurrentTime } from '@/services/useCurrentTime';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;

@@ -3,7 +3,6 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import User from 'lucide-react-native/icons/user';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -91,7 +90,7 @@ function SignOutSheet({ onClose }: { onClose: () => void }) {
   return (
     <ConfirmSheet
       title={translateMessage('settings.signOut.title')}
-      message={translateMessage('settings.signOut.message')}
+      message={translateMessage(isOnline ? 'settings.signOut.message' : 'settings.signOut.offline')}
       confirmLabel={translateMessage('settings.signOut.confirm')}
       isLoading={signOut.isPending}
       onConfirm={() => signOut.mutate()}
@@ -99,9 +98,6 @@ function SignOutSheet({ onClose }: { onClose: () => void }) {
     >
       {privateKeyId && (
         <Notice variant="warning" message={translateMessage('settings.signOut.familyKey')} />
-      )}
-      {!isOnline && (
-        <Notice icon={WifiOff} message={translateMessage('settings.signOut.offline')} />
       )}
       <ErrorNotice error={signOut.error} />
     </ConfirmSheet>

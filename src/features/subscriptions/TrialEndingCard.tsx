@@ -1,4 +1,5 @@
-import { useCurrentTime, useFamily } from '@/auth/session';
+import { useFamily } from '@/auth/session';
+import { useCurrentTime } from '@/services/useCurrentTime';
 
 import { useSubscription } from './queries';
 import { SubscriptionCard } from './SubscriptionCard';

@@ -4,7 +4,8 @@ export const familiesMessages = {
   'setup.payday.title': 'Pocket money',
   'setup.children.title': 'Your children',
   'setup.addChild': 'Add another child',
-  'setup.childNumber': 'Child {number}',
+  'setup.firstChild': 'First child',
+  'setup.nextChild': 'Next child',
   'setup.removeChild': 'Remove',
   'setup.finish': 'Finish setup',
 
@@ -24,7 +25,7 @@ export const familiesMessages = {
   'family.timeZone': 'Time zone',
   'family.paydayWeekday': 'Payday is every',
   'family.rateTokenCount': 'Tokens',
-  'family.rateAmount': 'Are worth',
+  'family.rateAmount': 'Worth',
   'family.autoSave': 'Auto-save',
   'family.autoSaveHint': 'Goes to Savings each Payday.',
   'family.rateExample': '{tokens} = {amount}',

@@ -25,7 +25,7 @@ export const settingsMessages = {
   'settings.signOut.familyKey':
     'Keep your Private Mode recovery code. You may need it when you sign in again.',
   'settings.signOut.offline':
-    'You’re offline, so this device may still get alerts until Pennyglow is next opened online.',
+    'You’re signed out straight away. This device is offline, so it may still get alerts until Pennyglow is next opened online.',
   'settings.signOut.confirm': 'Sign out of this device',
 
   'settings.childProfile': 'Profile',
