@@ -83,6 +83,6 @@ test('a child sees the value of their tokens and the countdown', async ({ openCh
   const page = await openChildDevice(await createFamilyWithTokens(3));
 
   await expect(page.getByTestId('payday-countdown')).toContainText(
-    /100 tokens = £10\.00Payday in \d days?/,
+    /100 tokens = £10\.00Payday in \d\sdays?/,
   );
 });

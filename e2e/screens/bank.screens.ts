@@ -64,10 +64,11 @@ test('a child uses a filled bank', async ({ family, openChildDevice }) => {
   await getButton(page, 'Move to Savings').click();
   await expect(getText(page, 'You only have')).toBeVisible();
   await captureScreen(page, 'bank/transfer-refused');
-  await getField(page, 'How much?').fill('');
+  await getField(page, 'How much?').fill('5');
   await page.context().setOffline(true);
   await captureScreen(page, 'bank/transfer-offline');
   await getButton(page, 'Back').click();
+  await getButton(page, 'Leave').click();
   await getButton(page, 'Move').scrollIntoViewIfNeeded();
   await captureScreen(page, 'bank/child-offline');
 });

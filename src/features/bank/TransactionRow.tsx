@@ -5,12 +5,14 @@ import { translateMessage } from '@/i18n/translate';
 import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import { TRANSACTION_APPEARANCES } from './appearance';
 import type { Transaction } from './queries';
 
 export function TransactionRow({ transaction }: { transaction: Transaction }) {
   const family = useFamily();
+  const isCompact = useIsLayoutCompact();
   const { type, account, amount, method, note, createdAt } = transaction;
   const accountName = translateMessage(`common.${account}`);
   const isTransfer = type === 'transfer';
@@ -21,7 +23,7 @@ export function TransactionRow({ transaction }: { transaction: Transaction }) {
   ];
   return (
     <Row
-      leading={<IconCircle {...TRANSACTION_APPEARANCES[type]} />}
+      leading={!isCompact && <IconCircle {...TRANSACTION_APPEARANCES[type]} />}
       title={translateMessage(`bank.transaction.${type}`, {
         note: note ?? '',
         account: accountName,

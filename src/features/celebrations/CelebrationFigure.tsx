@@ -20,7 +20,7 @@ export function CelebrationFigure({ value, formatValue }: CelebrationFigureProps
   return (
     <Text
       variant={isLong ? 'amountLarge' : 'amountHero'}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isLong ? undefined : MAX_FONT_SCALE}
       className="text-center"
     >
       {formatValue(useCountUp(value, 0))}

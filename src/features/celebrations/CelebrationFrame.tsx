@@ -25,8 +25,10 @@ import { SCENES } from './scenes';
 import { useCelebrationFeedback } from './useCelebrationFeedback';
 
 const SHORT_WINDOW_HEIGHT = 700;
-/** Puts the scene on the centre of the Sunburst. */
-const SCENE_TOP = 85;
+const SCENE_HEIGHT = 290;
+/** The Sunburst's centre lies this fraction of the window's width below the top. */
+const SUNBURST_CENTER_RATIO = 230 / 390;
+const MAX_SCENE_CENTER_RATIO = 0.42;
 const BACKGROUND_CLASS_NAMES: Record<Schemas['CelebrationKind'], string> = {
   approval: 'bg-tint-yellow',
   bonus: 'bg-tint-blue',
@@ -41,6 +43,8 @@ interface CelebrationFrameProps {
   kind: Schemas['CelebrationKind'];
   title: string;
   actionLabel: string;
+  /** Shrinks the scene, to keep `children` on screen. */
+  hasLongContent?: boolean;
   /** Defaults to `onClose`. */
   onAction?: () => void;
   onClose: () => void;
@@ -52,14 +56,16 @@ export function CelebrationFrame({
   kind,
   title,
   actionLabel,
+  hasLongContent,
   onClose,
   onAction = onClose,
   children,
 }: CelebrationFrameProps) {
   const insets = useSafeAreaInsets();
   const themeName = useThemeName();
-  const { height, fontScale } = useWindowDimensions();
-  const isShort = height / fontScale < SHORT_WINDOW_HEIGHT;
+  const { width, height, fontScale } = useWindowDimensions();
+  const isSceneSmall = hasLongContent || height / fontScale < SHORT_WINDOW_HEIGHT;
+  const sceneCenter = Math.min(width * SUNBURST_CENTER_RATIO, height * MAX_SCENE_CENTER_RATIO);
   const Scene = SCENES[kind];
   useCelebrationFeedback(kind);
   useEffect(() => {
@@ -81,9 +87,12 @@ export function CelebrationFrame({
               aria-hidden
               className="items-center justify-center"
               style={
-                isShort
+                isSceneSmall
                   ? { height: 200, marginTop: 24, transform: [{ scale: 0.72 }] }
-                  : { height: 290, marginTop: Math.max(0, SCENE_TOP - insets.top) }
+                  : {
+                      height: SCENE_HEIGHT,
+                      marginTop: Math.max(0, sceneCenter - SCENE_HEIGHT / 2 - insets.top),
+                    }
               }
             >
               <Scene />

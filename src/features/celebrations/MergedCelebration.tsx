@@ -40,6 +40,7 @@ export function MergedCelebration({ celebrations, onClose }: MergedCelebrationPr
   return (
     <CelebrationFrame
       kind="approval"
+      hasLongContent={listedItems.length > 1}
       title={translateMessage('celebrations.merged.title')}
       actionLabel={translateMessage('celebrations.action')}
       onClose={onClose}

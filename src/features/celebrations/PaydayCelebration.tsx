@@ -34,6 +34,7 @@ export function PaydayCelebration({ payouts, onClose }: PaydayCelebrationProps) 
       kind="payday"
       title={translateMessage('celebrations.payday.parentTitle')}
       actionLabel={translateMessage('common.done')}
+      hasLongContent={payouts.length > 2}
       onClose={onClose}
     >
       <PayoutTotal

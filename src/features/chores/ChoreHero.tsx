@@ -23,7 +23,7 @@ export function ChoreHero({ chore }: { chore: ChoreItem['chore'] }) {
   const family = useFamily();
   const { icon, tint } = CHORE_ICONS[chore.icon];
   return (
-    <Card tint={tint} className="grow items-center justify-center overflow-hidden">
+    <Card tint={tint} className="max-h-[640px] grow items-center justify-center overflow-hidden">
       <View className="items-center justify-center">
         <View className="pointer-events-none" style={SUNBURST_STYLE}>
           <Sunburst />

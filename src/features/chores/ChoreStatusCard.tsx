@@ -7,11 +7,12 @@ import Users from 'lucide-react-native/icons/users';
 
 import { type Family, useFamily } from '@/auth/session';
 import { getChildName } from '@/features/shared/children';
-import { convertToLocalDate, formatDate, formatTime } from '@/i18n/dates';
+import { formatLocalDate, formatTime } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import type { ChoreItem } from './choreItems';
 import { ParentNote } from './ParentNote';
@@ -29,6 +30,7 @@ const STATE_STYLES = {
 /** Tells the child where a chore stands and what happens next. */
 export function ChoreStatusCard({ item }: { item: ChoreItem }) {
   const family = useFamily();
+  const isCompact = useIsLayoutCompact();
   const { state, note, queuedCompletion } = item;
   if (state === 'refused')
     return queuedCompletion && <RefusalNotice completion={queuedCompletion} />;
@@ -36,7 +38,7 @@ export function ChoreStatusCard({ item }: { item: ChoreItem }) {
   return (
     <Card tint={tint}>
       <Row
-        leading={<IconCircle icon={icon} tint="surface" />}
+        leading={!isCompact && <IconCircle icon={icon} tint="surface" />}
         title={translateMessage(`chores.status.${state}`, {
           name: getChildName(family, item.takenByChildId),
         })}
@@ -55,7 +57,7 @@ function formatNextStep(
   if (state !== 'rejected') return translateMessage(`chores.next.${state}`);
   if (retryUntil === null) return translateMessage('chores.next.archived');
   return translateMessage('chores.next.rejected', {
-    day: formatDate(convertToLocalDate(retryUntil, timeZone), 'weekday'),
+    day: formatLocalDate(retryUntil, timeZone, 'weekday'),
     time: formatTime(retryUntil, timeZone),
   });
 }

@@ -13,16 +13,18 @@ import type { Schemas } from '@/api/types';
 import { useToday } from '@/auth/session';
 import { useChild } from '@/features/shared/children';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { NotFoundScreen } from '@/features/shared/NotFoundScreen';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { StreakCard } from '@/features/streaks/StreakCard';
 import { translateMessage } from '@/i18n/translate';
 import { Avatar } from '@/ui/Avatar';
 import { Card } from '@/ui/Card';
 import { IconCircle } from '@/ui/Icon';
-import { Notice } from '@/ui/Notice';
 import { Row, RowGroup } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
+import { Skeleton } from '@/ui/Skeleton';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import { BalanceSummary } from './BalanceSummary';
 import { describeProgress } from './progressText';
@@ -52,21 +54,17 @@ export function ChildDetailScreen({ route }: ScreenProps<'ChildDetail'>) {
   const today = useToday();
   const homeQuery = useParentHome();
   const overview = homeQuery.data?.children.find((item) => item.child.id === childId);
+  const isCompact = useIsLayoutCompact();
 
+  if (!child) return <NotFoundScreen />;
   return (
     <Screen
-      title={child?.name}
+      title={child.name}
       subtitle={overview && describeProgress(overview, today)}
-      headerAction={child && <Avatar name={child.avatar} size={52} />}
+      headerAction={!isCompact && <Avatar name={child.avatar} size={52} />}
     >
-      <QueryBoundary query={homeQuery}>
-        {() =>
-          overview ? (
-            <ChildDetail overview={overview} />
-          ) : (
-            <Notice message={translateMessage('errors.not_found')} />
-          )
-        }
+      <QueryBoundary query={homeQuery} fallback={<Skeleton heights={[80, 142, 220]} />}>
+        {() => overview && <ChildDetail overview={overview} />}
       </QueryBoundary>
     </Screen>
   );

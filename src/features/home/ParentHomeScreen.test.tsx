@@ -106,6 +106,6 @@ test('the detail screen shows the streak of the child', async () => {
 test('the detail screen of a deleted child offers no action', async () => {
   await renderDetail('deleted-id');
 
-  await screen.findByText('That isn’t here any more.');
+  await screen.findByText('This isn’t here any more');
   expect(screen.queryByText('Give bonus tokens')).toBeNull();
 });

@@ -71,13 +71,15 @@ function CameraButton({ isOptional, onPress }: { isOptional?: boolean; onPress: 
   return (
     <Touchable
       aria-label={label}
-      className={`items-center gap-3 rounded-card border border-dashed border-input-border px-4 ${isOptional ? 'flex-row py-3' : 'py-10'}`}
+      className={`items-center gap-3 rounded-card border border-dashed border-input-border px-4 ${isOptional ? 'flex-row py-3' : 'py-6'}`}
       onPress={onPress}
     >
       <IconCircle icon={Camera} size={isOptional ? 44 : 64} />
       <View className={`gap-0.5 ${isOptional ? 'flex-1' : 'items-center'}`}>
         <Text variant="rowTitle">{label}</Text>
-        <Text variant="secondary">{translateMessage('media.approvalHint')}</Text>
+        <Text variant="secondary" className={isOptional ? '' : 'text-center'}>
+          {translateMessage('media.approvalHint')}
+        </Text>
       </View>
     </Touchable>
   );
@@ -99,6 +101,7 @@ function PhotoPreview({
           source={{ uri: photoUri }}
           accessibilityLabel={translateMessage('media.preview')}
           cachePolicy="none"
+          contentFit="contain"
           style={{ flex: 1 }}
         />
       </View>

@@ -8,6 +8,7 @@ import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { MoneyJarIllustration } from '@/ui/illustrations/MoneyJarIllustration';
 import { Row } from '@/ui/Row';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import { useCountdown } from './countdown';
 
@@ -17,7 +18,8 @@ export function FamilyPaydayCard({ status }: { status: Schemas['FamilyPaydayStat
   const amount = formatAmount(status.total, useFamily());
   const countdown = useCountdown(status.nextPaydayAt);
   const openPreview = () => navigation.navigate('RunPayday');
-  const jar = <MoneyJarIllustration size={54} />;
+  const isCompact = useIsLayoutCompact();
+  const jar = !isCompact && <MoneyJarIllustration size={54} />;
 
   if (status.isDue) {
     return (

@@ -17,7 +17,7 @@ export const approvalsMessages = {
   'approvals.approveWithoutPhoto': 'Approve {count} without photos',
   'approvals.offline': 'These will wait here until you’re back online.',
   'approvals.lapsed': 'These will wait here until you subscribe.',
-  'approvals.tokenDetail': { one: '{detail} · {count} token', other: '{detail} · {count} tokens' },
+  'approvals.tokenDetail': { one: '{detail}\n{count} token', other: '{detail}\n{count} tokens' },
   'approvals.approvedAll': { one: '{count} chore approved', other: '{count} chores approved' },
   'approvals.emptyTitle': 'All caught up',
   'approvals.emptyMessage': 'Finished chores, photos and bookings will wait for you here.',

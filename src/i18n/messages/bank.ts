@@ -48,7 +48,7 @@ export const bankMessages = {
   'bank.spend.note.placeholder': 'Like a comic',
   'bank.gift.title': 'Add a gift',
   'bank.gift.submit': 'Add gift',
-  'bank.gift.hint': 'None of a gift is saved automatically.',
+  'bank.gift.hint': 'The whole gift goes where you choose.',
   'bank.gift.sender': 'Who is it from?',
   'bank.gift.sender.placeholder': 'Like Gran',
   'bank.adjustment.title': 'Adjust a balance',

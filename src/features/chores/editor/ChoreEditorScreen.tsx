@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { useFamily, useToday } from '@/auth/session';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
+import { NotFoundScreen } from '@/features/shared/NotFoundScreen';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { translateMessage } from '@/i18n/translate';
-import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 
 import { useChores } from '../queries';
@@ -46,11 +46,10 @@ function ExistingChoreEditor({ choreId }: { choreId: string }) {
 
   if (chore)
     return <ChoreForm choreId={choreId} defaultValues={convertToFormValues(chore, today)} />;
+  if (choresQuery.data) return <NotFoundScreen />;
   return (
     <Screen title={translateMessage('chores.editor.editTitle')}>
-      <QueryBoundary query={choresQuery}>
-        {() => <Notice message={translateMessage('errors.not_found')} />}
-      </QueryBoundary>
+      <QueryBoundary query={choresQuery}>{() => null}</QueryBoundary>
     </Screen>
   );
 }

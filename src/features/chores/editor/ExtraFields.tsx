@@ -27,6 +27,7 @@ export function ExtraFields({ control }: FieldProps) {
     <>
       <SharingField control={control} />
       <ChipGroup
+        layout="stretch"
         label={translateMessage('chores.editor.timeOfDay')}
         options={TIMES_OF_DAY.map((value) => ({
           value,
@@ -51,6 +52,7 @@ function SharingField({ control }: FieldProps) {
   const names = childIds.map((childId) => getChildName(family, childId)).join(', ');
   return (
     <ChipGroup
+      layout="stretch"
       label={translateMessage('chores.editor.sharing')}
       hint={translateMessage(`chores.sharingHint.${sharing}`, { names })}
       options={options.map((value) => ({

@@ -31,6 +31,7 @@ export function RecurrenceFields({ control, isExpanded }: FieldProps & { isExpan
   return (
     <>
       <ChipGroup
+        layout="stretch"
         label={translateMessage('chores.editor.recurrence')}
         hint={recurrence === 'once' ? translateMessage('chores.editor.onceHint') : undefined}
         options={options}
