@@ -1,7 +1,8 @@
 import pytest
 
 from pennyglow.compass.replies.dialogue.arithmetic import solve_arithmetic
-from pennyglow.compass.replies.dialogue.sentiment import Sentiment, detect_sentiment, prepare_words
+from pennyglow.compass.replies.dialogue.normalization import prepare_words
+from pennyglow.compass.replies.dialogue.sentiment import Sentiment, detect_sentiment
 from pennyglow.compass.replies.interface import CompassActivity
 from tests.replies.conversation import CATALOG
 

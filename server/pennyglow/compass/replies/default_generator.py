@@ -22,14 +22,14 @@ class DefaultReplyGenerator:
         context = build_context(self.catalog, request, self.random)
         response = select_response(context)
         thread = response.thread
-        prompt = _select_prompt(context, thread) if thread and response.has_prompt else None
-        prompt_text = prompt.text if prompt else ""
+        prompt = _select_prompt(context, thread) if thread and response.needs_prompt else None
+        prompt_text = prompt.text if prompt else response.follow_up
         referral = _select_referral(context, f"{response.statement} {prompt_text}")
         return Reply(
             " ".join(part for part in (response.statement, referral, prompt_text) if part),
             quick_replies=_list_quick_replies(response, prompt),
             activity=response.activity or (prompt.activity if prompt else None),
-            topic=thread.topic if thread and not context.is_watch else None,
+            topic=thread.topic if thread and not context.message.is_watch else None,
         )
 
 
@@ -47,7 +47,7 @@ def _select_referral(context: Context, reply_text: str) -> str:
     referral_pattern = context.catalog.vocabulary.referral
     if referral_pattern.match_text(reply_text):
         return ""
-    if context.is_watch:
+    if context.message.is_watch:
         return context.select_text(context.catalog.phrases["referral"])
     recent_text = " ".join(context.reply_texts[-REFERRAL_INTERVAL_AFTER_ALERT:])
     if context.follows_alert and not referral_pattern.match_text(recent_text):

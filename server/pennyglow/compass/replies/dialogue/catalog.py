@@ -1,30 +1,36 @@
 """The schema of the data files, and their loading."""
 
+from dataclasses import dataclass, field
 from functools import cache
 from typing import Any
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import ConfigDict, TypeAdapter
 
 from pennyglow.compass.replies.dialogue.patterns import DATA_DIRECTORY, PatternField, read_data_file
 from pennyglow.compass.replies.interface import CompassActivity
 from pennyglow.wellbeing.labels import ConversationTopic
 
 
-class Entry(BaseModel):
-    model_config = ConfigDict(extra="forbid", frozen=True)
+class Entry:
+    """Entries are slotted dataclasses, which take a fifth of the memory of pydantic models."""
+
+    __slots__ = ()
+    __pydantic_config__ = ConfigDict(extra="forbid")
 
 
+@dataclass(frozen=True, slots=True)
 class Prompt(Entry):
     """The question or tip that ends a reply, with the statements that follow its answers."""
 
     text: str
-    choices: dict[str, str] = {}  # Quick reply to statement.
+    choices: dict[str, str] = field(default_factory=dict)  # Quick reply to statement.
     yes: str | None = None
     no: str | None = None
     no_thread: str | None = None  # Continues after no, instead of this prompt's thread.
-    answer: str | None = None  # Follows any short answer that is not negative.
+    answer: str | None = None  # Follows any message that has the form of an answer.
     answer_if: PatternField | None = None  # Restricts answer to messages that match.
     invitation: str | None = None  # Follows yes, and has no prompt after it.
+    expects_name: bool = False  # "biscuit" is then a name and not a subject.
     expects_joke: bool = False  # The child's own joke follows, so any message is its answer.
     solution: str | None = None  # The punchline of a joke or the answer to a riddle.
     guess: PatternField | None = None
@@ -41,6 +47,7 @@ class Prompt(Entry):
         )
 
 
+@dataclass(frozen=True, slots=True)
 class Thread(Entry):
     """A subject of conversation. Its parent supplies prompts once its own are used."""
 
@@ -50,6 +57,7 @@ class Thread(Entry):
     topic: ConversationTopic | None = None
     keywords: PatternField | None = None
     negative_thread: str | None = None  # Replaces this thread for bad news.
+    tips: tuple[str, ...] = ()  # Answer "what should I do?", in order.
     is_difficult: bool = False
     is_general: bool = False  # Has no subject, so any keyword leaves it.
     is_incidental: bool = False  # Its keywords, such as "my mum", occur in any subject.
@@ -58,6 +66,7 @@ class Thread(Entry):
     rejection: PatternField | None = None  # Asks for a different item of a series.
 
 
+@dataclass(frozen=True, slots=True)
 class Intent(Entry):
     name: str
     match: PatternField
@@ -67,11 +76,14 @@ class Intent(Entry):
     is_casual: bool = False  # A request that never answers a watch message.
     is_good_news: bool = False  # A remark whose match is positive evidence by itself.
     needs_difficulty: bool = False  # Matches only in a difficult thread or a negative message.
-    keeps_thread: bool = False  # thread applies only if no more specific difficult thread does.
+    is_minor: bool = False  # A situation that is skipped in a story that ends well, or in fiction.
+    only_in: tuple[str, ...] = ()  # Matches only in these threads and their descendants.
+    keeps_thread: bool = False  # thread applies only if no more specific thread does.
     suggestions: tuple[str, ...] = ()
     activity: CompassActivity | None = None
 
 
+@dataclass(frozen=True, slots=True)
 class Vocabulary(Entry):
     yes: PatternField
     no: PatternField
@@ -79,26 +91,50 @@ class Vocabulary(Entry):
     filler: PatternField
     laughter: PatternField
     more: PatternField
+    guess: PatternField
     solution_request: PatternField
     question: PatternField
     statement: PatternField
     clause: PatternField
     everyday_statement: PatternField
     concern: PatternField
+    hedge: PatternField
+    fiction: PatternField
+    interest: PatternField
+    news: PatternField
+    answer_form: PatternField
+    back_reference: PatternField
+    personal_reference: PatternField
+    tip_request: PatternField
+    fact_request: PatternField
     preference: PatternField
     implied_yes: PatternField
     non_answer: PatternField
     distress: PatternField
     topic_change: PatternField
     gibberish: PatternField
+    feeling_question: PatternField
+    familiarity: PatternField
     referral: PatternField
 
 
+@dataclass(frozen=True, slots=True)
+class AnswerType(Entry):
+    """If a prompt matches question, a message is its answer only if it matches answer."""
+
+    name: str
+    question: PatternField
+    answer: PatternField
+
+
+@dataclass(frozen=True, slots=True)
 class Catalog(Entry):
     """Intents and threads are in order of precedence: by file name, then by position."""
 
     requests: tuple[Intent, ...]
+    knowledge: tuple[Intent, ...]
     situations: tuple[Intent, ...]
+    reactions: tuple[Intent, ...]
     questions: tuple[Intent, ...]
     remarks: tuple[Intent, ...]
     follow_ups: tuple[Intent, ...]
@@ -108,11 +144,19 @@ class Catalog(Entry):
     threads: dict[str, Thread]
     phrases: dict[str, tuple[str, ...]]
     vocabulary: Vocabulary
+    answer_types: tuple[AnswerType, ...]
 
     def list_ancestors(self, thread: Thread) -> list[Thread]:
         """Return thread, its parent, and so on."""
         parents = self.list_ancestors(self.threads[thread.parent]) if thread.parent else []
         return [thread, *parents]
+
+    def is_within(self, thread: Thread, ancestor: Thread) -> bool:
+        return any(candidate is ancestor for candidate in self.list_ancestors(thread))
+
+    def is_related(self, thread: Thread, other_thread: Thread) -> bool:
+        """Return whether one thread is the other or its ancestor."""
+        return self.is_within(thread, other_thread) or self.is_within(other_thread, thread)
 
 
 def _read_entries(path_pattern: str) -> list[dict[str, Any]]:
@@ -125,10 +169,13 @@ def _read_entries(path_pattern: str) -> list[dict[str, Any]]:
 
 @cache
 def load_catalog() -> Catalog:
-    return Catalog.model_validate(
+    return TypeAdapter(Catalog).validate_python(
         {
             "requests": _read_entries("requests/*.toml"),
             "situations": _read_entries("situations/*.toml"),
+            "knowledge": _read_entries("knowledge.toml"),
+            "reactions": _read_entries("reactions.toml"),
+            "answer_types": _read_entries("answer_types.toml"),
             "questions": _read_entries("questions.toml"),
             "remarks": _read_entries("remarks/*.toml"),
             "follow_ups": _read_entries("follow_ups/light.toml"),

@@ -1,95 +1,164 @@
-"""Responses to a message that matches no intent."""
+"""Responses to a message that is no request, question or listed situation.
 
-from pennyglow.compass.replies.dialogue.catalog import Intent, Prompt, Thread
+A reply chosen by the message's content fits whether or not the message answers the pending
+prompt, so remarks and comments take precedence over that prompt's statement.
+"""
+
+from pennyglow.compass.replies.dialogue.answers import is_answer, select_answer_statement
+from pennyglow.compass.replies.dialogue.catalog import Intent, Thread
+from pennyglow.compass.replies.dialogue.clauses import get_last_clause
 from pennyglow.compass.replies.dialogue.context import Context
-from pennyglow.compass.replies.dialogue.references import find_noun_phrase, find_own_subject
+from pennyglow.compass.replies.dialogue.references import find_noun_phrase
 from pennyglow.compass.replies.dialogue.response import Response, continue_thread
-from pennyglow.compass.replies.dialogue.routing import get_current_thread, route_message
-from pennyglow.compass.replies.dialogue.sentiment import Sentiment
+from pennyglow.compass.replies.dialogue.routing import (
+    get_current_thread,
+    route_message,
+    route_remark,
+)
 
-MAX_ANSWER_WORD_COUNT = 10
+MAX_ECHOED_ANSWER_WORD_COUNT = 3
 
 
 def handle_statement(context: Context) -> Response:
+    thread = route_message(context)
+    return (
+        _handle_remark(context)
+        or _handle_subject(context, thread)
+        or _handle_answer(context, thread)
+        or _handle_story(context, thread)
+    )
+
+
+def _handle_remark(context: Context) -> Response | None:
+    message = context.message
+    if message.has_concern or _is_name(context):
+        return None
+    is_hedged = context.catalog.vocabulary.hedge.match_text(context.words)
+    is_single_clause = get_last_clause(context.words) == context.words
+    for intent in context.find_intents(context.catalog.remarks):
+        if not (message.is_benign or (intent.is_good_news and is_single_clause and not is_hedged)):
+            continue
+        thread = route_remark(context, intent)
+        if not thread.is_difficult:
+            follow_up = _select_story_question(context) if _has_no_subject(thread) else ""
+            return Response(context.select_text(intent.replies), thread, follow_up=follow_up)
+    return None
+
+
+def _handle_subject(context: Context, thread: Thread) -> Response | None:
+    """Comment on a listed subject that is the point of the message, not a detail of a story."""
+    message, catalog = context.message, context.catalog
+    if thread.is_difficult or not message.is_benign or _is_name(context):
+        return None
+    if message.is_clause and not catalog.vocabulary.interest.match_text(context.words):
+        return None
+    for subject in message.subjects:
+        is_relevant = catalog.is_related(thread, catalog.threads[subject.thread_name])
+        if is_relevant and context.find_last_use(subject.comment) < 0:
+            return Response(subject.comment, thread)
+    return None
+
+
+def _handle_answer(context: Context, thread: Thread) -> Response | None:
+    prompt, statement = context.pending_prompt, select_answer_statement(context)
+    if prompt is None or statement is None:
+        return None
+    if thread.is_difficult and not context.thread.is_difficult:
+        return None
+    if not thread.is_difficult and statement == prompt.answer:
+        statement = f"{_select_echo(context)} {statement}".strip()
+    if thread is get_current_thread(context):
+        return continue_thread(context, statement)
+    return Response(statement, thread)
+
+
+def _handle_story(context: Context, thread: Thread) -> Response:
     """Acknowledge the message, then follow the child's lead or else return to the thread."""
-    thread, prompt = route_message(context), context.pending_prompt
-    is_same_thread = thread is get_current_thread(context)
-    answer = _select_answer(context, prompt) if prompt and is_same_thread else None
-    follow_up = _select_follow_up(context, thread)
-    if prompt and answer is not None and (prompt.answer_if or not follow_up):
-        return continue_thread(context, answer)
+    message = context.message
     acknowledgement = _select_acknowledgement(context, thread)
-    if follow_up:
-        return Response(f"{acknowledgement} {follow_up}", thread, has_prompt=False)
+    intent = next(context.find_intents(_list_follow_ups(context, thread)), None)
+    if intent:
+        intent_thread = route_remark(context, intent)
+        if intent_thread is not thread:
+            return Response(acknowledgement, intent_thread)
+        text = context.select_text(intent.replies)
+        if not text.endswith("?") and (thread.is_difficult or message.is_everyday):
+            return Response(text, thread)
+        has_own_statement = ". " in text or "! " in text or not text.endswith("?")
+        return Response("" if has_own_statement else acknowledgement, thread, follow_up=text)
+    if thread.is_difficult or context.follows_alert:
+        return Response(acknowledgement, thread)
+    # A light prompt would ignore a clause that may be bad news, or a story without a thread.
+    is_unrated = not message.is_everyday and (message.is_clause or message.is_negative)
+    is_story = message.is_clause and _has_no_subject(thread)
+    if is_unrated or is_story:
+        return Response(acknowledgement, thread, follow_up=_select_continuation(context))
     return Response(acknowledgement, thread)
 
 
-def _select_answer(context: Context, prompt: Prompt) -> str | None:
-    """Return prompt's statement for the message, or None if the message is not its answer."""
-    words, vocabulary = context.words, context.catalog.vocabulary
-    if context.is_watch or vocabulary.non_answer.match_text(words):
-        return None
-    if prompt.answer_if:
-        is_safe = context.is_benign or context.thread.is_difficult or not context.is_clause
-        return prompt.answer if is_safe and prompt.answer_if.match_text(words) else None
-    if not context.is_benign or len(words.split()) > MAX_ANSWER_WORD_COUNT:
-        return None
-    if prompt.answer is None:
-        return prompt.yes if vocabulary.implied_yes.match_text(words) else None
-    return None if vocabulary.statement.match_text(words) else prompt.answer
-
-
 def _select_acknowledgement(context: Context, thread: Thread) -> str:
+    message = context.message
     if thread.is_difficult:
-        return context.select_phrase("sympathy" if context.is_negative else "listening")
-    if context.is_negative:
+        return context.select_phrase("sympathy" if message.is_negative else "listening")
+    if message.is_negative and not message.is_fiction:
         return context.select_phrase("setback")
-    if not context.is_benign:
-        return context.select_phrase("neutral")
-    noun_phrase = find_noun_phrase(context.words)
-    if noun_phrase and context.find_last_use(f", {noun_phrase}.") < 0:
-        return f"{context.select_phrase('echo')} {noun_phrase}."
-    is_positive = context.sentiment is Sentiment.POSITIVE
-    return context.select_phrase("good_news" if is_positive else "neutral")
+    if message.is_positive:
+        return context.select_phrase("good_news")
+    if message.is_benign:
+        return _select_echo(context) or context.select_phrase("interest")
+    return context.select_phrase("neutral")
 
 
-def _select_follow_up(context: Context, thread: Thread) -> str:
-    """Return a question about what the child just said, or "" if the thread should move on."""
-    intents = _list_follow_ups(context, thread)
-    intent = next(context.find_intents(intents), None)
-    if intent:
-        return context.select_text(intent.replies)
-    # A light prompt would ignore a clause that may be bad news.
-    is_unrated_news = not context.is_benign and (context.is_clause or context.is_negative)
-    has_no_subject = thread.is_general or (thread.is_incidental and thread is not context.thread)
-    is_answer = context.pending_prompt is not None and context.pending_prompt.answer is not None
-    is_story = context.is_clause and has_no_subject and not is_answer
-    if intents and not thread.is_difficult and (is_unrated_news or is_story):
-        return _select_continuation(context)
-    return ""
+def _select_echo(context: Context) -> str:
+    """Return "Ah, a castle." for a bare answer that is a listed noun, or else ""."""
+    noun_phrase = None if context.message.is_clause else find_noun_phrase(context.words)
+    if noun_phrase is None or _is_name(context) or context.find_last_use(f", {noun_phrase}.") >= 0:
+        return ""
+    if len(context.words.split()) > MAX_ECHOED_ANSWER_WORD_COUNT:
+        return ""
+    return f"{context.select_phrase('echo')} {noun_phrase}."
+
+
+def _select_story_question(context: Context) -> str:
+    if not context.message.is_clause:
+        return ""
+    intents = context.find_intents(context.catalog.follow_ups)
+    texts = (context.select_text(intent.replies) for intent in intents)
+    questions = (text.rpartition(". ")[2] for text in texts if text.endswith("?"))
+    return context.find_unused(list(questions)) or context.select_phrase("continuation")
 
 
 def _select_continuation(context: Context) -> str:
-    """Ask for more, naming the subject of the message if it is a listed word."""
-    subject = find_own_subject(context.words)
-    if subject and context.find_last_use(f" {subject}.") < 0:
-        return f"{context.select_phrase('subject_continuation')} {subject}."
-    return context.select_phrase("continuation")
+    """Ask for more, naming the person or thing in the message if it is a listed word."""
+    named_phrases = context.catalog.phrases["named_continuation"]
+    return context.find_unused(named_phrases) or context.select_phrase("continuation")
 
 
 def _list_follow_ups(context: Context, thread: Thread) -> tuple[Intent, ...]:
     """Return the follow-ups that suit the message, or none if a prompt of thread suits better."""
-    catalog = context.catalog
-    is_same_thread = thread is get_current_thread(context)
+    catalog, message = context.catalog, context.message
     if context.follows_alert:
         return ()
     if thread.is_difficult:
-        # Alternate with the thread's prompts, which hold the practical steps.
-        return catalog.difficult_follow_ups if is_same_thread and context.pending_prompt else ()
-    if context.is_negative:
+        return catalog.difficult_follow_ups if context.thread.is_difficult else ()
+    if context.thread.is_difficult:  # Only a prompt records that the difficult thread has ended.
+        return catalog.follow_ups if _has_no_subject(thread) else ()
+    if message.is_negative and not message.is_fiction:
         return catalog.negative_follow_ups
-    if not context.is_benign:
-        return catalog.neutral_follow_ups
-    if is_same_thread or (context.is_clause and thread.is_incidental):
-        return catalog.follow_ups
-    return ()
+    if not message.is_benign:
+        return () if message.is_everyday and is_answer(context) else catalog.neutral_follow_ups
+    is_new_interest = thread is not get_current_thread(context) and (
+        catalog.vocabulary.preference.match_text(context.words)
+    )
+    if not _has_no_subject(thread) and (is_new_interest or not message.is_clause):
+        return ()
+    return (*catalog.follow_ups, *catalog.neutral_follow_ups)
+
+
+def _has_no_subject(thread: Thread) -> bool:
+    return thread.name == "small_talk" or thread.name == "day"
+
+
+def _is_name(context: Context) -> bool:
+    prompt = context.pending_prompt
+    return prompt is not None and prompt.expects_name and not context.message.is_clause

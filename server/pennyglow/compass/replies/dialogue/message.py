@@ -1,0 +1,104 @@
+"""The form and tone of one message, independent of the conversation."""
+
+from dataclasses import dataclass
+from functools import cached_property
+
+from pennyglow.compass.replies.dialogue.catalog import Catalog, Thread
+from pennyglow.compass.replies.dialogue.clauses import get_last_clause
+from pennyglow.compass.replies.dialogue.lexicon import (
+    Subject,
+    find_subjects,
+    has_only_harmless_words,
+)
+from pennyglow.compass.replies.dialogue.references import find_slot_values
+from pennyglow.compass.replies.dialogue.sentiment import Sentiment, detect_sentiment
+
+MAX_SHORT_ANSWER_WORD_COUNT = 5
+MAX_EVERYDAY_STATEMENT_WORD_COUNT = 12
+
+
+@dataclass(frozen=True)
+class Message:
+    catalog: Catalog
+    words: str
+    has_question_mark: bool = False
+    has_negative_mood: bool = False
+    is_watch: bool = False
+
+    @property
+    def is_short(self) -> bool:
+        return len(self.words.split()) <= MAX_SHORT_ANSWER_WORD_COUNT
+
+    @cached_property
+    def sentiment(self) -> Sentiment:
+        return detect_sentiment(self.words)
+
+    @property
+    def is_negative(self) -> bool:
+        return self.is_watch or self.sentiment is Sentiment.NEGATIVE
+
+    @property
+    def is_positive(self) -> bool:
+        return self.is_benign and self.sentiment is Sentiment.POSITIVE
+
+    @cached_property
+    def is_clause(self) -> bool:
+        return self.catalog.vocabulary.clause.match_text(self.words)
+
+    @cached_property
+    def is_question(self) -> bool:
+        """Return whether the message has the form of a question. "pizza?" is an answer."""
+        if self.has_question_mark and not self.is_short:
+            return True
+        return self.catalog.vocabulary.question.match_text(self.words)
+
+    @cached_property
+    def is_fiction(self) -> bool:
+        """Return whether the message reports events in a game, a story or a history lesson."""
+        return not self.is_watch and self.catalog.vocabulary.fiction.match_text(self.words)
+
+    @cached_property
+    def has_concern(self) -> bool:
+        """Return whether the message has a sign of bad news."""
+        if self.is_negative or self.catalog.vocabulary.concern.match_text(self.words):
+            return True
+        # The classifier's mood is unreliable for a bare noun phrase such as "a shark".
+        return self.has_negative_mood and (self.is_clause or not self.is_short)
+
+    @cached_property
+    def is_everyday(self) -> bool:
+        """Return whether a light question is safe. The last clause needs positive evidence."""
+        if self.has_concern:
+            return False
+        if self.is_short and not self.is_clause:
+            return True
+        clause = get_last_clause(self.words)
+        if detect_sentiment(clause) is Sentiment.POSITIVE or has_only_harmless_words(clause):
+            return True
+        is_brief = len(clause.split()) <= MAX_EVERYDAY_STATEMENT_WORD_COUNT
+        return is_brief and self.catalog.vocabulary.everyday_statement.match_text(clause)
+
+    @cached_property
+    def is_benign(self) -> bool:
+        """Return whether a cheerful statement is safe: no word such as "not" limits the news."""
+        return self.is_everyday and not self.catalog.vocabulary.hedge.match_text(self.words)
+
+    @cached_property
+    def subjects(self) -> list[Subject]:
+        return find_subjects(self.words)
+
+    @cached_property
+    def named_threads(self) -> list[Thread]:
+        """Return the threads of the message's keywords and subjects, incidental ones last."""
+        threads = self.catalog.threads
+        keyword_threads = [
+            thread
+            for thread in threads.values()
+            if thread.keywords and thread.keywords.match_text(self.words)
+        ]
+        subject_threads = [threads[subject.thread_name] for subject in self.subjects]
+        return sorted([*keyword_threads, *subject_threads], key=lambda thread: thread.is_incidental)
+
+    @cached_property
+    def slot_values(self) -> dict[str, str]:
+        return find_slot_values(self.words)

@@ -1,0 +1,77 @@
+"""Responses to a question that no request answers: a fact, a tip, or an honest refusal."""
+
+from pennyglow.compass.replies.dialogue.context import Context
+from pennyglow.compass.replies.dialogue.response import Response, answer_intent, get_menu
+from pennyglow.compass.replies.dialogue.routing import find_named_thread, get_current_thread
+
+
+def handle_fact_request(context: Context) -> Response | None:
+    """Answer "tell me about sharks" with the listed fact on that subject."""
+    if context.message.is_watch or context.follows_alert:
+        return None
+    vocabulary = context.catalog.vocabulary
+    if vocabulary.fact_request.match_text(context.words) and (fact := _find_fact(context)):
+        return Response(fact, find_named_thread(context))
+    if vocabulary.familiarity.match_text(context.words):
+        comments = [subject.comment for subject in context.message.subjects]
+        if comment := context.find_unused(comments):
+            statement = f"{context.select_phrase('familiarity')} {comment}"
+            return Response(statement, find_named_thread(context))
+    return None
+
+
+def handle_knowledge(context: Context) -> Response | None:
+    message = context.message
+    if message.is_watch or (message.is_clause and not message.is_question):
+        return None
+    for intent in context.catalog.knowledge:
+        if intent.match.match_text(context.words):
+            return answer_intent(context, intent)
+    return None
+
+
+def handle_tip_request(context: Context) -> Response | None:
+    """Answer "what should I do?" with the next tip of the thread or its ancestors."""
+    if context.follows_alert or not context.catalog.vocabulary.tip_request.match_text(
+        context.words
+    ):
+        return None
+    thread = get_current_thread(context)
+    if context.message.is_watch and not thread.is_difficult:
+        return None
+    if not thread.is_difficult:
+        thread = find_named_thread(context) or thread
+    tips = [tip for ancestor in context.catalog.list_ancestors(thread) for tip in ancestor.tips]
+    tip = context.find_unused(tips)
+    if not tip:
+        return None
+    if thread is not context.thread and not thread.is_difficult:
+        return Response(tip, thread)
+    return Response(tip, thread, follow_up=context.select_phrase("tip_check"))
+
+
+def handle_general_question(context: Context) -> Response | None:
+    """Keep "why are dogs scared of fireworks" from matching the child's own situations."""
+    is_personal = context.catalog.vocabulary.personal_reference.match_text(context.words)
+    return None if is_personal or context.message.is_watch else handle_question(context)
+
+
+def handle_question(context: Context) -> Response | None:
+    """Decline a question in words that fit its form, and offer a fact on its subject."""
+    if not context.message.is_question:
+        return None
+    if intent := next(context.find_intents(context.catalog.questions), None):
+        return answer_intent(context, intent)
+    is_personal = context.catalog.vocabulary.personal_reference.match_text(context.words)
+    if context.message.is_watch or (is_personal and context.thread.is_difficult):
+        return Response(context.select_phrase("unknown_personal"))
+    if not (is_personal or context.thread.is_difficult) and (fact := _find_fact(context)):
+        return Response(f"{context.select_phrase('related_fact')} {fact}")
+    suggestions = get_menu(context) if context.thread.is_general else ()
+    group_name = "unknown_personal" if is_personal else "unknown"
+    return Response(context.select_phrase(group_name), suggestions=suggestions)
+
+
+def _find_fact(context: Context) -> str:
+    subjects = context.message.subjects
+    return context.find_unused([subject.comment for subject in subjects if subject.is_fact])
