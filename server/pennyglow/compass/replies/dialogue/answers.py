@@ -1,12 +1,16 @@
 """Whether a message answers the pending prompt, and the statement that then follows it."""
 
-from pennyglow.compass.replies.dialogue.catalog import Prompt
+import re
+
+from pennyglow.compass.replies.dialogue.catalog import AnswerType
 from pennyglow.compass.replies.dialogue.context import Context
 from pennyglow.compass.replies.dialogue.normalization import prepare_words
 from pennyglow.compass.replies.dialogue.patterns import compile_expression
 
 MAX_ANSWER_WORD_COUNT = 14
+MAX_FRAGMENT_WORD_COUNT = 9
 STEM_LENGTH = 4
+SENTENCE_END = re.compile("[.!] ")
 FUNCTION_WORD = compile_expression("<function_word>")
 
 
@@ -16,15 +20,35 @@ def is_answer(context: Context) -> bool:
     prompt, words = context.pending_prompt, context.words
     if not (prompt or context.follows_open_question) or vocabulary.topic_change.match_text(words):
         return False
-    if not message.is_clause or _find_choice(context) is not None:
+    is_fragment = not message.is_clause and len(words.split()) <= MAX_FRAGMENT_WORD_COUNT
+    if is_fragment or _find_choice(context) is not None:
         return True
-    if prompt and prompt.answer_if and prompt.answer_if.match_text(words) and message.is_short:
+    is_expected = prompt and prompt.answer_if and prompt.answer_if.match_text(words)
+    if is_expected and context.thread.is_difficult and message.is_short:
         return True
     if vocabulary.news.match_text(words):
         return False
     if prompt and (prompt.yes or prompt.no) and _has_yes_or_no(context):
         return True
-    return vocabulary.answer_form.match_text(words) or _repeats_question_word(context)
+    if vocabulary.answer_form.match_text(words) or _has_sufficient_type(context):
+        return True
+    is_on_subject = all(
+        thread.is_incidental or context.catalog.is_related(thread, context.thread)
+        for thread in message.named_threads
+    )
+    return is_on_subject and _repeats_question_word(context)
+
+
+def is_plain_answer(context: Context) -> bool:
+    """Return whether the message answers a question and shows no sign of bad news.
+
+    The question is then evidence of a harmless subject, unless the answer is about a person.
+    """
+    message = context.message
+    if message.has_concern or not is_answer(context):
+        return False
+    is_about_person = context.catalog.vocabulary.person.match_text(context.words)
+    return message.is_everyday or not is_about_person or _has_sufficient_type(context)
 
 
 def select_answer_statement(context: Context) -> str | None:
@@ -33,7 +57,7 @@ def select_answer_statement(context: Context) -> str | None:
     if prompt is None or message.is_watch or not is_answer(context):
         return None
     is_difficult = context.thread.is_difficult
-    if not (message.is_everyday or is_difficult):
+    if not (is_difficult or is_plain_answer(context)):
         return None
     words, vocabulary = context.words, context.catalog.vocabulary
     if (choice := _find_choice(context)) is not None:
@@ -44,13 +68,20 @@ def select_answer_statement(context: Context) -> str | None:
         return prompt.yes
     if vocabulary.non_answer.match_text(words):
         return None
+    if prompt.yes and _has_sufficient_type(context) and message.is_everyday:
+        return prompt.yes
     if prompt.answer_if:
         return prompt.answer if prompt.answer_if.match_text(words) else None
     if prompt.answer is None:
-        return prompt.yes if vocabulary.implied_yes.match_text(words) else None
-    is_safe = message.is_benign or (is_difficult and not message.is_clause)
+        # "a bigger room" answers "Is there anything good about it?" with yes.
+        is_example = vocabulary.existence_question.match_text(prompt.text) and message.is_benign
+        return prompt.yes if is_example or vocabulary.implied_yes.match_text(words) else None
+    is_plain = is_plain_answer(context) and not vocabulary.hedge.match_text(words)
+    is_safe = is_plain or (is_difficult and not message.is_clause)
     is_brief = len(words.split()) <= MAX_ANSWER_WORD_COUNT
-    return prompt.answer if is_safe and is_brief and _has_expected_type(context, prompt) else None
+    if prompt.expects_name and message.is_clause and not message.is_short:
+        return None
+    return prompt.answer if is_safe and is_brief and _has_required_type(context) else None
 
 
 def _has_yes_or_no(context: Context) -> bool:
@@ -72,18 +103,37 @@ def _find_choice(context: Context) -> str | None:
     return statements[0] if len(statements) == 1 else None
 
 
-def _has_expected_type(context: Context, prompt: Prompt) -> bool:
-    question = prompt.text.rpartition(". ")[2].lower()
-    return all(
-        answer_type.answer.match_text(context.words)
+def _list_answer_types(context: Context, *, is_sufficient: bool) -> list[AnswerType]:
+    question = _get_last_question(context).lower()
+    return [
+        answer_type
         for answer_type in context.catalog.answer_types
-        if answer_type.question.match_text(question)
-    )
+        if answer_type.is_sufficient is is_sufficient and answer_type.question.match_text(question)
+    ]
+
+
+def _has_required_type(context: Context) -> bool:
+    answer_types = _list_answer_types(context, is_sufficient=False)
+    return all(answer_type.answer.match_text(context.words) for answer_type in answer_types)
+
+
+def _has_sufficient_type(context: Context) -> bool:
+    answer_types = _list_answer_types(context, is_sufficient=True)
+    return any(answer_type.answer.match_text(context.words) for answer_type in answer_types)
+
+
+def _get_last_question(context: Context) -> str:
+    return SENTENCE_END.split(context.reply_texts[-1])[-1]
 
 
 def _repeats_question_word(context: Context) -> bool:
     """Return whether the message repeats a content word, as "he sleeps" does for "sleep?"."""
-    question = prepare_words(context.reply_texts[-1].rpartition(". ")[2])
+    question = prepare_words(_get_last_question(context))
+    vocabulary = context.catalog.vocabulary
+    if vocabulary.preference_question.match_text(question) and (
+        vocabulary.preference.match_text(context.words)
+    ):
+        return True
     return not _list_stems(question).isdisjoint(_list_stems(context.words))
 
 

@@ -31,6 +31,7 @@ class Prompt(Entry):
     answer_if: PatternField | None = None  # Restricts answer to messages that match.
     invitation: str | None = None  # Follows yes, and has no prompt after it.
     expects_name: bool = False  # "biscuit" is then a name and not a subject.
+    expects_plot: bool = False  # Events of a story follow, so grim words are not bad news.
     expects_joke: bool = False  # The child's own joke follows, so any message is its answer.
     solution: str | None = None  # The punchline of a joke or the answer to a riddle.
     guess: PatternField | None = None
@@ -108,23 +109,31 @@ class Vocabulary(Entry):
     tip_request: PatternField
     fact_request: PatternField
     preference: PatternField
+    preference_question: PatternField
     implied_yes: PatternField
     non_answer: PatternField
     distress: PatternField
+    distress_sign: PatternField
     topic_change: PatternField
     gibberish: PatternField
     feeling_question: PatternField
+    existence_question: PatternField
     familiarity: PatternField
+    hypothesis: PatternField
+    indirect_question: PatternField
+    own_life: PatternField
+    person: PatternField
     referral: PatternField
 
 
 @dataclass(frozen=True, slots=True)
 class AnswerType(Entry):
-    """If a prompt matches question, a message is its answer only if it matches answer."""
+    """The form of answer that follows a form of question."""
 
     name: str
     question: PatternField
     answer: PatternField
+    is_sufficient: bool = False
 
 
 @dataclass(frozen=True, slots=True)

@@ -50,6 +50,7 @@ def _handle_single_part(context: Context) -> Response:
         _handle_request,
         _handle_guess,
         _handle_own_joke,
+        _handle_plot,
         handle_knowledge,
         handle_tip_request,
         handle_general_question,
@@ -165,7 +166,11 @@ def _handle_situation(context: Context) -> Response | None:
 
 
 def _is_harmless_story(context: Context) -> bool:
-    """Return whether the message is fiction or ends well."""
+    """Return whether the message is hypothetical, is fiction or ends well."""
+    if context.thread.is_difficult and context.catalog.vocabulary.hypothesis.match_text(
+        context.words
+    ):
+        return True
     if context.message.is_watch:
         return False
     last_clause = get_last_clause(context.words)
@@ -180,6 +185,15 @@ def _handle_own_joke(context: Context) -> Response | None:
     if context.message.is_negative and _handle_situation(context):
         return None
     return continue_thread(context, prompt.answer or "")
+
+
+def _handle_plot(context: Context) -> Response | None:
+    prompt, message = context.pending_prompt, context.message
+    if prompt is None or not prompt.expects_plot or message.is_watch or message.is_question:
+        return None
+    if message.is_short or context.catalog.vocabulary.own_life.match_text(context.words):
+        return None
+    return continue_thread(context, context.select_phrase("plot"))
 
 
 def _handle_short_answer(context: Context) -> Response | None:
@@ -204,9 +218,10 @@ def _handle_short_answer(context: Context) -> Response | None:
 
 def _handle_reaction(context: Context) -> Response | None:
     """Answer a form of message that has its own reply within the current thread."""
-    if context.message.is_watch or context.follows_alert:
+    if context.follows_alert:
         return None
     for intent in context.find_intents(context.catalog.reactions):
-        if not (intent.is_good_news and context.message.has_concern):
+        is_for_difficulty = bool(intent.only_in) and context.thread.is_difficult
+        if is_for_difficulty or not context.message.is_watch:
             return continue_thread(context, context.select_text(intent.replies))
     return None

@@ -14,6 +14,7 @@ from pennyglow.compass.replies.dialogue.references import find_slot_values
 from pennyglow.compass.replies.dialogue.sentiment import Sentiment, detect_sentiment
 
 MAX_SHORT_ANSWER_WORD_COUNT = 5
+POSITIVE_ENDING_WORD_COUNT = 4
 MAX_EVERYDAY_STATEMENT_WORD_COUNT = 12
 
 
@@ -73,7 +74,9 @@ class Message:
         if self.is_short and not self.is_clause:
             return True
         clause = get_last_clause(self.words)
-        if detect_sentiment(clause) is Sentiment.POSITIVE or has_only_harmless_words(clause):
+        # An early positive word, as in "our best player is joining another club", proves nothing.
+        ending = " ".join(clause.split()[-POSITIVE_ENDING_WORD_COUNT:])
+        if detect_sentiment(ending) is Sentiment.POSITIVE or has_only_harmless_words(clause):
             return True
         is_brief = len(clause.split()) <= MAX_EVERYDAY_STATEMENT_WORD_COUNT
         return is_brief and self.catalog.vocabulary.everyday_statement.match_text(clause)

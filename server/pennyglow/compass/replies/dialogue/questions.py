@@ -60,6 +60,9 @@ def handle_question(context: Context) -> Response | None:
     """Decline a question in words that fit its form, and offer a fact on its subject."""
     if not context.message.is_question:
         return None
+    is_indirect = context.catalog.vocabulary.indirect_question.match_text(context.words)
+    if is_indirect and context.pending_prompt and not context.message.has_question_mark:
+        return None
     if intent := next(context.find_intents(context.catalog.questions), None):
         return answer_intent(context, intent)
     is_personal = context.catalog.vocabulary.personal_reference.match_text(context.words)

@@ -4,7 +4,11 @@ A reply chosen by the message's content fits whether or not the message answers 
 prompt, so remarks and comments take precedence over that prompt's statement.
 """
 
-from pennyglow.compass.replies.dialogue.answers import is_answer, select_answer_statement
+from pennyglow.compass.replies.dialogue.answers import (
+    is_answer,
+    is_plain_answer,
+    select_answer_statement,
+)
 from pennyglow.compass.replies.dialogue.catalog import Intent, Thread
 from pennyglow.compass.replies.dialogue.clauses import get_last_clause
 from pennyglow.compass.replies.dialogue.context import Context
@@ -15,6 +19,7 @@ from pennyglow.compass.replies.dialogue.routing import (
     route_message,
     route_remark,
 )
+from pennyglow.compass.replies.dialogue.sentiment import Sentiment
 
 MAX_ECHOED_ANSWER_WORD_COUNT = 3
 
@@ -40,7 +45,8 @@ def _handle_remark(context: Context) -> Response | None:
             continue
         thread = route_remark(context, intent)
         if not thread.is_difficult:
-            follow_up = _select_story_question(context) if _has_no_subject(thread) else ""
+            is_aside = intent.thread is None and _has_no_subject(thread)
+            follow_up = _select_story_question(context) if is_aside else ""
             return Response(context.select_text(intent.replies), thread, follow_up=follow_up)
     return None
 
@@ -86,11 +92,17 @@ def _handle_story(context: Context, thread: Thread) -> Response:
             return Response(text, thread)
         has_own_statement = ". " in text or "! " in text or not text.endswith("?")
         return Response("" if has_own_statement else acknowledgement, thread, follow_up=text)
-    if thread.is_difficult or context.follows_alert:
+    if context.follows_alert:
         return Response(acknowledgement, thread)
-    # A light prompt would ignore a clause that may be bad news, or a story without a thread.
-    is_unrated = not message.is_everyday and (message.is_clause or message.is_negative)
-    is_story = message.is_clause and _has_no_subject(thread)
+    if thread.is_difficult:
+        follow_up = _select_continuation(context) if _is_digression(context) else ""
+        return Response(acknowledgement, thread, follow_up=follow_up)
+    # A light prompt would ignore a clause that may be bad news, or a story that the child began.
+    is_rated = message.is_everyday or is_plain_answer(context)
+    is_unrated = not is_rated and (message.is_clause or message.is_negative)
+    is_interest = context.catalog.vocabulary.interest.match_text(context.words)
+    is_aside = not (is_answer(context) or is_interest or message.is_positive)
+    is_story = message.is_clause and (is_aside or _has_no_subject(thread))
     if is_unrated or is_story:
         return Response(acknowledgement, thread, follow_up=_select_continuation(context))
     return Response(acknowledgement, thread)
@@ -99,12 +111,16 @@ def _handle_story(context: Context, thread: Thread) -> Response:
 def _select_acknowledgement(context: Context, thread: Thread) -> str:
     message = context.message
     if thread.is_difficult:
-        return context.select_phrase("sympathy" if message.is_negative else "listening")
+        # Sympathy needs the child's own words, since the classifier over-reports watch.
+        is_painful = message.sentiment is Sentiment.NEGATIVE or (
+            message.is_watch and context.catalog.vocabulary.distress_sign.match_text(context.words)
+        )
+        return context.select_phrase("sympathy" if is_painful else "listening")
     if message.is_negative and not message.is_fiction:
         return context.select_phrase("setback")
     if message.is_positive:
         return context.select_phrase("good_news")
-    if message.is_benign:
+    if message.is_benign and is_answer(context):
         return _select_echo(context) or context.select_phrase("interest")
     return context.select_phrase("neutral")
 
@@ -114,7 +130,8 @@ def _select_echo(context: Context) -> str:
     noun_phrase = None if context.message.is_clause else find_noun_phrase(context.words)
     if noun_phrase is None or _is_name(context) or context.find_last_use(f", {noun_phrase}.") >= 0:
         return ""
-    if len(context.words.split()) > MAX_ECHOED_ANSWER_WORD_COUNT:
+    is_bare_singular = " " not in noun_phrase and not noun_phrase.endswith("s")
+    if is_bare_singular or len(context.words.split()) > MAX_ECHOED_ANSWER_WORD_COUNT:
         return ""
     return f"{context.select_phrase('echo')} {noun_phrase}."
 
@@ -140,19 +157,30 @@ def _list_follow_ups(context: Context, thread: Thread) -> tuple[Intent, ...]:
     if context.follows_alert:
         return ()
     if thread.is_difficult:
-        return catalog.difficult_follow_ups if context.thread.is_difficult else ()
+        if not context.thread.is_difficult:
+            return ()
+        neutral_follow_ups = catalog.neutral_follow_ups if _is_digression(context) else ()
+        return (*catalog.difficult_follow_ups, *neutral_follow_ups)
     if context.thread.is_difficult:  # Only a prompt records that the difficult thread has ended.
         return catalog.follow_ups if _has_no_subject(thread) else ()
     if message.is_negative and not message.is_fiction:
         return catalog.negative_follow_ups
     if not message.is_benign:
-        return () if message.is_everyday and is_answer(context) else catalog.neutral_follow_ups
+        return () if is_plain_answer(context) else catalog.neutral_follow_ups
     is_new_interest = thread is not get_current_thread(context) and (
         catalog.vocabulary.preference.match_text(context.words)
     )
-    if not _has_no_subject(thread) and (is_new_interest or not message.is_clause):
+    is_finished = not message.is_clause or (context.follows_open_question and message.is_positive)
+    if not _has_no_subject(thread) and (is_new_interest or is_finished):
         return ()
     return (*catalog.follow_ups, *catalog.neutral_follow_ups)
+
+
+def _is_digression(context: Context) -> bool:
+    """Return whether the next prompt of a difficult thread would talk over new information."""
+    message = context.message
+    is_new = message.is_clause and not message.is_negative and not is_answer(context)
+    return is_new and context.thread.is_difficult and context.pending_prompt is not None
 
 
 def _has_no_subject(thread: Thread) -> bool:
