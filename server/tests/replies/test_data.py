@@ -3,6 +3,7 @@ import re
 import pytest
 
 from pennyglow.compass.classification.default import create_default_classifier
+from pennyglow.compass.replies.dialogue.lexicon import SUBJECTS
 from pennyglow.compass.replies.model_server import RULES
 from pennyglow.wellbeing.labels import RiskLevel
 from tests.replies.conversation import CATALOG, PROMPTS, Conversation
@@ -10,7 +11,9 @@ from tests.replies.conversation import CATALOG, PROMPTS, Conversation
 MAX_SENTENCE_WORD_COUNT = 25
 INTENTS = [
     *CATALOG.requests,
+    *CATALOG.knowledge,
     *CATALOG.situations,
+    *CATALOG.reactions,
     *CATALOG.questions,
     *CATALOG.remarks,
     *CATALOG.follow_ups,
@@ -23,6 +26,8 @@ REPLY_TEXTS = [
     for texts in (
         *(intent.replies for intent in INTENTS),
         *(phrases for name, phrases in CATALOG.phrases.items() if name != "menu"),
+        *(thread.tips for thread in CATALOG.threads.values()),
+        {subject.comment for subject in SUBJECTS.values()},
         *(prompt.choices.values() for prompt in PROMPTS),
         *((p.text, p.yes, p.no, p.answer, p.invitation, p.solution) for p in PROMPTS),
     )
@@ -65,10 +70,18 @@ def test_sentences_are_short():
 
 def test_every_thread_reference_exists():
     names = {intent.thread for intent in INTENTS} | {prompt.no_thread for prompt in PROMPTS}
+    names |= {name for intent in INTENTS for name in intent.only_in}
+    names |= {subject.thread_name for subject in SUBJECTS.values()}
     for thread in CATALOG.threads.values():
         names |= {thread.parent, thread.negative_thread}
 
     assert names - {None} <= CATALOG.threads.keys()
+
+
+def test_replies_use_only_known_slots():
+    slots = {slot for text in REPLY_TEXTS for slot in re.findall("{(.*?)}", text)}
+
+    assert slots == {"noun", "person"}
 
 
 def test_no_prompt_ends_with_another():

@@ -2,6 +2,7 @@ import re
 
 import pytest
 
+from pennyglow.compass.replies.dialogue.lexicon import SUBJECTS
 from pennyglow.compass.replies.interface import ReplyRequest
 from pennyglow.wellbeing.labels import Classification, MessageMood, RiskLevel
 from tests.replies.conversation import CATALOG, Conversation
@@ -15,6 +16,8 @@ LIGHT_PROMPTS = [
 ]
 CHEERFUL_TEXTS = [
     *CATALOG.phrases["good_news"],
+    *CATALOG.phrases["amusement"],
+    *{subject.comment for subject in SUBJECTS.values()},
     *(text for remark in CATALOG.remarks for text in remark.replies),
     *(text for prompt in LIGHT_PROMPTS for text in (prompt.text, prompt.answer) if text),
 ]
@@ -33,6 +36,9 @@ def list_cheerful_texts(reply):
         "i was the best until jake came",
         "i got a new probation officer",
         "i used to love football",
+        "my favourite teacher is going on maternity leave",
+        "i dropped the cake i made for dad",
+        "my tummy feels funny",
     ],
 )
 def test_unrecognised_news_gets_no_cheerful_text_after_any_light_prompt(text):

@@ -21,7 +21,7 @@ def is_answer(context: Context) -> bool:
     if not (prompt or context.follows_open_question) or vocabulary.topic_change.match_text(words):
         return False
     is_fragment = not message.is_clause and len(words.split()) <= MAX_FRAGMENT_WORD_COUNT
-    if is_fragment or _find_choice(context) is not None:
+    if is_fragment or _implies_yes(context) or _find_choice(context) is not None:
         return True
     is_expected = prompt and prompt.answer_if and prompt.answer_if.match_text(words)
     if is_expected and context.thread.is_difficult and message.is_short:
@@ -66,6 +66,8 @@ def select_answer_statement(context: Context) -> str | None:
         return prompt.no
     if prompt.yes and vocabulary.yes.match_text(words) and " but " not in words:
         return prompt.yes
+    if _implies_yes(context):
+        return prompt.yes
     if vocabulary.non_answer.match_text(words):
         return None
     if prompt.yes and _has_sufficient_type(context) and message.is_everyday:
@@ -87,6 +89,13 @@ def select_answer_statement(context: Context) -> str | None:
 def _has_yes_or_no(context: Context) -> bool:
     vocabulary = context.catalog.vocabulary
     return vocabulary.yes.match_text(context.words) or vocabulary.no.match_text(context.words)
+
+
+def _implies_yes(context: Context) -> bool:
+    prompt, vocabulary = context.pending_prompt, context.catalog.vocabulary
+    if prompt is None or prompt.yes_if is None or vocabulary.hedge.match_text(context.words):
+        return False
+    return prompt.yes_if.match_text(context.words) and not context.message.is_negative
 
 
 def _find_choice(context: Context) -> str | None:

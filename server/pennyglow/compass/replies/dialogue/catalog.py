@@ -25,6 +25,7 @@ class Prompt(Entry):
     text: str
     choices: dict[str, str] = field(default_factory=dict)  # Quick reply to statement.
     yes: str | None = None
+    yes_if: PatternField | None = None  # A message without negation that means yes.
     no: str | None = None
     no_thread: str | None = None  # Continues after no, instead of this prompt's thread.
     answer: str | None = None  # Follows any message that has the form of an answer.
@@ -91,6 +92,8 @@ class Vocabulary(Entry):
     unsure: PatternField
     filler: PatternField
     laughter: PatternField
+    amusement: PatternField
+    activity: PatternField
     more: PatternField
     guess: PatternField
     solution_request: PatternField

@@ -63,8 +63,12 @@ class Message:
         """Return whether the message has a sign of bad news."""
         if self.is_negative or self.catalog.vocabulary.concern.match_text(self.words):
             return True
-        # The classifier's mood is unreliable for a bare noun phrase such as "a shark".
-        return self.has_negative_mood and (self.is_clause or not self.is_short)
+        if not self.has_negative_mood:
+            return False
+        # The classifier's mood is unreliable for "a shark" and for "we built a go kart".
+        is_activity = self.catalog.vocabulary.activity.match_text(self.words)
+        is_fragment = self.is_short and not self.is_clause
+        return not (is_fragment or (is_activity and has_only_harmless_words(self.words)))
 
     @cached_property
     def is_everyday(self) -> bool:

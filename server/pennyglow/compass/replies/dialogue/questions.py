@@ -71,8 +71,7 @@ def handle_question(context: Context) -> Response | None:
     if not (is_personal or context.thread.is_difficult) and (fact := _find_fact(context)):
         return Response(f"{context.select_phrase('related_fact')} {fact}")
     suggestions = get_menu(context) if context.thread.is_general else ()
-    group_name = "unknown_personal" if is_personal else "unknown"
-    return Response(context.select_phrase(group_name), suggestions=suggestions)
+    return Response(context.select_phrase("unknown"), suggestions=suggestions)
 
 
 def _find_fact(context: Context) -> str:

@@ -45,7 +45,7 @@ def _handle_remark(context: Context) -> Response | None:
             continue
         thread = route_remark(context, intent)
         if not thread.is_difficult:
-            is_aside = intent.thread is None and _has_no_subject(thread)
+            is_aside = thread.name == "small_talk"
             follow_up = _select_story_question(context) if is_aside else ""
             return Response(context.select_text(intent.replies), thread, follow_up=follow_up)
     return None
@@ -118,6 +118,8 @@ def _select_acknowledgement(context: Context, thread: Thread) -> str:
         return context.select_phrase("sympathy" if is_painful else "listening")
     if message.is_negative and not message.is_fiction:
         return context.select_phrase("setback")
+    if message.is_benign and context.catalog.vocabulary.amusement.match_text(context.words):
+        return context.select_phrase("amusement")
     if message.is_positive:
         return context.select_phrase("good_news")
     if message.is_benign and is_answer(context):
@@ -180,7 +182,13 @@ def _is_digression(context: Context) -> bool:
     """Return whether the next prompt of a difficult thread would talk over new information."""
     message = context.message
     is_new = message.is_clause and not message.is_negative and not is_answer(context)
-    return is_new and context.thread.is_difficult and context.pending_prompt is not None
+    has_own_subject = (
+        any(not thread.is_incidental for thread in message.named_threads)
+        or "person" in message.slot_values
+        or context.catalog.vocabulary.news.match_text(context.words)
+    )
+    is_interrupting = context.thread.is_difficult and context.pending_prompt is not None
+    return is_new and has_own_subject and is_interrupting
 
 
 def _has_no_subject(thread: Thread) -> bool:
