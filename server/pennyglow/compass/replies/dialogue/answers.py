@@ -24,10 +24,12 @@ def is_answer(context: Context) -> bool:
     if is_fragment or _implies_yes(context) or _find_choice(context) is not None:
         return True
     is_expected = prompt and prompt.answer_if and prompt.answer_if.match_text(words)
-    if is_expected and context.thread.is_difficult and message.is_short:
+    if is_expected and context.thread.is_difficult and not message.is_negative:
         return True
     if vocabulary.news.match_text(words):
         return False
+    if is_expected and "person" not in message.slot_values and not message.named_threads:
+        return True
     if prompt and (prompt.yes or prompt.no) and _has_yes_or_no(context):
         return True
     if vocabulary.answer_form.match_text(words) or _has_sufficient_type(context):

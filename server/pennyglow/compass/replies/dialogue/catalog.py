@@ -32,7 +32,7 @@ class Prompt(Entry):
     answer_if: PatternField | None = None  # Restricts answer to messages that match.
     invitation: str | None = None  # Follows yes, and has no prompt after it.
     expects_name: bool = False  # "biscuit" is then a name and not a subject.
-    expects_plot: bool = False  # Events of a story follow, so grim words are not bad news.
+    expects_plot: bool = False  # A story or a lesson follows, so grim words are not bad news.
     expects_joke: bool = False  # The child's own joke follows, so any message is its answer.
     solution: str | None = None  # The punchline of a joke or the answer to a riddle.
     guess: PatternField | None = None

@@ -191,9 +191,9 @@ def _handle_plot(context: Context) -> Response | None:
     prompt, message = context.pending_prompt, context.message
     if prompt is None or not prompt.expects_plot or message.is_watch or message.is_question:
         return None
-    if message.is_short or context.catalog.vocabulary.own_life.match_text(context.words):
+    if not message.is_clause or context.catalog.vocabulary.own_life.match_text(context.words):
         return None
-    return continue_thread(context, context.select_phrase("plot"))
+    return continue_thread(context, prompt.answer or "")
 
 
 def _handle_short_answer(context: Context) -> Response | None:

@@ -97,6 +97,8 @@ def _handle_story(context: Context, thread: Thread) -> Response:
     if thread.is_difficult:
         follow_up = _select_continuation(context) if _is_digression(context) else ""
         return Response(acknowledgement, thread, follow_up=follow_up)
+    if _is_possible_answer(context, thread):
+        return Response(acknowledgement, thread)
     # A light prompt would ignore a clause that may be bad news, or a story that the child began.
     is_rated = message.is_everyday or is_plain_answer(context)
     is_unrated = not is_rated and (message.is_clause or message.is_negative)
@@ -148,7 +150,7 @@ def _select_story_question(context: Context) -> str:
 
 
 def _select_continuation(context: Context) -> str:
-    """Ask for more, naming the person or thing in the message if it is a listed word."""
+    """Ask for more, naming the subject of the sentence if it is a listed person or pet."""
     named_phrases = context.catalog.phrases["named_continuation"]
     return context.find_unused(named_phrases) or context.select_phrase("continuation")
 
@@ -176,6 +178,15 @@ def _list_follow_ups(context: Context, thread: Thread) -> tuple[Intent, ...]:
     if not _has_no_subject(thread) and (is_new_interest or is_finished):
         return ()
     return (*catalog.follow_ups, *catalog.neutral_follow_ups)
+
+
+def _is_possible_answer(context: Context, thread: Thread) -> bool:
+    """Return whether a sentence of no known form is best taken as the pending prompt's answer."""
+    message, vocabulary = context.message, context.catalog.vocabulary
+    if context.pending_prompt is None or thread is not context.thread or message.has_concern:
+        return False
+    is_about_person = "person" in message.slot_values or vocabulary.person.match_text(context.words)
+    return not (is_about_person or vocabulary.news.match_text(context.words))
 
 
 def _is_digression(context: Context) -> bool:
