@@ -24,7 +24,7 @@ beforeEach(() => {
 test('a field below the viewport is scrolled into view with its hint', () => {
   focusField(500);
 
-  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 336 });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 356 });
 });
 
 test('a visible field is not scrolled', () => {
@@ -38,7 +38,7 @@ test('the focused field is scrolled into view when the keyboard shrinks the view
 
   fireEvent(screen.getByLabelText('Note'), 'layout', { nativeEvent: { layout: { height: 200 } } });
 
-  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 36 });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 56 });
 });
 
 test('a field that has lost focus is not scrolled', () => {

@@ -1,8 +1,9 @@
 import { createContext, type ReactNode, useEffect, useRef, useState } from 'react';
 import { type HostInstance, ScrollView, useWindowDimensions, View } from 'react-native';
 
-/** Leaves room for the hint or error below a field, and for its label above. */
-const FIELD_MARGIN = 36;
+/** Room for the label above a field, and for two lines of hint or error below it. */
+const LABEL_HEIGHT = 36;
+const MESSAGE_HEIGHT = 56;
 
 /** A field reports its focus and blur, so that only the nearest FormScrollView scrolls for it. */
 export const FieldFocusContext = createContext<((input: HostInstance | null) => void) | null>(null);
@@ -24,16 +25,19 @@ export function FormScrollView({ hasDivider, children }: FormScrollViewProps) {
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [focusedInput, setFocusedInput] = useState<HostInstance | null>(null);
-  const margin = FIELD_MARGIN * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
 
   // The keyboard changes viewportHeight, and an error changes contentHeight.
   useEffect(() => {
     if (!focusedInput || !contentRef.current || viewportHeight === 0) return;
     focusedInput.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const y = Math.min(top - margin, top + height + margin - viewportHeight);
+      const y = Math.min(
+        top - LABEL_HEIGHT * fontScale,
+        top + height + MESSAGE_HEIGHT * fontScale - viewportHeight,
+      );
       if (y > scrollOffset.current) scrollViewRef.current?.scrollTo({ y });
     });
-  }, [focusedInput, viewportHeight, contentHeight, margin]);
+  }, [focusedInput, viewportHeight, contentHeight, fontScale]);
 
   return (
     <>
