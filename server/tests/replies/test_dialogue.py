@@ -197,3 +197,9 @@ def test_one_unlisted_word_makes_a_clause_unrated(words, is_expected):
 )
 def test_gap_operator_spans_at_most_three_words(words, is_expected):
     assert Pattern("cat ~ ill").match_text(words) is is_expected
+
+
+def test_further_question_continues_the_last_request(conversation):
+    conversation.send_message("what is a shield")
+
+    assert "You earn a shield" in conversation.send_message("how do i get one").text

@@ -39,6 +39,8 @@ def list_cheerful_texts(reply):
         "my favourite teacher is going on maternity leave",
         "i dropped the cake i made for dad",
         "my tummy feels funny",
+        "he bent my best card",
+        "my brother says im a baby",
     ],
 )
 def test_unrecognised_news_gets_no_cheerful_text_after_any_light_prompt(text):

@@ -26,11 +26,11 @@ def is_answer(context: Context) -> bool:
     is_expected = prompt and prompt.answer_if and prompt.answer_if.match_text(words)
     if is_expected and context.thread.is_difficult and not message.is_negative:
         return True
+    if prompt and (prompt.yes or prompt.no) and _has_yes_or_no(context):
+        return True
     if vocabulary.news.match_text(words):
         return False
     if is_expected and "person" not in message.slot_values and not message.named_threads:
-        return True
-    if prompt and (prompt.yes or prompt.no) and _has_yes_or_no(context):
         return True
     if vocabulary.answer_form.match_text(words) or _has_sufficient_type(context):
         return True
@@ -49,6 +49,9 @@ def is_plain_answer(context: Context) -> bool:
     message = context.message
     if message.has_concern or not is_answer(context):
         return False
+    prompt = context.pending_prompt
+    if prompt and prompt.expects_name and context.catalog.vocabulary.name.match_text(context.words):
+        return True
     is_about_person = context.catalog.vocabulary.person.match_text(context.words)
     return message.is_everyday or not is_about_person or _has_sufficient_type(context)
 
@@ -79,11 +82,12 @@ def select_answer_statement(context: Context) -> str | None:
     if prompt.answer is None:
         # "a bigger room" answers "Is there anything good about it?" with yes.
         is_example = vocabulary.existence_question.match_text(prompt.text) and message.is_benign
-        return prompt.yes if is_example or vocabulary.implied_yes.match_text(words) else None
+        is_implied = not message.is_clause and vocabulary.implied_yes.match_text(words)
+        return prompt.yes if is_example or (is_implied and message.is_short) else None
     is_plain = is_plain_answer(context) and not vocabulary.hedge.match_text(words)
     is_safe = is_plain or (is_difficult and not message.is_clause)
     is_brief = len(words.split()) <= MAX_ANSWER_WORD_COUNT
-    if prompt.expects_name and message.is_clause and not message.is_short:
+    if prompt.expects_name and not vocabulary.name.match_text(words):
         return None
     return prompt.answer if is_safe and is_brief and _has_required_type(context) else None
 
@@ -97,7 +101,11 @@ def _implies_yes(context: Context) -> bool:
     prompt, vocabulary = context.pending_prompt, context.catalog.vocabulary
     if prompt is None or prompt.yes_if is None or vocabulary.hedge.match_text(context.words):
         return False
-    return prompt.yes_if.match_text(context.words) and not context.message.is_negative
+    message = context.message
+    if message.is_negative or len(context.words.split()) > MAX_FRAGMENT_WORD_COUNT:
+        return False
+    is_direct = not message.is_clause or vocabulary.direct_answer.match_text(context.words)
+    return is_direct and prompt.yes_if.match_text(context.words)
 
 
 def _find_choice(context: Context) -> str | None:

@@ -102,6 +102,8 @@ class Vocabulary(Entry):
     clause: PatternField
     everyday_statement: PatternField
     concern: PatternField
+    good_news: PatternField
+    name: PatternField
     hedge: PatternField
     fiction: PatternField
     interest: PatternField
@@ -113,6 +115,7 @@ class Vocabulary(Entry):
     fact_request: PatternField
     preference: PatternField
     preference_question: PatternField
+    direct_answer: PatternField
     implied_yes: PatternField
     non_answer: PatternField
     distress: PatternField
@@ -122,6 +125,7 @@ class Vocabulary(Entry):
     feeling_question: PatternField
     existence_question: PatternField
     familiarity: PatternField
+    further_question: PatternField
     hypothesis: PatternField
     indirect_question: PatternField
     own_life: PatternField

@@ -9,9 +9,13 @@ EMBEDDING_WORD = compile_expression("<embedding_word>$")
 TRAILING_CONNECTIVE = compile_expression("\\b(?: (?:\\.|<interjection>))+$")
 
 
+def split_clauses(words: str) -> list[str]:
+    return CLAUSE_BOUNDARY.split(words)
+
+
 def get_last_clause(words: str) -> str:
     """Return the clause that decides a story: "it sank" in "i made a cake and it sank"."""
-    return CLAUSE_BOUNDARY.split(words)[-1]
+    return split_clauses(words)[-1]
 
 
 def remove_correction(words: str) -> str:

@@ -8,16 +8,17 @@ from random import Random
 from pennyglow.compass.replies.dialogue.catalog import Catalog, Intent, Prompt, Thread
 from pennyglow.compass.replies.dialogue.clauses import remove_correction
 from pennyglow.compass.replies.dialogue.message import Message
-from pennyglow.compass.replies.dialogue.normalization import prepare_words
+from pennyglow.compass.replies.dialogue.normalization import prepare_history, prepare_words
 from pennyglow.compass.replies.interface import MessageSender, ReplyRequest, Turn
 from pennyglow.wellbeing.labels import MessageMood, RiskLevel
 
 SUBJECT_LOOKBACK_MESSAGE_COUNT = 3
 THREAD_LOOKBACK_REPLY_COUNT = 8
 FEELING_QUESTION_INTERVAL = 3  # In replies.
-# These two bound the matching time. The classifier reads the whole message.
+# These three bound the matching time. The classifier reads the whole message.
 MAX_MATCHED_LENGTH = 240
 MAX_MATCHED_HISTORY_LENGTH = 800
+MAX_SUBJECT_SEARCH_LENGTH = 80
 NEGATIVE_MOODS = {MessageMood.SAD, MessageMood.WORRIED, MessageMood.ANGRY}
 SLOT = re.compile(r"\{(\w+)\}")
 
@@ -143,8 +144,8 @@ def build_context(catalog: Catalog, request: ReplyRequest, random: Random) -> Co
         ),
         is_correction=is_correction,
         follows_alert=request.follows_urgent_message,
-        previous_words=prepare_words(previous_text[-MAX_MATCHED_LENGTH:]),
-        child_words=f"{prepare_words(history[-MAX_MATCHED_HISTORY_LENGTH:])} . {words}",
+        previous_words=prepare_history(previous_text[-MAX_MATCHED_LENGTH:]),
+        child_words=f"{prepare_history(history[-MAX_MATCHED_HISTORY_LENGTH:])} . {words}",
         reply_texts=[turn.text for turn in turns if turn.sender is MessageSender.COMPASS],
         thread=thread,
         pending_prompt=pending_prompt,
@@ -185,8 +186,10 @@ def _apply_later_subject(catalog: Catalog, thread: Thread, later_texts: list[str
     if thread.is_difficult:
         return thread
     for text in later_texts[:SUBJECT_LOOKBACK_MESSAGE_COUNT]:
-        message = Message(catalog, prepare_words(text[:MAX_MATCHED_LENGTH]))
+        message = Message(catalog, prepare_words(text[:MAX_SUBJECT_SEARCH_LENGTH]))
         if message.is_question or not message.is_clause:
+            continue
+        if not (thread.is_general or catalog.vocabulary.statement.match_text(message.words)):
             continue
         for named_thread in message.named_threads:
             if catalog.is_within(thread, named_thread):

@@ -127,8 +127,20 @@ def _find_request(context: Context) -> Intent | None:
     return None
 
 
+def _find_repeated_request(context: Context) -> Intent | None:
+    """Return the request that the last reply answered, for "how do I get one?" about it."""
+    if not (context.reply_texts and context.message.is_question):
+        return None
+    if not context.catalog.vocabulary.further_question.match_text(context.words):
+        return None
+    for intent in context.catalog.requests:
+        if context.reply_texts[-1] in intent.replies and context.find_unused(intent.replies):
+            return intent
+    return None
+
+
 def _handle_request(context: Context) -> Response | None:
-    intent = _find_request(context)
+    intent = _find_request(context) or _find_repeated_request(context)
     if intent is None:
         return None
     response = answer_intent(context, intent)

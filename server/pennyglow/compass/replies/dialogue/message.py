@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from pennyglow.compass.replies.dialogue.catalog import Catalog, Thread
-from pennyglow.compass.replies.dialogue.clauses import get_last_clause
+from pennyglow.compass.replies.dialogue.clauses import split_clauses
 from pennyglow.compass.replies.dialogue.lexicon import (
     Subject,
     find_subjects,
@@ -14,7 +14,7 @@ from pennyglow.compass.replies.dialogue.references import find_slot_values
 from pennyglow.compass.replies.dialogue.sentiment import Sentiment, detect_sentiment
 
 MAX_SHORT_ANSWER_WORD_COUNT = 5
-POSITIVE_ENDING_WORD_COUNT = 4
+MAX_NOUN_PHRASE_WORD_COUNT = 4
 MAX_EVERYDAY_STATEMENT_WORD_COUNT = 12
 
 
@@ -40,7 +40,9 @@ class Message:
 
     @property
     def is_positive(self) -> bool:
-        return self.is_benign and self.sentiment is Sentiment.POSITIVE
+        """Return whether the message ends as good news. "he bent my best card" does not."""
+        last_clause = split_clauses(self.words)[-1]
+        return self.is_benign and self.catalog.vocabulary.good_news.match_text(last_clause)
 
     @cached_property
     def is_clause(self) -> bool:
@@ -67,23 +69,20 @@ class Message:
             return False
         # The classifier's mood is unreliable for "a shark" and for "we built a go kart".
         is_activity = self.catalog.vocabulary.activity.match_text(self.words)
-        is_fragment = self.is_short and not self.is_clause
+        is_fragment = len(self.words.split()) <= MAX_NOUN_PHRASE_WORD_COUNT and not self.is_clause
         return not (is_fragment or (is_activity and has_only_harmless_words(self.words)))
 
     @cached_property
     def is_everyday(self) -> bool:
-        """Return whether a light question is safe. The last clause needs positive evidence."""
+        """Return whether a light question is safe. Each clause needs positive evidence."""
         if self.has_concern:
             return False
         if self.is_short and not self.is_clause:
             return True
-        clause = get_last_clause(self.words)
-        # An early positive word, as in "our best player is joining another club", proves nothing.
-        ending = " ".join(clause.split()[-POSITIVE_ENDING_WORD_COUNT:])
-        if detect_sentiment(ending) is Sentiment.POSITIVE or has_only_harmless_words(clause):
+        clauses = split_clauses(self.words)
+        if self.catalog.vocabulary.good_news.match_text(clauses[-1]):
             return True
-        is_brief = len(clause.split()) <= MAX_EVERYDAY_STATEMENT_WORD_COUNT
-        return is_brief and self.catalog.vocabulary.everyday_statement.match_text(clause)
+        return all(map(self._is_everyday_clause, clauses))
 
     @cached_property
     def is_benign(self) -> bool:
@@ -109,3 +108,9 @@ class Message:
     @cached_property
     def slot_values(self) -> dict[str, str]:
         return find_slot_values(self.words)
+
+    def _is_everyday_clause(self, clause: str) -> bool:
+        is_brief = len(clause.split()) <= MAX_EVERYDAY_STATEMENT_WORD_COUNT
+        if is_brief and self.catalog.vocabulary.everyday_statement.match_text(clause):
+            return True
+        return has_only_harmless_words(clause)

@@ -18,7 +18,16 @@ QUESTION_PREAMBLE = compile_expression("^(?:<interjection> (?:\\. )?)+(?=<ask>\\
 
 def prepare_words(text: str) -> str:
     """Normalize text, and join a negated word to its negator: "not very happy" is "not_happy"."""
-    words = " ".join(STANDARD_FORMS.get(word, word) for word in normalize_text(text).split())
+    words = _standardize_spelling(text)
     for idiom, literal_form in IDIOMS:
         words = idiom.sub(literal_form, words)
     return NEGATED_WORD.sub(r"not_\1", QUESTION_PREAMBLE.sub("", words))
+
+
+def prepare_history(text: str) -> str:
+    """Normalize earlier messages. Only their subjects matter, so the slow idiom pass is skipped."""
+    return NEGATED_WORD.sub(r"not_\1", _standardize_spelling(text))
+
+
+def _standardize_spelling(text: str) -> str:
+    return " ".join(STANDARD_FORMS.get(word, word) for word in normalize_text(text).split())

@@ -21,6 +21,7 @@ from pennyglow.compass.replies.dialogue.routing import (
 )
 from pennyglow.compass.replies.dialogue.sentiment import Sentiment
 
+MAX_GOOD_NEWS_WORD_COUNT = 12
 MAX_ECHOED_ANSWER_WORD_COUNT = 3
 
 
@@ -39,9 +40,10 @@ def _handle_remark(context: Context) -> Response | None:
     if message.has_concern or _is_name(context):
         return None
     is_hedged = context.catalog.vocabulary.hedge.match_text(context.words)
-    is_single_clause = get_last_clause(context.words) == context.words
+    is_brief = len(context.words.split()) <= MAX_GOOD_NEWS_WORD_COUNT
+    is_simple = is_brief and get_last_clause(context.words) == context.words
     for intent in context.find_intents(context.catalog.remarks):
-        if not (message.is_benign or (intent.is_good_news and is_single_clause and not is_hedged)):
+        if not (message.is_benign or (intent.is_good_news and is_simple and not is_hedged)):
             continue
         thread = route_remark(context, intent)
         if not thread.is_difficult:
@@ -56,7 +58,9 @@ def _handle_subject(context: Context, thread: Thread) -> Response | None:
     message, catalog = context.message, context.catalog
     if thread.is_difficult or not message.is_benign or _is_name(context):
         return None
-    if message.is_clause and not catalog.vocabulary.interest.match_text(context.words):
+    is_single_clause = get_last_clause(context.words) == context.words
+    is_interest = is_single_clause and catalog.vocabulary.interest.match_text(context.words)
+    if not (is_interest or (message.is_short and not message.is_clause)):
         return None
     for subject in message.subjects:
         is_relevant = catalog.is_related(thread, catalog.threads[subject.thread_name])
