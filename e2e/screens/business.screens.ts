@@ -32,7 +32,7 @@ async function saveExports(page, name: string, customer: RegExp) {
   await documentPage.close();
 }
 
-async function decideCard(family, decision = { isApproved: true, note: null }) {
+async function decideCard(family, decision: object = { isApproved: true }) {
   const { business } = await family.api.get(`/children/${family.children[0].id}/business`);
   await family.api.post(`/business-cards/${business.card.id}/decision`, decision);
 }
