@@ -85,6 +85,8 @@ test('a child starts a business', async ({ family, openChildDevice, openParentDe
   await captureScreen(parentPage, 'business/parent-invoice');
   await getButton(parentPage, 'Mark as paid').click();
   await captureScreen(parentPage, 'business/parent-invoice-payment');
+  await getButton(parentPage, 'Yes, it’s paid').click();
+  await expect(getText(parentPage, 'Paid and added to Everyday')).toBeVisible();
 });
 
 test('a child invoices a job', async ({ family, openChildDevice }) => {

@@ -66,9 +66,7 @@ test('a parent reads an alert and the snapshots', async ({ openParentDevice }) =
   await openTab(page, 'Wellbeing');
   await expect(getText(page, 'Good week')).toBeVisible();
   await captureScreen(page, 'wellbeing/overview');
-  await captureLoadingAndError(page, 'wellbeing/alert', /^\/alerts\//, () =>
-    getButton(page, 'How to help').last().click(),
-  );
+  await getButton(page, 'How to help').last().click();
   await expect(getText(page, 'What to do')).toBeVisible();
   await captureScreen(page, 'wellbeing/alert');
   await getButton(page, 'Mark handled').click();
@@ -100,15 +98,19 @@ test('alerts arrive without a readable excerpt', async ({ openChildDevice, openP
   await getButton(page, 'All alerts').click();
   await expect(getText(page, /^Handled$/)).toBeVisible();
   await captureScreen(page, 'wellbeing/alerts');
+  await captureLoadingAndError(page, 'wellbeing/alert', /^\/alerts\//, () =>
+    getText(page, /^Handled$/).click(),
+  );
+  await expect(getText(page, 'What to do')).toBeVisible();
+  await captureScreen(page, 'wellbeing/alert-locked');
+  await getButton(page, 'Back').click();
 
   const childPage = await openChildDevice(family);
   await openCompass(childPage);
   await sendCompassMessage(childPage, URGENT_TEXT);
   await expect(page.getByTestId('alert-banner')).toBeVisible();
   await captureScreen(page, 'wellbeing/alert-banner');
-  await getButton(page, /may need you Today/)
-    .first()
-    .click();
+  await getButton(page, new RegExp(URGENT_TEXT)).click();
   await expect(getText(page, 'What to do')).toBeVisible();
   await expect(page.getByTestId('alert-banner')).toBeHidden();
   await captureScreen(page, 'wellbeing/alert-life-threatening');
@@ -130,5 +132,6 @@ test('a lapsed parent reads a talk request, then goes offline', async ({
   await expect(getButton(page, 'Mark handled')).toBeDisabled();
   await captureScreen(page, 'wellbeing/overview-offline');
   await getButton(page, 'How to help').last().click();
+  await expect(getText(page, 'What to do')).toBeVisible();
   await captureScreen(page, 'wellbeing/alert-offline');
 });

@@ -12,7 +12,8 @@ const NARROW_WIDTH = 360;
 interface MemoryJarHeaderProps {
   totalCount: number;
   isPicking: boolean;
-  onPick: () => void;
+  /** Absent while the entries cannot be read. */
+  onPick?: () => void;
 }
 
 export function MemoryJarHeader({ totalCount, isPicking, onPick }: MemoryJarHeaderProps) {
@@ -30,7 +31,7 @@ export function MemoryJarHeader({ totalCount, isPicking, onPick }: MemoryJarHead
             ? translateMessage('memories.count', { count: totalCount })
             : translateMessage('memories.tagline')}
         </Text>
-        {hasEntries && (
+        {hasEntries && onPick && (
           <Button
             variant="outline"
             size="medium"

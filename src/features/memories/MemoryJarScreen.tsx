@@ -70,7 +70,7 @@ export function MemoryJarScreen() {
             <MemoryJarHeader
               totalCount={totalCount}
               isPicking={selection.isPicking}
-              onPick={selection.pickRandomMemory}
+              onPick={isLocked ? undefined : selection.pickRandomMemory}
             />
             {isLocked && <MissingKeyCard />}
             {/* Queued entries are listed below even if no page has loaded. */}

@@ -44,8 +44,9 @@ export function PrivateModeScreen({ route }: ScreenProps<'PrivateMode'>) {
           )}
         />
       )}
-      {privateKeyId && <KeyActions onShare={shareKey} />}
+      {isLocked && <ReplaceKeyRow />}
       <CoverageList />
+      {privateKeyId && !isLocked && <KeyActions onShare={shareKey} />}
       {privateMode && <DisableButton />}
       {isSharing && currentCode && (
         <ShareKeySheet code={currentCode} onClose={() => setIsSharing(false)} />
@@ -76,10 +77,23 @@ function PrimaryAction({ onShare }: { onShare: () => void }) {
   );
 }
 
+function ReplaceKeyRow() {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <Row
+        leading={<IconCircle icon={RotateCcwKey} tint="orange" />}
+        title={translateMessage('privateMode.replaceKey')}
+        onPress={() => navigation.navigate('NewFamilyKey')}
+      />
+    </RowGroup>
+  );
+}
+
 /** The actions on the key other than the primary one. Earlier entries need it even while off. */
 function KeyActions({ onShare }: { onShare: () => void }) {
   const navigation = useNavigation();
-  const { isPrivateMode, isLocked } = useFamilyCipher();
+  const { isPrivateMode } = useFamilyCipher();
   const { currentCode } = useRecoveryCodes();
   return (
     <RowGroup>
@@ -90,19 +104,11 @@ function KeyActions({ onShare }: { onShare: () => void }) {
           onPress={onShare}
         />
       )}
-      {isLocked ? (
-        <Row
-          leading={<IconCircle icon={RotateCcwKey} tint="orange" />}
-          title={translateMessage('privateMode.replaceKey')}
-          onPress={() => navigation.navigate('NewFamilyKey')}
-        />
-      ) : (
-        <Row
-          leading={<IconCircle icon={KeyRound} tint="yellow" />}
-          title={translateMessage(currentCode ? 'privateMode.addOlderKey' : 'privateMode.addKey')}
-          onPress={() => navigation.navigate('FamilyKey')}
-        />
-      )}
+      <Row
+        leading={<IconCircle icon={KeyRound} tint="yellow" />}
+        title={translateMessage(currentCode ? 'privateMode.addOlderKey' : 'privateMode.addKey')}
+        onPress={() => navigation.navigate('FamilyKey')}
+      />
     </RowGroup>
   );
 }

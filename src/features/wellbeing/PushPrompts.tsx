@@ -1,6 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useState } from 'react';
 
+import { useDevices } from '@/features/accounts/queries';
 import { translateMessage } from '@/i18n/translate';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -10,11 +11,13 @@ import { ConfirmSheet } from '@/ui/Sheet';
 
 import { usePushRegistration } from './usePushRegistration';
 
-/** Explains the system's permission prompt, which iOS shows only once. */
+/** Explains the system's permission prompt, which iOS shows only once, when alerts become possible. */
 export function PushPermissionSheet() {
   const { permission, enablePushes } = usePushRegistration();
   const [isDismissed, setIsDismissed] = useState(false);
-  if (permission !== 'undetermined' || isDismissed) return null;
+  // Only a child's device has an avatar.
+  const hasChildDevice = useDevices().data?.devices.some(({ avatar }) => avatar);
+  if (permission !== 'undetermined' || !hasChildDevice || isDismissed) return null;
   return (
     <ConfirmSheet
       variant="primary"

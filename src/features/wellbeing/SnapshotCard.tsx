@@ -14,6 +14,7 @@ import { ConversationStarter } from './ConversationStarter';
 import { MoodTrend } from './MoodTrend';
 import type { Snapshot } from './queries';
 
+const MIN_TREND_MOOD_COUNT = 2;
 const MOOD_TINTS = { good: 'green', mixed: 'yellow', low: 'orange' } as const;
 
 interface SnapshotCardProps {
@@ -24,7 +25,7 @@ interface SnapshotCardProps {
   children?: ReactNode;
 }
 
-export function SnapshotCard({ snapshot, child, moodTrend, children }: SnapshotCardProps) {
+export function SnapshotCard({ snapshot, child, moodTrend = [], children }: SnapshotCardProps) {
   const { weekOf, mood, summary, conversationStarter } = snapshot;
   const week = translateMessage('snapshots.week', {
     start: formatDate(weekOf, 'dayMonthShort'),
@@ -45,7 +46,7 @@ export function SnapshotCard({ snapshot, child, moodTrend, children }: SnapshotC
         )}
       </View>
       <Text>{summary}</Text>
-      {moodTrend?.some(Boolean) && <MoodTrend moods={moodTrend} />}
+      {moodTrend.filter(Boolean).length >= MIN_TREND_MOOD_COUNT && <MoodTrend moods={moodTrend} />}
       <ConversationStarter
         label={translateMessage('snapshots.tryAsking')}
         text={conversationStarter}

@@ -15,13 +15,18 @@ export function SnapshotsScreen({ route }: ScreenProps<'Snapshots'>) {
   const name = useChildName(route.params.childId);
   return (
     <Screen title={translateMessage('snapshots.earlier')} subtitle={name}>
-      <Text variant="secondary">{translateMessage('snapshots.disclaimer')}</Text>
       <QueryBoundary query={snapshotsQuery} fallback={<Skeleton heights={[240, 240]} />}>
         {({ items }) =>
           items.length === 0 ? (
             <SnapshotsEmptyState />
           ) : (
-            items.map((snapshot) => <SnapshotCard key={snapshot.id} snapshot={snapshot} />)
+            <>
+              {' '}
+              <Text variant="secondary">{translateMessage('snapshots.disclaimer')}</Text>
+              {items.map((snapshot) => (
+                <SnapshotCard key={snapshot.id} snapshot={snapshot} />
+              ))}
+            </>
           )
         }
       </QueryBoundary>

@@ -117,6 +117,6 @@ export const wellbeingMessages = {
   'help.toldTitle': 'Well done for asking',
   'help.told': 'We’ve told {name} that you’d like to talk. If it can’t wait, find a grown-up now.',
   'help.notSentTitle': 'That didn’t send',
-  'help.notSent': 'We can’t send that right now. You can show this to a grown-up instead:',
-  'help.showCard': 'I’d like to talk. Can you listen?',
+  'help.notSent': 'You can show this to a grown-up instead:',
+  'help.showCard': 'I’d like to talk.\nCan you listen?',
 } as const;
