@@ -38,7 +38,7 @@ def is_answer(context: Context) -> bool:
         thread.is_incidental or context.catalog.is_related(thread, context.thread)
         for thread in message.named_threads
     )
-    return is_on_subject and _repeats_question_word(context)
+    return is_on_subject and "person" not in message.slot_values and _repeats_question_word(context)
 
 
 def is_plain_answer(context: Context) -> bool:
