@@ -203,3 +203,34 @@ def test_further_question_continues_the_last_request(conversation):
     conversation.send_message("what is a shield")
 
     assert "You earn a shield" in conversation.send_message("how do i get one").text
+
+
+def test_subject_after_an_unlisted_word_gets_no_comment(conversation):
+    assert SUBJECTS["dragon"].comment not in conversation.send_message("i like snap dragons").text
+
+
+def test_subject_of_another_person_does_not_change_the_thread(conversation):
+    conversation.send_message("i play netball")
+
+    assert conversation.send_message("my cousin is on minecraft").topic is ConversationTopic.HOBBIES
+
+
+def test_prompts_that_share_an_aspect_are_asked_once(conversation):
+    replies = [conversation.send_message(text) for text in ["i play the flute", *["idk"] * 9]]
+
+    assert not any("What are you working on" in reply.text for reply in replies)
+
+
+def test_answer_to_a_follow_up_resumes_the_thread(conversation):
+    for text in ("i like lego", "my uncle has a zorblax"):
+        conversation.send_message(text)
+
+    reply = conversation.send_message("it is a zorblax from norway")
+
+    assert any(reply.text.endswith(prompt.text) for prompt in CATALOG.threads["lego"].prompts)
+
+
+def test_question_about_grief_gets_no_fact(conversation):
+    reply = conversation.send_message("when does it stop hurting after your cat dies")
+
+    assert SUBJECTS["cat"].comment not in reply.text

@@ -61,7 +61,7 @@ def test_positive_evidence_gets_a_cheerful_text(conversation, text):
 
 
 def test_neutral_follow_up_names_a_listed_subject(conversation):
-    assert conversation.send_message("my dog has a zorblax").text.endswith("about your dog.")
+    assert conversation.send_message("my dog has a zorblax").text.endswith("about your dog?")
 
 
 @pytest.mark.parametrize(

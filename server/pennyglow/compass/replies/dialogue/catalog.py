@@ -23,6 +23,7 @@ class Prompt(Entry):
     """The question or tip that ends a reply, with the statements that follow its answers."""
 
     text: str
+    aspect: str | None = None  # Of the prompts that share an aspect, only one is asked.
     choices: dict[str, str] = field(default_factory=dict)  # Quick reply to statement.
     yes: str | None = None
     yes_if: PatternField | None = None  # A message without negation that means yes.
@@ -128,6 +129,7 @@ class Vocabulary(Entry):
     further_question: PatternField
     hypothesis: PatternField
     indirect_question: PatternField
+    third_person: PatternField
     own_life: PatternField
     person: PatternField
     referral: PatternField

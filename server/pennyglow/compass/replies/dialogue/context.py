@@ -45,7 +45,8 @@ class Context:
     def follows_open_question(self) -> bool:
         """Return whether the last reply ended with a follow-up question instead of a prompt."""
         last_reply = self.reply_texts[-1] if self.reply_texts else ""
-        return self.pending_prompt is None and last_reply.endswith("?")
+        is_open = last_reply.endswith(("?", *self.catalog.phrases["continuation"]))
+        return self.pending_prompt is None and is_open
 
     @property
     def follows_referral(self) -> bool:
@@ -91,6 +92,8 @@ class Context:
     def is_prompt_available(self, prompt: Prompt) -> bool:
         if self.find_last_use(prompt.text) >= 0 or self._repeats_feeling_question(prompt.text):
             return False
+        if prompt.aspect and self._has_asked_about(prompt.aspect):
+            return False
         return not (prompt.skip_if and prompt.skip_if.match_text(self.child_words))
 
     def select_text(self, texts: Sequence[str]) -> str:
@@ -101,6 +104,13 @@ class Context:
     def select_phrase(self, group_name: str) -> str:
         phrases = self.catalog.phrases[group_name]
         return self.select_text(self.random.sample(phrases, len(phrases)))
+
+    def _has_asked_about(self, aspect: str) -> bool:
+        return any(
+            prompt.aspect == aspect and self.find_last_use(prompt.text) >= 0
+            for thread in self.catalog.threads.values()
+            for prompt in thread.prompts
+        )
 
     def _repeats_feeling_question(self, text: str) -> bool:
         """The many wordings of "How do you feel?" count as one for a few replies."""
@@ -191,11 +201,13 @@ def _apply_later_subject(catalog: Catalog, thread: Thread, later_texts: list[str
             continue
         if not (thread.is_general or catalog.vocabulary.statement.match_text(message.words)):
             continue
+        is_third_person = catalog.vocabulary.third_person.match_text(message.words)
         for named_thread in message.named_threads:
             if catalog.is_within(thread, named_thread):
                 return thread
-            if not named_thread.is_difficult and (
-                thread.is_general or thread.is_series or not named_thread.is_incidental
-            ):
+            if named_thread.is_incidental:
+                if thread.is_general and text is later_texts[-1]:
+                    return named_thread
+            elif not (named_thread.is_difficult or is_third_person):
                 return named_thread
     return thread

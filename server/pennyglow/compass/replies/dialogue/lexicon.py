@@ -56,7 +56,13 @@ def find_terms(tokens: list[str], terms: Container[str]) -> Iterator[tuple[range
 
 
 def find_subjects(words: str) -> list[Subject]:
-    return [SUBJECTS[term] for _, term in find_terms(words.split(), SUBJECTS)]
+    """Return the subjects in words. One after an unlisted word, as in "komodo dragon", is not."""
+    tokens = words.split()
+    return [
+        SUBJECTS[term]
+        for indexes, term in find_terms(tokens, SUBJECTS)
+        if has_only_harmless_words("".join(tokens[: indexes.start][-1:]))
+    ]
 
 
 def has_only_harmless_words(words: str) -> bool:

@@ -68,7 +68,8 @@ def handle_question(context: Context) -> Response | None:
     is_personal = context.catalog.vocabulary.personal_reference.match_text(context.words)
     if context.message.is_watch or (is_personal and context.thread.is_difficult):
         return Response(context.select_phrase("unknown_personal"))
-    if not (is_personal or context.thread.is_difficult) and (fact := _find_fact(context)):
+    is_serious = is_personal or context.thread.is_difficult or context.message.has_concern
+    if not is_serious and (fact := _find_fact(context)):
         return Response(f"{context.select_phrase('related_fact')} {fact}")
     suggestions = get_menu(context) if context.thread.is_general else ()
     return Response(context.select_phrase("unknown"), suggestions=suggestions)

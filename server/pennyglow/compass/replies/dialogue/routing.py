@@ -88,13 +88,24 @@ def can_enter_thread(context: Context, thread: Thread) -> bool:
         if message.is_negative:
             return current_thread.is_general and thread.negative_thread is not None
         return not thread.is_incidental and _is_light_statement(context)
-    if current_thread.is_general or context.catalog.is_related(current_thread, thread):
+    is_statement = vocabulary.statement.match_text(context.words)
+    if current_thread.is_general:
+        # A person or a meal in the answer to a follow-up question is a detail of the story.
+        is_detail = thread.is_incidental and context.follows_open_question
+        return not (is_detail or _is_about_someone_else(context, thread))
+    if context.catalog.is_related(current_thread, thread):
         return True
-    if not message.is_clause or is_answer(context):
+    if not is_statement or is_answer(context) or _is_about_someone_else(context, thread):
         return False
     if thread.is_incidental:
         return current_thread.is_incidental or vocabulary.news.match_text(context.words)
     return not vocabulary.back_reference.match_text(context.words)
+
+
+def _is_about_someone_else(context: Context, thread: Thread) -> bool:
+    """Return whether thread's subject is another person's, as in "he will chew my lego"."""
+    is_third_person = context.catalog.vocabulary.third_person.match_text(context.words)
+    return is_third_person and not thread.is_incidental and not context.message.is_negative
 
 
 def _is_topic_change(context: Context) -> bool:

@@ -185,12 +185,20 @@ def _list_follow_ups(context: Context, thread: Thread) -> tuple[Intent, ...]:
 
 
 def _is_possible_answer(context: Context, thread: Thread) -> bool:
-    """Return whether a sentence of no known form is best taken as the pending prompt's answer."""
+    """Return whether a sentence of no known form is best taken as the last question's answer."""
     message, vocabulary = context.message, context.catalog.vocabulary
-    if context.pending_prompt is None or thread is not context.thread or message.has_concern:
+    if thread is not context.thread or message.has_concern:
+        return False
+    if context.follows_open_question:  # A second general question in a row adds nothing.
+        return not _has_no_subject(thread) or _follows_continuation(context)
+    if context.pending_prompt is None:
         return False
     is_about_person = "person" in message.slot_values or vocabulary.person.match_text(context.words)
     return not (is_about_person or vocabulary.news.match_text(context.words))
+
+
+def _follows_continuation(context: Context) -> bool:
+    return context.reply_texts[-1].endswith(context.catalog.phrases["continuation"])
 
 
 def _is_digression(context: Context) -> bool:
