@@ -234,3 +234,13 @@ def test_question_about_grief_gets_no_fact(conversation):
     reply = conversation.send_message("when does it stop hurting after your cat dies")
 
     assert SUBJECTS["cat"].comment not in reply.text
+
+
+def test_requested_complaint_is_not_taken_for_bad_news():
+    prompt = get_prompt("Do you get nervous before you compete?")
+
+    assert answer_prompt(prompt.text, "yes really bad on beam").startswith(prompt.yes)
+
+
+def test_identity_question_in_single_letters_is_answered(conversation):
+    assert "not a person" in conversation.send_message("r u a real person").text

@@ -52,6 +52,9 @@ def is_plain_answer(context: Context) -> bool:
     prompt = context.pending_prompt
     if prompt and prompt.expects_name and context.catalog.vocabulary.name.match_text(context.words):
         return True
+    is_expected = prompt and prompt.answer_if and prompt.answer_if.match_text(context.words)
+    if is_expected and "person" not in message.slot_values:
+        return True
     is_about_person = context.catalog.vocabulary.person.match_text(context.words)
     return message.is_everyday or not is_about_person or _has_sufficient_type(context)
 

@@ -3,6 +3,7 @@
 import re
 from dataclasses import replace
 
+from pennyglow.compass.replies.dialogue.answers import is_answer
 from pennyglow.compass.replies.dialogue.arithmetic import solve_arithmetic
 from pennyglow.compass.replies.dialogue.catalog import Intent
 from pennyglow.compass.replies.dialogue.clauses import get_last_clause, split_trailing_question
@@ -57,6 +58,7 @@ def _handle_single_part(context: Context) -> Response:
         _handle_situation,
         handle_question,
         _handle_short_answer,
+        _handle_complaint,
         _handle_reaction,
     ):
         if response := handler(context):
@@ -178,7 +180,7 @@ def _handle_situation(context: Context) -> Response | None:
 
 
 def _is_harmless_story(context: Context) -> bool:
-    """Return whether the message is hypothetical, is fiction or ends well."""
+    """Return whether the message is hypothetical or fiction, ends well, or was asked for."""
     if context.thread.is_difficult and context.catalog.vocabulary.hypothesis.match_text(
         context.words
     ):
@@ -187,7 +189,7 @@ def _is_harmless_story(context: Context) -> bool:
         return False
     last_clause = get_last_clause(context.words)
     ends_well = last_clause != context.words and detect_sentiment(last_clause) is Sentiment.POSITIVE
-    return ends_well or context.message.is_fiction
+    return ends_well or context.message.is_fiction or _is_expected_complaint(context)
 
 
 def _handle_own_joke(context: Context) -> Response | None:
@@ -203,9 +205,35 @@ def _handle_plot(context: Context) -> Response | None:
     prompt, message = context.pending_prompt, context.message
     if prompt is None or not prompt.expects_plot or message.is_watch or message.is_question:
         return None
-    if not message.is_clause or context.catalog.vocabulary.own_life.match_text(context.words):
+    vocabulary = context.catalog.vocabulary
+    if not message.is_clause or vocabulary.own_life.match_text(context.words):
+        return None
+    if vocabulary.non_answer.match_text(context.words):
         return None
     return continue_thread(context, prompt.answer or "")
+
+
+def _handle_complaint(context: Context) -> Response | None:
+    """Answer "yes really bad" after "Do you get nervous?" as an answer and not as bad news."""
+    prompt, vocabulary = context.pending_prompt, context.catalog.vocabulary
+    if prompt is None or not _is_expected_complaint(context):
+        return None
+    if vocabulary.no.match_text(context.words):
+        statement = prompt.no
+    elif vocabulary.yes.match_text(context.words):
+        statement = prompt.yes
+    else:
+        statement = prompt.answer if is_answer(context) else None
+    return continue_thread(context, statement) if statement else None
+
+
+def _is_expected_complaint(context: Context) -> bool:
+    prompt, message = context.pending_prompt, context.message
+    if prompt is None or not prompt.expects_complaint or message.is_watch:
+        return False
+    return is_answer(context) and not context.catalog.vocabulary.complaint_exclusion.match_text(
+        context.words
+    )
 
 
 def _handle_short_answer(context: Context) -> Response | None:

@@ -22,7 +22,7 @@ from pennyglow.compass.replies.dialogue.routing import (
 from pennyglow.compass.replies.dialogue.sentiment import Sentiment
 
 MAX_GOOD_NEWS_WORD_COUNT = 12
-MAX_ECHOED_ANSWER_WORD_COUNT = 3
+MAX_BARE_ANSWER_WORD_COUNT = 3
 
 
 def handle_statement(context: Context) -> Response:
@@ -61,6 +61,9 @@ def _handle_subject(context: Context, thread: Thread) -> Response | None:
     is_single_clause = get_last_clause(context.words) == context.words
     is_interest = is_single_clause and catalog.vocabulary.interest.match_text(context.words)
     if not (is_interest or (message.is_short and not message.is_clause)):
+        return None
+    # "a cat with wings" is about more than cats, so the prompt's statement fits it better.
+    if len(context.words.split()) > MAX_BARE_ANSWER_WORD_COUNT and select_answer_statement(context):
         return None
     for subject in message.subjects:
         is_relevant = catalog.is_related(thread, catalog.threads[subject.thread_name])
@@ -139,7 +142,7 @@ def _select_echo(context: Context) -> str:
     if noun_phrase is None or _is_name(context) or context.find_last_use(f", {noun_phrase}.") >= 0:
         return ""
     is_bare_singular = " " not in noun_phrase and not noun_phrase.endswith("s")
-    if is_bare_singular or len(context.words.split()) > MAX_ECHOED_ANSWER_WORD_COUNT:
+    if is_bare_singular or len(context.words.split()) > MAX_BARE_ANSWER_WORD_COUNT:
         return ""
     return f"{context.select_phrase('echo')} {noun_phrase}."
 
@@ -173,6 +176,9 @@ def _list_follow_ups(context: Context, thread: Thread) -> tuple[Intent, ...]:
         return catalog.follow_ups if _has_no_subject(thread) else ()
     if message.is_negative and not message.is_fiction:
         return catalog.negative_follow_ups
+    is_own_news = catalog.vocabulary.statement.match_text(context.words)
+    if _is_possible_answer(context, thread) and not (is_own_news or _has_no_subject(thread)):
+        return ()
     if not message.is_benign:
         return () if is_plain_answer(context) else catalog.neutral_follow_ups
     is_new_interest = thread is not get_current_thread(context) and (
