@@ -41,6 +41,7 @@ export function CompassScreen() {
   const hasAgreed = historyQuery.data?.pages[0]?.hasAgreed;
   // An urgent message is answered even if Compass was switched off while it was on its way.
   const isTranscriptVisible = hasAgreed && (isEnabled || conversation.hasExchanges);
+  const isFirstUse = isEnabled && hasAgreed === false;
   const noticeLabel = translateMessage('compass.noticeLink');
   const openNotice = () => setOpenSheet('notice');
   const closeSheet = () => setOpenSheet(null);
@@ -70,8 +71,8 @@ export function CompassScreen() {
       }
     >
       <View className={isCompact ? 'px-5 pb-2' : 'px-5'}>
-        <HelpCard isCompact={isCompact || hasAgreed === false} />
-        {!isCompact && hasAgreed !== false && (
+        <HelpCard isCompact={isCompact || isFirstUse} />
+        {!isCompact && !isFirstUse && (
           <Touchable className="flex-row items-center justify-center gap-1.5" onPress={openNotice}>
             <Icon icon={Eye} size={16} color="textSecondary" />
             <Text variant="secondary" maxFontSizeMultiplier={1.4}>

@@ -28,6 +28,7 @@ export function RecoveryCodeField({ control, validateCode }: RecoveryCodeFieldPr
       placeholder={translateMessage('privateMode.codePlaceholder')}
       rule={validateText}
       multiline
+      numberOfLines={4}
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}

@@ -14,10 +14,14 @@ import { usePushRegistration } from './usePushRegistration';
 /** Explains the system's permission prompt, which iOS shows only once, when alerts become possible. */
 export function PushPermissionSheet() {
   const { permission, enablePushes } = usePushRegistration();
+  return permission === 'undetermined' && <PermissionRequest onConfirm={enablePushes} />;
+}
+
+function PermissionRequest({ onConfirm }: { onConfirm: () => void }) {
   const [isDismissed, setIsDismissed] = useState(false);
   // Only a child's device has an avatar.
   const hasChildDevice = useDevices().data?.devices.some(({ avatar }) => avatar);
-  if (permission !== 'undetermined' || !hasChildDevice || isDismissed) return null;
+  if (!hasChildDevice || isDismissed) return null;
   return (
     <ConfirmSheet
       variant="primary"
@@ -27,7 +31,7 @@ export function PushPermissionSheet() {
       cancelLabel={translateMessage('push.later')}
       onConfirm={() => {
         setIsDismissed(true);
-        enablePushes();
+        onConfirm();
       }}
       onClose={() => setIsDismissed(true)}
     />

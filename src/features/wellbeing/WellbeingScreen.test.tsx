@@ -135,7 +135,7 @@ test('alert.created shows a banner', async () => {
   const server = await startSocketServer();
   await renderScreen(ParentAlertOverlay, {
     services: { apiUrl: server.apiUrl, pushNotifications: createPushNotifications() },
-    routes: { 'PUT /push-token': undefined, 'GET /devices': { devices: [] } },
+    routes: { 'PUT /push-token': undefined },
     Provider: SocketProvider,
   });
   await waitFor(() => expect(server.hasConnection()).toBe(true), { timeout: 10_000 });

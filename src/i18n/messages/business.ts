@@ -65,7 +65,7 @@ export const businessMessages = {
   'business.card.icon': 'Icon',
   'business.card.submit': 'Send to my grown-up',
   'business.card.pending.child': 'Your grown-up is checking your card.',
-  'business.card.pending.parent': 'This card can be shared once you approve it.',
+  'business.card.pending.parent': 'You can share it once you approve it.',
   'business.card.rejected.child': 'Your card needs a change. Tap “Edit card” and send it again.',
   'business.card.rejected.parent': 'This card was sent back for a change.',
   'business.card.approved': 'Card approved! Your grown-up can share or print it.',

@@ -57,7 +57,7 @@ export const compassMessages = {
   'activities.save_memory.hint': 'Keep it in your Memory Jar',
 
   'breathing.ready': 'Get comfy',
-  'breathing.readyHint': 'Let your shoulders drop. Stop whenever you like.',
+  'breathing.readyHint': 'Let your shoulders drop.\nStop whenever you like.',
   'breathing.in': 'Breathe in',
   'breathing.inHint': 'Through your nose, like smelling a flower',
   'breathing.out': 'Breathe out',

@@ -47,8 +47,7 @@ export const privateModeMessages = {
   'privateMode.confirmCode': 'Type the code from the copy you saved.',
   'privateMode.replaceKey': 'Lost the key? Start a new one',
   'privateMode.replaceConfirm': 'Start a new key',
-  'privateMode.codeMistyped':
-    'Something in that code is missing or mistyped. Check it and try again.',
+  'privateMode.codeMistyped': 'Something is missing or mistyped. Check the code.',
   'privateMode.codeDifferent': 'That’s a different code from the one we just showed you.',
   'privateMode.codeNotCurrent': 'That code is an old one, or belongs to another family.',
 
