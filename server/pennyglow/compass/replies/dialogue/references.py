@@ -12,7 +12,8 @@ PRONOUN = compile_expression("he|she")
 REFERENT = compile_expression("(?:my|our) (?:\\w+ )?(?:<pet>|<sibling>|<relative>|<friend>)")
 PERSON = compile_expression(
     "^(?:(?:<interjection>|yes|no|today|yesterday) )*"
-    "(?:(?:my|our) (?:little |big |baby |best |new |older |younger |favourite )?|(?=<parent>|grandad))"
+    "(?:(?:my|our) (?:little |big |baby |best |new |older |younger |favourite )?"
+    "|(?=<parent>|grandad))"
     "(<pet>|<sibling>|<relative>|<friend>|<parent>|teacher|coach)(?<!s)(?! and)"
 )
 ARTICLE = re.compile("^(?!your )(?:an? |the )?")
