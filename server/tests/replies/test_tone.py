@@ -71,3 +71,7 @@ def test_ambiguous_statement_is_not_approved_in_a_difficult_thread(conversation,
     conversation.send_message("im sad")
 
     assert not re.search("good step|good to know|worth a try", conversation.send_message(text).text)
+
+
+def test_complaint_after_nothing_is_not_taken_for_approval(conversation):
+    assert "Just right" not in conversation.send_message("nothing its just the jumper").text

@@ -34,7 +34,7 @@ class Prompt(Entry):
     invitation: str | None = None  # Follows yes, and has no prompt after it.
     expects_name: bool = False  # "biscuit" is then a name and not a subject.
     expects_plot: bool = False  # A story or a lesson follows, so grim words are not bad news.
-    expects_complaint: bool = False  # Asks for something hard or disliked.
+    expects_complaint: bool = False  # A dislike or a difficulty is a normal answer.
     expects_joke: bool = False  # The child's own joke follows, so any message is its answer.
     solution: str | None = None  # The punchline of a joke or the answer to a riddle.
     guess: PatternField | None = None
