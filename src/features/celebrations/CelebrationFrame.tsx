@@ -25,6 +25,7 @@ import { SCENES } from './scenes';
 import { useCelebrationFeedback } from './useCelebrationFeedback';
 
 const SHORT_WINDOW_HEIGHT = 700;
+const LONG_CONTENT_HEIGHT = 300;
 const SCENE_HEIGHT = 290;
 /** The Sunburst's centre lies this fraction of the window's width below the top. */
 const SUNBURST_CENTER_RATIO = 230 / 390;
@@ -43,7 +44,7 @@ interface CelebrationFrameProps {
   kind: Schemas['CelebrationKind'];
   title: string;
   actionLabel: string;
-  /** Shrinks the scene, to keep `children` on screen. */
+  /** Shrinks the scene on a phone, to keep `children` on screen. */
   hasLongContent?: boolean;
   /** Defaults to `onClose`. */
   onAction?: () => void;
@@ -64,7 +65,8 @@ export function CelebrationFrame({
   const insets = useSafeAreaInsets();
   const themeName = useThemeName();
   const { width, height, fontScale } = useWindowDimensions();
-  const isSceneSmall = hasLongContent || height / fontScale < SHORT_WINDOW_HEIGHT;
+  const isSceneSmall =
+    height / fontScale < SHORT_WINDOW_HEIGHT + (hasLongContent ? LONG_CONTENT_HEIGHT : 0);
   const sceneCenter = Math.min(width * SUNBURST_CENTER_RATIO, height * MAX_SCENE_CENTER_RATIO);
   const Scene = SCENES[kind];
   useCelebrationFeedback(kind);

@@ -27,7 +27,6 @@ export function ExtraFields({ control }: FieldProps) {
     <>
       <SharingField control={control} />
       <ChipGroup
-        layout="stretch"
         label={translateMessage('chores.editor.timeOfDay')}
         options={TIMES_OF_DAY.map((value) => ({
           value,
