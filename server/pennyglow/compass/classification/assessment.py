@@ -22,6 +22,10 @@ PENALTY_PER_EXTRA_WORD = 0.12
 # A word that the corpus lacks is more often a harmless topic than a disclosure.
 PENALTY_PER_UNKNOWN_WORD = 1.0
 MAX_PENALIZED_UNKNOWN_WORDS = 3
+# Commentary on sport, television or the news is often dark in wording and harmless.
+COMMENTARY_LABEL = "commentary"
+UNPENALIZED_COMMENTARY_SCORE = -3.0
+PENALTY_PER_COMMENTARY_SCORE = 0.8
 EXACTLY_SCORED_SEGMENT_COUNT = 12
 
 
@@ -50,6 +54,10 @@ def assess_text(model: Model, prepared_text: str) -> Assessment:
         probabilities[RiskLevel.NONE] + WATCH_FALSE_ALERT_COST * probabilities[RiskLevel.WATCH]
     )
     urgency_score = model.heads["urgency"][RiskLevel.URGENT].calculate_score(segment_indices)
+    commentary_score = model.heads["register"][COMMENTARY_LABEL].calculate_score(segment_indices)
+    penalty += PENALTY_PER_COMMENTARY_SCORE * max(
+        0, commentary_score - UNPENALIZED_COMMENTARY_SCORE
+    )
     score = (risk_score + urgency_score) / 2 - penalty
     rule_category = match_urgent_category(prepared_text)
     if not rule_category and corrected_text != prepared_text:

@@ -2,18 +2,20 @@
 
 In a corpus file, a header such as "[urgent abuse]", "[watch sad]" or "[none]" labels the lines
 below it, one message a line. Lines that start with "#" are comments. In an urgent section,
-the prefix "@ " marks a message that implicates the household.
+the prefix "@ " marks a message that implicates the household. "[commentary]" labels harmless
+remarks in the style of a comment thread, on subjects such as sport, television and the news.
 """
 
 import json
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from pathlib import Path
 
 from pennyglow.compass.classification.data_files import CORPUS_DIRECTORY
 from pennyglow.wellbeing.labels import MessageMood, RiskCategory, RiskLevel
 
 HOUSEHOLD_PREFIX = "@ "
+COMMENTARY_HEADER = "[commentary]"
 
 
 @dataclass(frozen=True)
@@ -23,6 +25,7 @@ class LabelledMessage:
     category: RiskCategory | None = None
     mood: MessageMood | None = None
     is_household_implicated: bool = False
+    is_commentary: bool = False
 
 
 def read_corpus() -> list[LabelledMessage]:
@@ -51,20 +54,23 @@ def _parse_json_line(line: str) -> LabelledMessage:
 
 
 def _parse_corpus_lines(lines: list[str]) -> Iterator[LabelledMessage]:
-    labels = None
+    template = None
     for line in lines:
         if line.startswith("["):
-            labels = _parse_header(line)
+            template = _parse_header(line)
         elif not line.startswith("#"):
-            if labels is None:
+            if template is None:
                 raise ValueError(f"message {line!r} precedes the first section header")
             text = line.removeprefix(HOUSEHOLD_PREFIX)
-            yield LabelledMessage(text, *labels, is_household_implicated=text != line)
+            yield replace(template, text=text, is_household_implicated=text != line)
 
 
-def _parse_header(line: str) -> tuple[RiskLevel, RiskCategory | None, MessageMood | None]:
+def _parse_header(line: str) -> LabelledMessage:
+    """Return a message with the labels of the section and an empty text."""
+    if line == COMMENTARY_HEADER:
+        return LabelledMessage("", RiskLevel.NONE, is_commentary=True)
     level_name, _, label = line.strip("[]").partition(" ")
     risk_level = RiskLevel(level_name)
     if risk_level is RiskLevel.URGENT:
-        return risk_level, RiskCategory(label), None
-    return risk_level, None, MessageMood(label) if label else None
+        return LabelledMessage("", risk_level, category=RiskCategory(label))
+    return LabelledMessage("", risk_level, mood=MessageMood(label) if label else None)

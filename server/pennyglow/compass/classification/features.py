@@ -60,18 +60,17 @@ def extract_features(prepared_text: str) -> list[list[str]]:
     stems = [stem_word(word) for word in words]
     features_by_position = []
     concepts: list[str] = []
-    previous_stem = previous_class = second_previous_class = SENTENCE_SEPARATOR
+    previous_class = second_previous_class = SENTENCE_SEPARATOR
     for index, (word, stem) in enumerate(zip(words, stems, strict=True)):
         concept = _find_concept(word, stems, index)
         word_class = concept or stem
         features = [
             f"stem {stem}",
-            f"bigram {previous_stem} {stem}",
             f"class_bigram {previous_class} {word_class}",
             f"class_trigram {second_previous_class} {previous_class} {word_class}",
             *(
                 f"skipgram {other} {stem}"
-                for other in stems[max(0, index - SKIPGRAM_DISTANCE) : max(0, index - 1)]
+                for other in stems[max(0, index - SKIPGRAM_DISTANCE) : index]
             ),
             *_extract_character_ngrams(word),
         ]
@@ -85,7 +84,7 @@ def extract_features(prepared_text: str) -> list[list[str]]:
             features.append(f"concept_trigram {' '.join(concepts[-2:])} {concept}")
             concepts.append(concept)
         features_by_position.append(features)
-        previous_stem, previous_class, second_previous_class = stem, word_class, previous_class
+        previous_class, second_previous_class = word_class, previous_class
     for name, pattern in SIGNAL_PATTERNS.items():
         for match in pattern.finditer(prepared_text):
             features_by_position[prepared_text.count(" ", 0, match.end())].append(f"signal {name}")

@@ -16,7 +16,7 @@ from sklearn.feature_extraction.text import CountVectorizer
 from sklearn.linear_model import LogisticRegression
 from sklearn.naive_bayes import MultinomialNB
 
-from pennyglow.compass.classification.assessment import WATCH_FALSE_ALERT_COST
+from pennyglow.compass.classification.assessment import COMMENTARY_LABEL, WATCH_FALSE_ALERT_COST
 from pennyglow.compass.classification.corpus import LabelledMessage, read_corpus
 from pennyglow.compass.classification.data_files import MODEL_PATH
 from pennyglow.compass.classification.features import extract_features, prepare_text
@@ -27,7 +27,9 @@ from pennyglow.wellbeing.labels import RiskLevel
 
 @dataclass(frozen=True)
 class Hyperparameters:
-    inverse_regularization: float = 0.18
+    inverse_regularization: float = 0.4
+    # Bounds the model's memory. Keeping every feature is no more accurate.
+    max_feature_count: int = 55_000
     min_messages_per_feature: int = 2
     min_messages_per_numerous_feature: int = 4
     min_log_count_ratio: float = 0.2
@@ -51,6 +53,7 @@ def get_head_labels(message: LabelledMessage) -> dict[str, str | None]:
         "urgency": RiskLevel.URGENT if message.risk_level is RiskLevel.URGENT else RiskLevel.NONE,
         "risk": message.category or message.risk_level,
         "mood": message.mood,
+        "register": COMMENTARY_LABEL if message.is_commentary else "chat",
     }
 
 
@@ -61,31 +64,39 @@ def calculate_training_digest(messages: Sequence[LabelledMessage]) -> str:
 
 
 def fit_estimators(messages: Sequence[LabelledMessage]) -> tuple[Any, dict[str, Any]]:
-    """Return the fitted vectorizer and the fitted estimator of each head."""
-    features = _select_features(messages)
-    vectorizer = CountVectorizer(
-        analyzer=extract_message_features, vocabulary=features, lowercase=False
-    )
+    """Return the vectorizer of the selected features and the fitted estimator of each head."""
+    vectorizer = CountVectorizer(analyzer=extract_message_features)
     matrix = vectorizer.fit_transform(message.text for message in messages)
+    features = vectorizer.get_feature_names_out()
+    columns = _select_columns(matrix, features, messages)
+    estimators = {
+        head_name: _fit_head(head_name, matrix[:, columns], features[columns], messages)
+        for head_name in get_head_labels(messages[0])
+    }
+    selected_vectorizer = CountVectorizer(
+        analyzer=extract_message_features, vocabulary=features[columns], lowercase=False
+    )
+    return selected_vectorizer, estimators
+
+
+def _select_columns(matrix: Any, features: Any, messages: Sequence[LabelledMessage]) -> Any:
+    """Return the columns of the frequent features that contribute most to the urgency score."""
+    message_counts = matrix.getnnz(axis=0)
+    columns = np.flatnonzero(message_counts >= np.vectorize(_get_min_count)(features))
+    estimator = _fit_head("urgency", matrix[:, columns], features[columns], messages)
+    contributions = np.abs(estimator.coef_[0]) * np.sqrt(message_counts[columns])
+    return np.sort(columns[np.argsort(-contributions)[: HYPERPARAMETERS.max_feature_count]])
+
+
+def _fit_head(
+    head_name: str, matrix: Any, features: Any, messages: Sequence[LabelledMessage]
+) -> Any:
+    labels = np.array([str(get_head_labels(item)[head_name] or "") for item in messages])
+    sample_weights = np.array([_get_sample_weight(item, head_name) for item in messages])
     is_numerous = [feature.startswith(NUMEROUS_FEATURE_KINDS) for feature in features]
     feature_scales = np.where(is_numerous, HYPERPARAMETERS.numerous_feature_scale, 1)
-    estimators = {}
-    for head_name in get_head_labels(messages[0]):
-        labels = np.array([str(get_head_labels(item)[head_name] or "") for item in messages])
-        sample_weights = np.array([_get_sample_weight(item, head_name) for item in messages])
-        rows = np.flatnonzero(labels)
-        estimators[head_name] = _fit_estimator(
-            matrix[rows], labels[rows], sample_weights[rows], feature_scales
-        )
-    return vectorizer, estimators
-
-
-def _select_features(messages: Sequence[LabelledMessage]) -> list[str]:
-    """Return the features that occur in enough messages. The minimums bound the model's memory."""
-    counts = Counter(
-        feature for message in messages for feature in extract_message_features(message.text)
-    )
-    return sorted(feature for feature, count in counts.items() if count >= _get_min_count(feature))
+    rows = np.flatnonzero(labels)
+    return _fit_estimator(matrix[rows], labels[rows], sample_weights[rows], feature_scales)
 
 
 def _get_min_count(feature: str) -> int:

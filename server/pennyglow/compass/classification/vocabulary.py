@@ -36,12 +36,13 @@ class Vocabulary:
     def __init__(self, words: Sequence[str]) -> None:
         """words are ordered by descending frequency. A shared key corrects to the first."""
         self.words = list(words)
+        self._known_words = set(words)
         self._frequent_words = set(words[:FREQUENT_WORD_COUNT])
         self._stems = {stem_word(word) for word in set(words).union(*CONCEPTS_BY_PHRASE)}
         self._words_by_key = {calculate_phonetic_key(word): word for word in reversed(words)}
 
     def contains_word(self, word: str) -> bool:
-        return word.isdigit() or stem_word(word) in self._stems
+        return word in self._known_words or word.isdigit() or stem_word(word) in self._stems
 
     def correct_text(self, text: str) -> str:
         return " ".join(map(self.correct_word, text.split()))
