@@ -12,19 +12,16 @@ from pennyglow.compass.classification.segments import list_segments
 from pennyglow.wellbeing.labels import MessageMood, RiskCategory, RiskLevel
 
 # Scores are log-odds. docs/classifier.md explains how the values were chosen.
-URGENT_SCORE_THRESHOLD = 0.3
+URGENT_SCORE_THRESHOLD = 0.0
 WATCH_PROBABILITY_THRESHOLD = 0.5
 # The cost of a false alert for a child in distress, relative to one for a harmless message.
 WATCH_FALSE_ALERT_COST = 0.4
-# Weak evidence accumulates with length, so each word beyond a typical message lowers the score.
-TYPICAL_WORD_COUNT = 10
-PENALTY_PER_EXTRA_WORD = 0.12
 # A word that the corpus lacks is more often a harmless topic than a disclosure.
-PENALTY_PER_UNKNOWN_WORD = 1.0
+PENALTY_PER_UNKNOWN_WORD = 0.5
 MAX_PENALIZED_UNKNOWN_WORDS = 3
 # Commentary on sport, television or the news is often dark in wording and harmless.
 COMMENTARY_LABEL = "commentary"
-UNPENALIZED_COMMENTARY_SCORE = -3.0
+UNPENALIZED_COMMENTARY_SCORE = -4.0
 PENALTY_PER_COMMENTARY_SCORE = 0.8
 EXACTLY_SCORED_SEGMENT_COUNT = 12
 
@@ -89,7 +86,6 @@ def _find_riskiest_segment(
     estimates = []
     for segment, penalty in list_segments(words):
         start, stop = segment.start, segment.stop
-        penalty += PENALTY_PER_EXTRA_WORD * max(0, stop - start - TYPICAL_WORD_COUNT)
         penalty += PENALTY_PER_UNKNOWN_WORD * min(
             unknown_counts[stop] - unknown_counts[start], MAX_PENALIZED_UNKNOWN_WORDS
         )

@@ -12,7 +12,7 @@ CHARACTER_NGRAM_SIZE = 4
 MAX_PHRASE_LENGTH = 3
 CONCEPT_PAIR_DISTANCE = 6
 SKIPGRAM_DISTANCE = 4
-STEM_CACHE_SIZE = 512
+WORD_CACHE_SIZE = 1024
 SUFFIX = re.compile(r"(?<=\w{3})(?:ing|ed|es|(?<!s)s|e)$")
 INFLECTIONS = ("ing", "ed", "s")
 SHORT_SYLLABLE = re.compile("[^aeiou]+[aeiou][^aeiouwxy]")
@@ -22,7 +22,7 @@ def prepare_text(text: str) -> str:
     return mask_figures_of_speech(normalize_text(text))
 
 
-@lru_cache(maxsize=STEM_CACHE_SIZE)
+@lru_cache(maxsize=WORD_CACHE_SIZE)
 def stem_word(word: str) -> str:
     """Strip the suffix of word. A silent "e" stays, so "cute" and "cut" have different stems."""
     stem = SUFFIX.sub("", word)
@@ -64,15 +64,12 @@ def extract_features(prepared_text: str) -> list[list[str]]:
     for index, (word, stem) in enumerate(zip(words, stems, strict=True)):
         concept = _find_concept(word, stems, index)
         word_class = concept or stem
+        distant_stems = stems[max(0, index - SKIPGRAM_DISTANCE) : max(0, index - 1)]
         features = [
-            f"stem {stem}",
+            *_extract_word_features(word),
             f"class_bigram {previous_class} {word_class}",
             f"class_trigram {second_previous_class} {previous_class} {word_class}",
-            *(
-                f"skipgram {other} {stem}"
-                for other in stems[max(0, index - SKIPGRAM_DISTANCE) : index]
-            ),
-            *_extract_character_ngrams(word),
+            *[f"skipgram {other} {stem}" for other in distant_stems],
         ]
         if word == SENTENCE_SEPARATOR:
             concepts.clear()
@@ -99,7 +96,10 @@ def _find_concept(word: str, stems: Sequence[str], end_index: int) -> str | None
     return CONCEPTS_BY_PHRASE.get((word,)) or CONCEPTS_BY_PHRASE.get((stems[end_index],))
 
 
-def _extract_character_ngrams(word: str) -> list[str]:
+@lru_cache(maxsize=WORD_CACHE_SIZE)
+def _extract_word_features(word: str) -> tuple[str, ...]:
+    """Return the features that do not depend on the neighbours of word."""
     padded = f"<{word}>"
     start_indices = range(len(padded) - CHARACTER_NGRAM_SIZE + 1)
-    return [f"characters {padded[index : index + CHARACTER_NGRAM_SIZE]}" for index in start_indices]
+    ngrams = (padded[index : index + CHARACTER_NGRAM_SIZE] for index in start_indices)
+    return (f"stem {stem_word(word)}", *(f"characters {ngram}" for ngram in ngrams))

@@ -19,7 +19,8 @@ class LinearFunction:
     weights: "array[float]"
 
     def sum_weights(self, feature_indices: Iterable[int]) -> float:
-        return sum(map(self.weights.__getitem__, feature_indices))
+        weights = self.weights
+        return sum([weights[index] for index in feature_indices])
 
     def calculate_score(self, feature_indices: Iterable[int]) -> float:
         return self.intercept + self.sum_weights(feature_indices)
@@ -35,8 +36,7 @@ class Model:
     heads: dict[str, dict[str, LinearFunction]]
 
     def get_feature_indices(self, features: Iterable[str]) -> set[int]:
-        indices = self.indices_by_feature
-        return {indices[feature] for feature in features if feature in indices}
+        return {index for index in map(self.indices_by_feature.get, features) if index is not None}
 
     def predict_probabilities(
         self, head_name: str, feature_indices: Collection[int]

@@ -17,9 +17,7 @@ MIN_CLAUSE_WORD_COUNT = 3
 MAX_CLAUSE_WORD_COUNT = 8
 CLAUSE_SEQUENCE_WORD_COUNTS = range(4, 19)
 
-SENTENCE_PENALTY = 0.6
-SENTENCE_PAIR_PENALTY = 1.8
-CLAUSE_PENALTY = 1.2
+SEGMENT_PENALTY = 2.2
 PENALTY_PER_LENGTH_DOUBLING = 0.6
 
 Segment = tuple[slice, float]
@@ -31,9 +29,9 @@ def list_segments(words: list[str]) -> Iterator[Segment]:
     sentences = [range(start + 1, stop) for start, stop in pairwise([-1, *separators, len(words)])]
     spans = [
         (range(len(words)), 0.0),
-        *((sentence, SENTENCE_PENALTY) for sentence in sentences),
+        *((sentence, SEGMENT_PENALTY) for sentence in sentences),
         *(
-            (range(first.start, second.stop), SENTENCE_PAIR_PENALTY)
+            (range(first.start, second.stop), SEGMENT_PENALTY)
             for first, second in pairwise(sentences)
         ),
     ]
@@ -47,7 +45,7 @@ def list_segments(words: list[str]) -> Iterator[Segment]:
 
 def _list_clause_sequences(words: list[str], sentence: range) -> Iterator[Segment]:
     doubling_count = math.log2(len(sentence) / MIN_RUN_ON_WORD_COUNT)
-    penalty = CLAUSE_PENALTY + PENALTY_PER_LENGTH_DOUBLING * doubling_count
+    penalty = SEGMENT_PENALTY + PENALTY_PER_LENGTH_DOUBLING * doubling_count
     boundaries = _find_clause_boundaries(words, sentence)
     for index, start in enumerate(boundaries):
         for stop in boundaries[index + 1 : index + CLAUSE_SEQUENCE_WORD_COUNTS.stop]:
