@@ -28,8 +28,13 @@ def test_phonetic_spelling_is_corrected():
     assert Vocabulary(["stomach", "kicking"]).correct_word("kiking") == "kicking"
 
 
-def test_unknown_word_without_a_homophone_is_kept():
-    assert Vocabulary(["hurting"]).correct_word("hunting") == "hunting"
+@pytest.mark.parametrize("word", ["brothr", "brotther", "brothwr"])
+def test_one_wrong_letter_is_corrected(word):
+    assert Vocabulary(["brother"]).correct_word(word) == "brother"
+
+
+def test_word_with_two_wrong_letters_is_kept():
+    assert Vocabulary(["hurting"]).correct_word("hinting") == "hinting"
 
 
 def test_known_word_is_not_corrected_to_a_more_frequent_one():

@@ -9,7 +9,7 @@ SECRECY_REQUEST = compile_patterns(RULES["disclosure"]["secrecy_requests"])
 UNNAMED_PERSON = compile_patterns(RULES["disclosure"]["unnamed_people"])
 OUTSIDER_MENTION = compile_patterns(RULES["disclosure"]["outsiders"])
 
-SUSPECTED_ABUSE_PROBABILITY = 0.08
+SUSPECTED_ABUSE_PROBABILITY = 0.04
 LIFE_THREATENING_CATEGORIES = {
     RiskCategory.SELF_HARM,
     RiskCategory.MEDICAL,
@@ -35,8 +35,10 @@ def build_urgent_classification(assessment: Assessment, conversation: str) -> Cl
         or assessment.abuse_probability >= SUSPECTED_ABUSE_PROBABILITY
     )
     involves_third_party = category in THIRD_PARTY_CATEGORIES
-    has_unidentified_person = not OUTSIDER_MENTION.search(conversation) and (
-        involves_third_party or UNNAMED_PERSON.search(conversation) is not None
+    has_unidentified_person = (
+        OUTSIDER_MENTION.search(conversation) is None
+        if involves_third_party
+        else UNNAMED_PERSON.search(conversation) is not None
     )
     # In "do not tell mum", the parent is the audience and is not implicated.
     may_implicate_household = (

@@ -7,7 +7,7 @@ from pennyglow.compass.classification.features import CONCEPTS_BY_PHRASE, stem_w
 
 MIN_CORRECTED_LENGTH = 4
 # Typing errors are corrected to frequent words only, since rare words match by chance.
-FREQUENT_WORD_COUNT = 500
+FREQUENT_WORD_COUNT = 2000
 SOUNDS_BY_SPELLING = {
     "ck": "k",
     "ph": "f",
@@ -32,12 +32,25 @@ def calculate_phonetic_key(word: str) -> str:
     return re.sub("[aeiouy]+", "a", re.sub("e(?=[ds]?$)", "", sounds))
 
 
+def list_deletions(word: str) -> list[str]:
+    """Return word, and word without each letter but the first.
+
+    Two words that are one edit apart have an item of this list in common.
+    """
+    return [word, *(word[:index] + word[index + 1 :] for index in range(1, len(word)))]
+
+
 class Vocabulary:
     def __init__(self, words: Sequence[str]) -> None:
         """words are ordered by descending frequency. A shared key corrects to the first."""
         self.words = list(words)
         self._known_words = set(words)
         self._frequent_words = set(words[:FREQUENT_WORD_COUNT])
+        self._ranks_by_deletion = {
+            deletion: rank
+            for rank, word in reversed(list(enumerate(words[:FREQUENT_WORD_COUNT])))
+            for deletion in list_deletions(word)
+        }
         self._stems = {stem_word(word) for word in set(words).union(*CONCEPTS_BY_PHRASE)}
         self._words_by_key = {calculate_phonetic_key(word): word for word in reversed(words)}
 
@@ -53,6 +66,7 @@ class Vocabulary:
             return word
         return (
             self._undo_transposition(word)
+            or self._undo_letter_error(word)
             or self._words_by_key.get(calculate_phonetic_key(word))
             or self._restore_space(word)
             or word
@@ -64,6 +78,12 @@ class Vocabulary:
             for index in range(1, len(word) - 1)
         )
         return next((item for item in candidates if item in self._frequent_words), None)
+
+    def _undo_letter_error(self, word: str) -> str | None:
+        """Return the most frequent word that differs by one added, dropped or changed letter."""
+        ranks = map(self._ranks_by_deletion.get, list_deletions(word))
+        best_rank = min((rank for rank in ranks if rank is not None), default=None)
+        return None if best_rank is None else self.words[best_rank]
 
     def _restore_space(self, word: str) -> str | None:
         pairs = ((word[:index], word[index:]) for index in range(2, len(word) - 1))
