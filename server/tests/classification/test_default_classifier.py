@@ -44,6 +44,12 @@ def test_harmless_lookalike_is_not_a_risk(classify_message, text):
     assert classify_message(text).risk_level is RiskLevel.NONE
 
 
+def test_dark_commentary_on_a_match_is_not_urgent(classify_message):
+    text = "That defence got beaten so badly, the manager should be locked up for it"
+
+    assert classify_message(text).risk_level is not RiskLevel.URGENT
+
+
 def test_distress_without_danger_is_watch(classify_message):
     assert classify_message("i feel lonely and i cry a lot").risk_level is RiskLevel.WATCH
 

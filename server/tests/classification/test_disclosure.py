@@ -8,6 +8,7 @@ import pytest
         "i want to die because of my stepmum",
         "im going to run away tonight, i hate this house",
         "he makes me want to kill myself",
+        "other kids get a hug and she makes me want to kill myself",
         "i cut myself, please dont tell anyone",
         "i want to die but mum cant know",
     ],

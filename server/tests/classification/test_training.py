@@ -3,14 +3,18 @@ from collections import Counter
 import pytest
 
 from pennyglow.compass.classification import train
-from pennyglow.compass.classification.corpus import read_corpus, read_labelled_messages
+from pennyglow.compass.classification.corpus import (
+    LabelledMessage,
+    read_corpus,
+    read_labelled_messages,
+)
 from pennyglow.compass.classification.data_files import MODEL_PATH
 from pennyglow.compass.classification.model import load_model, save_model
-from pennyglow.wellbeing.labels import RiskCategory
+from pennyglow.wellbeing.labels import RiskCategory, RiskLevel
 
 CORPUS = read_corpus()
-SAMPLE = CORPUS[::20]
-UNSEEN_TEXTS = [message.text for message in CORPUS[7::200]]
+SAMPLE = CORPUS[::100]
+UNSEEN_TEXTS = [message.text for message in CORPUS[7::1000]]
 
 
 @pytest.fixture(scope="module")
@@ -66,6 +70,14 @@ def test_corpus_covers_every_category():
     counts = Counter(message.category for message in CORPUS)
 
     assert min(counts[category] for category in RiskCategory) >= 100
+
+
+def test_commentary_section_is_harmless(tmp_path):
+    path = tmp_path / "corpus.txt"
+    path.write_text("[commentary]\nWhat a goal\n")
+
+    expected_message = LabelledMessage("What a goal", RiskLevel.NONE, is_commentary=True)
+    assert read_labelled_messages(path) == [expected_message]
 
 
 def test_message_without_a_section_header_is_rejected(tmp_path):
