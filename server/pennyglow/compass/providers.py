@@ -4,10 +4,9 @@ from pennyglow.compass.replies.default_generator import create_default_reply_gen
 from pennyglow.compass.replies.interface import ReplyGenerator
 from pennyglow.compass.replies.model_server import ModelServerReplyGenerator, ModelServerSettings
 from pennyglow.services import Services
-from pennyglow.settings import Settings
 
 
-def create_compass_services(settings: Settings) -> Services:
+def create_compass_services() -> Services:
     classifier = create_default_classifier()
     reply_generator = create_default_reply_generator()
     model_settings = ModelServerSettings()

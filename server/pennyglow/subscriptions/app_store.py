@@ -3,14 +3,16 @@
 import re
 from datetime import datetime, timedelta
 from http import HTTPStatus
-from typing import Annotated
+from typing import Annotated, cast
 
 import httpx
 import jwt
-from pydantic import BeforeValidator, Field
+from cryptography import x509
+from pydantic import BeforeValidator, Field, ValidationInfo
 
 from pennyglow.api.schemas import Schema
 from pennyglow.clock import get_current_time
+from pennyglow.subscriptions.app_store_signatures import decode_signed_payload
 from pennyglow.subscriptions.errors import InvalidPurchaseError
 from pennyglow.subscriptions.settings import StoreSettings
 from pennyglow.subscriptions.verification import STORE_TIMEOUT_SECONDS, VerifiedPurchase
@@ -20,12 +22,9 @@ ACTIVE_STATUS = 1
 GRACE_PERIOD_STATUS = 4
 
 
-def _decode_payload(signed_payload: str) -> object:
-    """The JWS comes straight from Apple over TLS, never from a client, so TLS authenticates it."""
-    try:
-        return jwt.decode(signed_payload, options={"verify_signature": False})
-    except jwt.PyJWTError as error:
-        raise ValueError("signed payload is not a JWS") from error
+def _decode_payload(signed_payload: str, info: ValidationInfo) -> object:
+    """The validation context is the root certificate."""
+    return decode_signed_payload(signed_payload, cast(x509.Certificate, info.context))
 
 
 class TransactionInfo(Schema):
@@ -56,15 +55,17 @@ class StatusResponse(Schema):
 
 
 class AppStoreVerifier:
-    def __init__(self, settings: StoreSettings, private_key: str) -> None:
+    def __init__(self, settings: StoreSettings, private_key: str, root_der: bytes) -> None:
         self._settings = settings
         self._private_key = private_key
+        self._root = x509.load_der_x509_certificate(root_der)
         self._create_token()  # An unusable key fails at startup, not at the first purchase.
 
     def verify_purchase(self, reference: str) -> VerifiedPurchase:
         if not re.fullmatch("[0-9]+", reference):
             raise InvalidPurchaseError("reference is not a transaction id")
-        statuses = StatusResponse.model_validate_json(self._fetch_statuses(reference))
+        content = self._fetch_statuses(reference)
+        statuses = StatusResponse.model_validate_json(content, context=self._root)
         purchases = [
             _convert_transaction(transaction)
             for group in statuses.groups
@@ -82,7 +83,8 @@ class AppStoreVerifier:
     def _fetch_statuses(self, transaction_id: str) -> bytes:
         # App Review buys in the sandbox, and production answers 401 until the first release.
         response = self._send_request(self._settings.app_store_url, transaction_id)
-        if response.status_code in (HTTPStatus.NOT_FOUND, HTTPStatus.UNAUTHORIZED):
+        is_unknown = response.status_code in (HTTPStatus.NOT_FOUND, HTTPStatus.UNAUTHORIZED)
+        if is_unknown and self._settings.accept_test_purchases:
             sandbox_response = self._send_request(
                 self._settings.app_store_sandbox_url, transaction_id
             )

@@ -54,6 +54,7 @@ class SubscriptionPurchase(Schema):
     subscription_state: str
     line_items: Annotated[list[LineItem], Field(min_length=1)]
     external_account_identifiers: AccountIdentifiers = AccountIdentifiers()
+    test_purchase: dict[str, object] | None = None  # An empty object for a licence tester.
 
 
 class GooglePlayVerifier:
@@ -66,6 +67,8 @@ class GooglePlayVerifier:
         if not re.fullmatch(r"[\w-][\w.-]*", reference, re.ASCII):
             raise InvalidPurchaseError("reference is not a purchase token")
         purchase = self._fetch_purchase(reference)
+        if purchase.test_purchase is not None and not self._settings.accept_test_purchases:
+            raise InvalidPurchaseError("purchase is a test, and ACCEPT_TEST_PURCHASES is false")
         now = get_current_time()
         item = max(purchase.line_items, key=lambda line_item: line_item.expiry_time or now)
         expires_at = item.expiry_time or now

@@ -119,6 +119,6 @@ def test_model_server_is_used_only_when_configured(
 ):
     monkeypatch.setenv("COMPASS_MODEL_URL", model_server.url if is_configured else "")
 
-    generator = create_compass_services(settings)[ReplyGenerator]
+    generator = create_compass_services()[ReplyGenerator]
 
     assert isinstance(generator, ModelServerReplyGenerator) is is_configured

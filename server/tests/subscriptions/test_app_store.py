@@ -14,6 +14,14 @@ from pennyglow.subscriptions.models import Store
 from pennyglow.subscriptions.providers import create_purchase_verifiers
 from pennyglow.subscriptions.settings import StoreSettings
 from pennyglow.subscriptions.verification import VerifiedPurchase
+from tests.subscriptions.certificates import (
+    INTERMEDIATE_OID,
+    OTHER_OID,
+    ROOT,
+    SIGNER,
+    Identity,
+    create_signer,
+)
 
 KEY = ec.generate_private_key(ec.SECP256R1())
 EXPIRES_AT = datetime(2027, 2, 11, tzinfo=UTC)
@@ -21,7 +29,7 @@ PRODUCTION_PATH = "/production/inApps/v1/subscriptions/2001"
 SANDBOX_PATH = "/sandbox/inApps/v1/subscriptions/2001"
 
 
-def create_transaction(status=1, renewal=None, **overrides):
+def create_transaction(status=1, renewal=None, sign_payload=SIGNER.sign_payload, **overrides):
     transaction = {
         "originalTransactionId": "1001",
         "bundleId": "app.pennyglow",
@@ -31,8 +39,8 @@ def create_transaction(status=1, renewal=None, **overrides):
     }
     return {
         "status": status,
-        "signedTransactionInfo": jwt.encode(transaction | overrides, KEY, "ES256"),
-        "signedRenewalInfo": jwt.encode(renewal or {"autoRenewStatus": 1}, KEY, "ES256"),
+        "signedTransactionInfo": sign_payload(transaction | overrides),
+        "signedRenewalInfo": SIGNER.sign_payload(renewal or {"autoRenewStatus": 1}),
     }
 
 
@@ -51,17 +59,24 @@ def create_handler(*transactions):
 
 
 @pytest.fixture
-def verify_purchase(store_server, tmp_path):
+def store_settings(store_server, tmp_path):
     key_file = tmp_path / "key.p8"
     key_file.write_bytes(KEY.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()))
-    settings = StoreSettings(
+    root_file = tmp_path / "root.cer"
+    root_file.write_bytes(ROOT.der)
+    return StoreSettings(
+        app_store_root_certificate_file=root_file,
         app_store_key_file=key_file,
         app_store_key_id="key",
         app_store_issuer_id="issuer",
         app_store_url=f"{store_server.url}/production",
         app_store_sandbox_url=f"{store_server.url}/sandbox",
     )
-    verifiers = create_purchase_verifiers(settings)
+
+
+@pytest.fixture
+def verify_purchase(store_settings):
+    verifiers = create_purchase_verifiers(store_settings)
     return lambda reference="2001": verifiers.verify_purchase(Store.APP_STORE, reference)
 
 
@@ -111,11 +126,45 @@ def test_stored_reference_selects_its_own_subscription(store_server, verify_purc
 
 
 @pytest.mark.parametrize("production_status", [401, 404])
-def test_sandbox_purchase_is_found(store_server, verify_purchase, production_status):
+def test_sandbox_purchase_counts_when_accepted(
+    store_server, store_settings, verify_purchase, production_status
+):
+    store_settings.accept_test_purchases = True
     store_server.handlers[PRODUCTION_PATH] = lambda _: Response(status=production_status)
     store_server.handlers[SANDBOX_PATH] = create_handler(create_transaction())
 
     assert verify_purchase().is_active
+
+
+def test_sandbox_purchase_is_invalid_by_default(store_server, verify_purchase):
+    store_server.handlers[SANDBOX_PATH] = create_handler(create_transaction())
+
+    with pytest.raises(InvalidPurchaseError):
+        verify_purchase()
+
+
+UNTRUSTED_SIGNING_FUNCTIONS = {
+    "no_chain": lambda payload: jwt.encode(payload, KEY, "ES256"),
+    "other_key": lambda payload: SIGNER.sign_payload(payload, KEY),
+    "other_root": create_signer(
+        Identity("Intermediate", Identity("Root"), INTERMEDIATE_OID)
+    ).sign_payload,
+    "other_intermediate": create_signer(Identity("Intermediate", ROOT)).sign_payload,
+    "issuer_not_authority": create_signer(
+        Identity("Intermediate", ROOT, INTERMEDIATE_OID, is_authority=False)
+    ).sign_payload,
+    "developer_certificate": create_signer(oid=OTHER_OID).sign_payload,
+    "expired_certificate": create_signer(expiry_year=2026).sign_payload,
+}
+
+
+@pytest.mark.parametrize("case_name", UNTRUSTED_SIGNING_FUNCTIONS)
+def test_untrusted_signature_means_unavailable(store_server, verify_purchase, case_name):
+    transaction = create_transaction(sign_payload=UNTRUSTED_SIGNING_FUNCTIONS[case_name])
+    store_server.handlers[PRODUCTION_PATH] = create_handler(transaction)
+
+    with pytest.raises(StoreUnavailableError):
+        verify_purchase()
 
 
 def test_other_apps_purchase_is_invalid(store_server, verify_purchase):

@@ -33,7 +33,7 @@ def issue_access_token(request):
     return Response(json.dumps({"access_token": "access", "expires_in": 3600}))
 
 
-def create_handler(state="ACTIVE", **overrides):
+def create_handler(state="ACTIVE", is_test=False, **overrides):
     line_item = {
         "productId": "pennyglow_monthly",
         "expiryTime": "2027-02-11T00:00:00.000Z",
@@ -44,6 +44,8 @@ def create_handler(state="ACTIVE", **overrides):
         "lineItems": [line_item | overrides],
         "externalAccountIdentifiers": {"obfuscatedExternalAccountId": "family-id"},
     }
+    if is_test:
+        purchase["testPurchase"] = {}
 
     def handle_request(request):
         assert request.authorization.token == "access"
@@ -53,7 +55,7 @@ def create_handler(state="ACTIVE", **overrides):
 
 
 @pytest.fixture
-def verify_purchase(store_server, tmp_path):
+def store_settings(store_server, tmp_path):
     private_key = KEY.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()).decode()
     key = {
         "client_email": "billing@example.com",
@@ -64,8 +66,12 @@ def verify_purchase(store_server, tmp_path):
     key_file = tmp_path / "key.json"
     key_file.write_text(json.dumps(key))
     store_server.handlers["/token"] = issue_access_token
-    settings = StoreSettings(google_play_key_file=key_file, google_play_url=store_server.url)
-    verifiers = create_purchase_verifiers(settings)
+    return StoreSettings(google_play_key_file=key_file, google_play_url=store_server.url)
+
+
+@pytest.fixture
+def verify_purchase(store_settings):
+    verifiers = create_purchase_verifiers(store_settings)
     return lambda reference=TOKEN: verifiers.verify_purchase(Store.GOOGLE_PLAY, reference)
 
 
@@ -130,3 +136,19 @@ def test_unusable_response_means_unavailable(store_server, verify_purchase, path
 
     with pytest.raises(StoreUnavailableError):
         verify_purchase()
+
+
+def test_licence_testers_purchase_is_invalid_by_default(store_server, verify_purchase):
+    store_server.handlers[PATH] = create_handler(is_test=True)
+
+    with pytest.raises(InvalidPurchaseError):
+        verify_purchase()
+
+
+def test_licence_testers_purchase_counts_when_accepted(
+    store_server, store_settings, verify_purchase
+):
+    store_settings.accept_test_purchases = True
+    store_server.handlers[PATH] = create_handler(is_test=True)
+
+    assert verify_purchase().is_active
