@@ -85,6 +85,14 @@ def fetch_rows(statement: Select[*Columns], **parameters: object) -> Sequence[Ro
     return db.session.connection().execute(statement, parameters).all()
 
 
+def begin_autocommit() -> None:
+    """Run without BEGIN and COMMIT until the session's next commit, which saves two round trips.
+
+    Under READ COMMITTED, reads give the same results. Commit before any write or lock.
+    """
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
 def is_in_array(column: QueryableAttribute[uuid.UUID], parameter_name: str) -> ColumnElement[bool]:
     """Like IN, with the same SQL for a list of any length, so that it is compiled only once."""
     return column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))

@@ -11,23 +11,28 @@ from pydantic import BaseModel
 from pennyglow.api.errors import ForbiddenError, SubscriptionLapsedError
 from pennyglow.api.principal import Role, authenticate_token
 from pennyglow.api.rate_limits import DeviceRateLimiter
-from pennyglow.database import db
+from pennyglow.database import begin_autocommit, db
 from pennyglow.services import get_service
 
 View = Callable[..., Any]
 
 
 class FeatureBlueprint(APIBlueprint):
-    def allow_roles(self, *roles: Role, when_lapsed: bool = False) -> Callable[[View], View]:
+    def allow_roles(
+        self, *roles: Role, when_lapsed: bool = False, autocommit: bool = False
+    ) -> Callable[[View], View]:
         """Authorize the caller, run the view and commit. Goes directly below the route decorator.
 
         A lapsed family may use GET routes, and other routes only if when_lapsed is true.
+        autocommit is for a frequent read; see begin_autocommit.
         """
         is_public = Role.ANONYMOUS in roles
 
         def decorate_view(view: View) -> View:
             @wraps(view)
             def run_view(**arguments: Any) -> Any:
+                if autocommit:
+                    begin_autocommit()
                 if not is_public:
                     _authorize_request(roles, when_lapsed)
                 response = view(**arguments)

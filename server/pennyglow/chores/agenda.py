@@ -6,7 +6,7 @@ from datetime import date, timedelta
 from pennyglow.chores.models import Recurrence
 from pennyglow.chores.occurrences import RETRY_WINDOW, build_occurrence, build_open_occurrence
 from pennyglow.chores.rows import ChoreRow, CompletionRow, fetch_chore_rows
-from pennyglow.chores.schedule import list_due_child_ids
+from pennyglow.chores.schedule import list_due_child_ids, list_due_dates
 from pennyglow.chores.schemas import (
     ChoreAgenda,
     ChoreOccurrence,
@@ -27,22 +27,22 @@ UNDONE_STATES = (OccurrenceState.OPEN, OccurrenceState.REJECTED)
 def build_chore_agenda(child: Child) -> ChoreAgenda:
     today = child.family.today
     upcoming_days = [today + timedelta(offset + 1) for offset in range(UPCOMING_DAY_COUNT)]
-    agenda = ChoreAgenda(occurrences=[], upcoming=[])
+    listed_occurrences, upcoming_chores = [], []
     for chore, completions in fetch_chore_rows(child.family_id, today, RETRY_WINDOW):
         occurrences = _list_occurrences(chore, completions, child.id, today)
-        agenda.occurrences += [
+        listed_occurrences += [
             occurrence
             for occurrence in occurrences
             if occurrence.date >= today or occurrence.state in UNSETTLED_STATES
         ]
-        dates = [day for day in upcoming_days if _is_assigned(chore, child.id, day)]
+        dates = list_due_dates(chore, child.id, upcoming_days) if chore.is_active else []
         is_finished = chore.recurrence is Recurrence.ONCE and not any(
             occurrence.state in UNDONE_STATES for occurrence in occurrences
         )
         if dates and not is_finished:
             summary = ChoreSummary.model_validate(chore)
-            agenda.upcoming.append(UpcomingChore(chore=summary, dates=dates))
-    return agenda
+            upcoming_chores.append(UpcomingChore(chore=summary, dates=dates))
+    return ChoreAgenda(occurrences=listed_occurrences, upcoming=upcoming_chores)
 
 
 def count_chore_progress(family: Family) -> dict[uuid.UUID, ChoreProgress]:

@@ -53,6 +53,13 @@ def list_due_child_ids(chore: AnyChore, day: date) -> list[uuid.UUID]:
     return chore.child_ids
 
 
+def list_due_dates(chore: AnyChore, child_id: uuid.UUID, days: Iterable[date]) -> list[date]:
+    """Return those of days on which chore is due for child_id."""
+    if chore.sharing is Sharing.ROTATION:
+        return [day for day in days if child_id in list_due_child_ids(chore, day)]
+    return [day for day in days if is_due(chore, day)] if child_id in chore.child_ids else []
+
+
 def find_next_due_date(chore: AnyChore, first_day: date) -> date:
     day = max(first_day, chore.start_date)
     while not is_due(chore, day):

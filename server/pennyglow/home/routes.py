@@ -15,7 +15,7 @@ blueprint.register_blueprint(insights_blueprint)
 
 
 @blueprint.get("/home/child")
-@blueprint.allow_roles(Role.CHILD)
+@blueprint.allow_roles(Role.CHILD, autocommit=True)
 @blueprint.output(ChildHomeResponse)
 def get_child_home() -> ChildHomeResponse:
     return service.build_child_home(get_current_child())

@@ -116,6 +116,7 @@ def _load_summaries(family: Family, children: Sequence[Child]) -> dict[uuid.UUID
     child_ids = [child.id for child in children]
     rows = _fetch_recent_days(family, child_ids, today)
     if sum(row.day == today for row in rows) < len(child_ids):
+        db.session.commit()  # Ends autocommit, in which the family's lock would not be held.
         close_family_days(family)
         rows = _fetch_recent_days(family, child_ids, today)
     return {

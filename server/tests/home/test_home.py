@@ -1,9 +1,11 @@
 import pytest
+from sqlalchemy import func, select
 
+from pennyglow.database import db
 from tests.factories.chores import create_chore, create_completion
 from tests.factories.families import create_child
 from tests.factories.wellbeing import create_alert
-from tests.support import record_statements
+from tests.support import record_statements, run_concurrently
 
 
 def count_statements(client, path):
@@ -60,3 +62,18 @@ def test_home_statement_counts(parent_client, child_client, family, child, sibli
 
     assert count_statements(child_client, "/home/child") == 4
     assert count_statements(parent_client, "/home/parent") == 9
+
+
+def test_simultaneous_first_reads_of_a_date_succeed(child_client):
+    responses = run_concurrently(*[lambda: child_client.get("/home/child")] * 6)
+
+    assert [response.status_code for response in responses] == [200] * 6
+
+
+def test_child_home_returns_its_connection_without_autocommit(child_client):
+    child_client.get("/home/child")
+    child_client.get("/home/child")
+
+    first_id, second_id = (db.session.scalar(select(func.txid_current())) for _ in range(2))
+
+    assert first_id == second_id
