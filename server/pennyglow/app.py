@@ -13,7 +13,6 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from pennyglow.api.errors import register_error_handlers
 from pennyglow.api.rate_limits import DeviceRateLimiter, limiter
 from pennyglow.api.schemas import JsonProvider
-from pennyglow.api.specification import finalize_specification
 from pennyglow.blueprints import BLUEPRINTS
 from pennyglow.database import db
 from pennyglow.jobs.worker import create_celery
@@ -23,6 +22,7 @@ from pennyglow.realtime.routes import MAX_FRAME_BYTES, SUBPROTOCOL
 from pennyglow.request_logging import configure_logging
 from pennyglow.services import Services
 from pennyglow.settings import REDIS_SOCKET_OPTIONS, Settings
+from pennyglow.specification import finalize_specification
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 MAX_BODY_BYTES = 262_144

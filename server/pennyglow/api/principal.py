@@ -2,6 +2,7 @@
 
 import enum
 import uuid
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
@@ -107,3 +108,14 @@ def get_accessible_child(child_id: uuid.UUID) -> Child:
     if child is None or child.id != child_id or child.family_id != get_current_family().id:
         raise NotFoundError(f"child {child_id} does not exist")
     return child
+
+
+def get_record_owner(child_id: uuid.UUID | None, record_name: str) -> Child:
+    """Return the child who owns a record. child_id is None if the record does not exist.
+
+    The error is the same for a missing record as for another child's, and omits child_id.
+    """
+    if child_id:
+        with suppress(NotFoundError):
+            return get_accessible_child(child_id)
+    raise NotFoundError(f"{record_name} does not exist")

@@ -3,7 +3,7 @@ from pennyglow.api.pagination import PageQuery
 from pennyglow.api.principal import PARENT_ROLES, get_current_family
 from pennyglow.approvals import service
 from pennyglow.approvals.schemas import ApprovalQueueResponse, DecisionPage
-from pennyglow.chores.decisions import fetch_decision_page
+from pennyglow.chores.approvals import fetch_decision_page
 
 blueprint = FeatureBlueprint("approvals", __name__)
 

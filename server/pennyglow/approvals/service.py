@@ -4,7 +4,7 @@ from sqlalchemy import func, select
 
 from pennyglow.approvals.schemas import ApprovalCounts, ApprovalQueueResponse
 from pennyglow.business import approvals as business_approvals
-from pennyglow.chores.decisions import build_pending_count, list_pending_completions
+from pennyglow.chores.approvals import build_pending_count, list_pending_completions
 from pennyglow.chores.schemas import CompletionResponse
 from pennyglow.database import db
 from pennyglow.families.models import Family

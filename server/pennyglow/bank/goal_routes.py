@@ -1,8 +1,7 @@
 import uuid
 
 from pennyglow.api.blueprint import FeatureBlueprint
-from pennyglow.api.errors import NotFoundError
-from pennyglow.api.principal import FAMILY_ROLES, get_accessible_child
+from pennyglow.api.principal import FAMILY_ROLES, get_accessible_child, get_record_owner
 from pennyglow.bank import goals
 from pennyglow.bank.models import Goal
 from pennyglow.bank.schemas import (
@@ -60,6 +59,4 @@ def purchase_goal(goal_id: uuid.UUID, body: GoalPurchaseRequest) -> TransactionR
 
 def _get_goal_owner(goal_id: uuid.UUID) -> Child:
     goal = db.session.get(Goal, goal_id)
-    if goal is None:
-        raise NotFoundError(f"goal {goal_id} does not exist")
-    return get_accessible_child(goal.child_id)
+    return get_record_owner(goal.child_id if goal else None, f"goal {goal_id}")

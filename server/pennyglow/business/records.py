@@ -7,11 +7,11 @@ from pennyglow.accounts.models import Parent
 from pennyglow.api.errors import NotFoundError
 from pennyglow.business.models import ReviewedRecord, ReviewState
 from pennyglow.business.schemas import BusinessApprovalKind, BusinessDecisionRequest
-from pennyglow.chores.errors import AlreadyDecidedError
 from pennyglow.database import db
+from pennyglow.decisions import create_already_decided_error, publish_decision
 from pennyglow.families.models import Child
 from pennyglow.families.service import lock_child
-from pennyglow.realtime.events import publish_change, publish_event
+from pennyglow.realtime.events import publish_change
 
 Record = TypeVar("Record", bound=ReviewedRecord)
 
@@ -43,8 +43,7 @@ def record_decision(
     record.decided_by_id = parent.id
     record.note = decision.note or None
     child = db.session.get_one(Child, record.child_id)
-    data = {"kind": kind, "id": str(record.id), "state": get_review_state(decision).value}
-    publish_event(child.family_id, "approval.decided", data, child_ids=[child.id])
+    publish_decision(child, kind, record.id, get_review_state(decision))
     publish_business_change(child)
 
 
@@ -58,8 +57,4 @@ def verify_repeated_decision(
     """Accept parent's retry of the decision that put record in state, and refuse any other."""
     if record.decided_by_id == parent.id and state is get_review_state(decision):
         return
-    decider = db.session.get(Parent, record.decided_by_id) if record.decided_by_id else None
-    raise AlreadyDecidedError(
-        f"{type(record).__name__} {record.id} is already {state}",
-        details={"name": decider.display_name if decider else "Someone", "state": state.value},
-    )
+    raise create_already_decided_error(record.id, state, record.decided_by_id)

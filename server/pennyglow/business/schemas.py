@@ -7,7 +7,7 @@ from pydantic import Field, field_validator
 from pennyglow.api.schemas import MAX_AMOUNT, PositiveAmount, RequestSchema, Schema, limit_text
 from pennyglow.bank.schemas import GoalResponse
 from pennyglow.business.models import BookingState, CardColor, CardIcon, InvoiceState, ReviewState
-from pennyglow.chores.schemas import DecisionRequest
+from pennyglow.decisions import DecisionRequest
 
 MAX_ITEM_COUNT = 20
 

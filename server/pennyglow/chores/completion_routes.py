@@ -16,9 +16,9 @@ from pennyglow.chores.schemas import (
     BulkApprovalResponse,
     CompletionRequest,
     CompletionResponse,
-    DecisionRequest,
     MarkDoneRequest,
 )
+from pennyglow.decisions import DecisionRequest
 
 blueprint = FeatureBlueprint("completions", __name__)
 

@@ -1,50 +1,23 @@
 """A parent's decisions on completions, and their undoing."""
 
 import uuid
-from collections.abc import Sequence
 
-from sqlalchemy import ScalarSelect, func, select
+from sqlalchemy import select
 
 from pennyglow.accounts.models import Parent
 from pennyglow.api.errors import NotFoundError
-from pennyglow.api.pagination import fetch_page
 from pennyglow.celebrations.models import CelebrationKind
 from pennyglow.celebrations.service import create_celebration, delete_unseen_celebration
-from pennyglow.chores.errors import AlreadyDecidedError, CompletionPaidError, RejectionFinalError
+from pennyglow.chores.errors import CompletionPaidError, RejectionFinalError
 from pennyglow.chores.models import Completion, CompletionState
-from pennyglow.chores.schemas import MAX_LISTED_COMPLETION_COUNT
 from pennyglow.chores.service import refresh_active_flag
 from pennyglow.chores.streak_facts import report_completion_change
 from pennyglow.clock import get_current_time
 from pennyglow.database import db
+from pennyglow.decisions import create_already_decided_error, publish_decision
 from pennyglow.families.models import Child, Family
 from pennyglow.families.service import add_tokens, lock_child, lock_family
 from pennyglow.media.service import approve_photo, delete_photo, reopen_photo
-from pennyglow.realtime.events import publish_event
-
-
-def list_pending_completions(family: Family) -> Sequence[Completion]:
-    """Return the oldest pending completions. Later ones follow as these are decided."""
-    statement = select(Completion).filter_by(family_id=family.id, decided_at=None)
-    statement = statement.order_by(Completion.created_at, Completion.id)
-    return db.session.scalars(statement.limit(MAX_LISTED_COMPLETION_COUNT)).all()
-
-
-def build_pending_count(family: Family) -> ScalarSelect[int]:
-    """The number of pending completions, as a subquery to select beside other counts."""
-    statement = select(func.count()).select_from(Completion)
-    return statement.filter_by(family_id=family.id, decided_at=None).scalar_subquery()
-
-
-def count_pending_completions(family: Family) -> int:
-    return db.session.execute(select(build_pending_count(family))).scalar_one()
-
-
-def fetch_decision_page(family: Family, cursor: str | None) -> tuple[list[Completion], str | None]:
-    statement = select(Completion).where(
-        Completion.family_id == family.id, Completion.decided_at.is_not(None)
-    )
-    return fetch_page(statement, Completion.decided_at, Completion.id, cursor)
 
 
 def lock_completion(family: Family, completion_id: uuid.UUID) -> Completion:
@@ -68,14 +41,7 @@ def decide_completion(
         apply_decision = apply_approval if state is CompletionState.APPROVED else _apply_rejection
         apply_decision(parent, completion, note or None)
     elif (completion.state, completion.decided_by) != (state, parent.id):
-        decider = completion.decided_by and db.session.get(Parent, completion.decided_by)
-        raise AlreadyDecidedError(
-            f"completion {completion.id} is already {completion.state}",
-            details={
-                "name": decider.display_name if decider else "A parent",
-                "state": completion.state.value,
-            },
-        )
+        raise create_already_decided_error(completion.id, completion.state, completion.decided_by)
     return completion
 
 
@@ -150,9 +116,4 @@ def _record_decision(
     completion.decided_by, completion.decided_at = parent.id, get_current_time()
     refresh_active_flag(completion.chore)
     report_completion_change(child, completion.date)
-    publish_event(
-        child.family_id,
-        "approval.decided",
-        {"kind": "chore", "id": str(completion.id), "state": state.value},
-        child_ids=[child.id],
-    )
+    publish_decision(child, "chore", completion.id, state)

@@ -1,12 +1,6 @@
 from pennyglow.api.errors import ApiError
 
 
-class AlreadyDecidedError(ApiError):
-    """details holds the deciding parent's name and the state, "approved" or "rejected"."""
-
-    code = "already_decided"
-
-
 class ChoreLimitError(ApiError):
     code = "chore_limit_reached"
 

@@ -117,10 +117,6 @@ class CompletionRequest(MarkDoneRequest):
     photo_id: uuid.UUID | None = None
 
 
-class DecisionRequest(RequestSchema):
-    note: Annotated[str, limit_text(200, min_length=0)] = ""
-
-
 class BulkApprovalRequest(RequestSchema):
     completion_ids: Annotated[
         list[uuid.UUID], Field(min_length=1, max_length=MAX_LISTED_COMPLETION_COUNT)

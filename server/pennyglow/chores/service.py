@@ -19,6 +19,7 @@ from pennyglow.chores.models import (
 from pennyglow.chores.schedule import CYCLE_LENGTHS, find_next_due_date, list_due_child_ids
 from pennyglow.chores.schemas import ChoreDetails, ChoreRequest, ChoreResponse, NewChoreRequest
 from pennyglow.database import db
+from pennyglow.families.listeners import register_child_deletion_listener
 from pennyglow.families.models import Family
 from pennyglow.families.service import lock_family
 from pennyglow.realtime.events import publish_change
@@ -96,6 +97,14 @@ def refresh_active_flag(chore: Chore) -> None:
             chore.sharing is not Sharing.EVERYONE or approved_child_ids >= set(chore.child_ids)
         )
     chore.is_active = chore.archived_on is None and not is_finished
+
+
+@register_child_deletion_listener
+def refresh_active_flags(family: Family) -> None:
+    """End each once-only chore that only the deleted child had yet to do."""
+    for chore in list_active_chores(family.id):
+        db.session.refresh(chore)
+        refresh_active_flag(chore)
 
 
 def _begin_schedule_change(family: Family) -> None:

@@ -12,8 +12,8 @@ from pennyglow.chores.schedule import is_rest_day
 from pennyglow.database import db, fetch_rows
 from pennyglow.families.models import Child
 from pennyglow.realtime.events import publish_change
-from pennyglow.streaks.days import ChildDay
-from pennyglow.streaks.service import record_chore_facts, register_schedule_source
+from pennyglow.streaks.days import ChildDay, register_schedule_source
+from pennyglow.streaks.service import record_chore_facts
 
 DAY_COUNT_QUERY = select(
     func.count().filter(Completion.state == CompletionState.APPROVED),

@@ -45,7 +45,11 @@ def answer_message(child: Child, event: CompassSendEvent) -> CompassReplyEvent:
     draft = draft_reply(event.text, classification, turns, follows_urgent_message=has_alert)
 
     may_store_plaintext = _lock_transcript(child)
-    message = find_replayed_record(CompassMessage, event.id, lambda row: row.child_id == child.id)
+    message = find_replayed_record(
+        CompassMessage,
+        event.id,
+        lambda row: row.child_id == child.id and row.sender is MessageSender.CHILD,
+    )
     if message is None:
         message = _create_message(child, event, classification, may_store_plaintext)
     reply_message, reply = _record_answer(child, message, classification, draft)

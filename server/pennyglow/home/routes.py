@@ -1,17 +1,19 @@
+import uuid
+
 from pennyglow.api.blueprint import FeatureBlueprint
 from pennyglow.api.principal import (
     PARENT_ROLES,
     Role,
+    get_accessible_child,
     get_current_child,
     get_current_family,
     get_current_parent,
 )
 from pennyglow.home import service
-from pennyglow.home.insights import blueprint as insights_blueprint
-from pennyglow.home.schemas import ChildHomeResponse, ParentHomeResponse
+from pennyglow.home.insights import list_insights_weeks
+from pennyglow.home.schemas import ChildHomeResponse, InsightsResponse, ParentHomeResponse
 
 blueprint = FeatureBlueprint("home", __name__)
-blueprint.register_blueprint(insights_blueprint)
 
 
 @blueprint.get("/home/child")
@@ -26,3 +28,10 @@ def get_child_home() -> ChildHomeResponse:
 @blueprint.output(ParentHomeResponse)
 def get_parent_home() -> ParentHomeResponse:
     return service.build_parent_home(get_current_family(), get_current_parent())
+
+
+@blueprint.get("/children/<uuid:child_id>/insights")
+@blueprint.allow_roles(*PARENT_ROLES)
+@blueprint.output(InsightsResponse)
+def get_insights(child_id: uuid.UUID) -> InsightsResponse:
+    return InsightsResponse(weeks=list_insights_weeks(get_accessible_child(child_id)))

@@ -1,3 +1,5 @@
+from datetime import date
+
 from pennyglow.api.schemas import Schema
 from pennyglow.approvals.schemas import ApprovalCounts
 from pennyglow.chores.schemas import ChoreAgenda, ChoreProgress
@@ -35,3 +37,15 @@ class ParentHomeResponse(Schema):
     family_streak_length: int
     has_chores: bool
     children: list[ChildOverview]
+
+
+class InsightsWeek(Schema):
+    week_start: date
+    chore_count: int
+    earned: int
+    saved: int
+    spent: int
+
+
+class InsightsResponse(Schema):
+    weeks: list[InsightsWeek]

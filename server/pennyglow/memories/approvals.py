@@ -7,15 +7,15 @@ from sqlalchemy.orm import contains_eager
 
 from pennyglow.accounts.models import Parent
 from pennyglow.api.errors import NotFoundError
-from pennyglow.chores.errors import AlreadyDecidedError
 from pennyglow.database import db
+from pennyglow.decisions import create_already_decided_error, publish_decision
 from pennyglow.families.models import Child, Family
 from pennyglow.families.service import lock_child
 from pennyglow.media.models import Photo, PhotoState
 from pennyglow.media.service import approve_photo, reject_photo
 from pennyglow.memories.models import MemoryEntry
 from pennyglow.memories.schemas import PhotoApproval
-from pennyglow.realtime.events import publish_change, publish_event
+from pennyglow.realtime.events import publish_change
 
 MAX_LISTED_APPROVAL_COUNT = 100
 
@@ -48,11 +48,7 @@ def decide_photo(
     if photo.state is state and entry.photo_decided_by == parent.id:
         return
     if photo.state is not PhotoState.PENDING:
-        name = db.session.scalar(select(Parent.display_name).filter_by(id=entry.photo_decided_by))
-        raise AlreadyDecidedError(
-            f"photo {photo.id} is already {photo.state}",
-            details={"name": name or "", "state": photo.state.value},
-        )
+        raise create_already_decided_error(entry.id, photo.state, entry.photo_decided_by)
     if state is PhotoState.APPROVED:
         approve_photo(photo)
     else:
@@ -61,8 +57,7 @@ def decide_photo(
     entry.photo_note = note or None
 
     publish_change(family.id, "approvals", "memories", child_id=entry.child_id)
-    decision = {"kind": "photo", "id": str(entry.id), "state": state.value}
-    publish_event(family.id, "approval.decided", decision, child_ids=[entry.child_id])
+    publish_decision(db.session.get_one(Child, entry.child_id), "photo", entry.id, state)
 
 
 def _lock_entry(family: Family, entry_id: uuid.UUID) -> tuple[MemoryEntry, Photo]:

@@ -9,7 +9,7 @@ from pennyglow.api.principal import (
     get_current_family,
     get_current_parent,
 )
-from pennyglow.chores.schemas import DecisionRequest
+from pennyglow.decisions import DecisionRequest
 from pennyglow.media.models import PhotoState
 from pennyglow.memories import service
 from pennyglow.memories.approvals import decide_photo

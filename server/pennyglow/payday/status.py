@@ -4,7 +4,7 @@ from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import selectinload
 
 from pennyglow.api.pagination import CARD_PAGE_SIZE, fetch_page
-from pennyglow.chores.decisions import count_pending_completions
+from pennyglow.chores.approvals import count_pending_completions
 from pennyglow.chores.tokens import has_unpaid_tokens
 from pennyglow.database import fetch_rows
 from pennyglow.families.models import Child, Family

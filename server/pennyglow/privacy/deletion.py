@@ -11,13 +11,12 @@ from pennyglow.families.models import Child, Family
 from pennyglow.families.service import lock_child, lock_family
 from pennyglow.media.service import delete_child_files
 from pennyglow.realtime.events import publish_change
-from pennyglow.streaks.service import close_days
+from pennyglow.streaks.days import close_family_days
 
 
 def delete_child(child: Child) -> None:
     family = child.family
-    lock_family(family)
-    close_days(child)  # Siblings take over this child's turns, from today only.
+    close_family_days(family)  # Siblings take over this child's turns, from today only.
     _remove_devices_and_files(child)
     db.session.execute(delete(Child).filter_by(id=child.id))
     db.session.expire(family, ["children"])

@@ -9,15 +9,8 @@ from pennyglow.api.errors import NotFoundError
 from pennyglow.families.models import Child
 from pennyglow.families.service import lock_family
 from pennyglow.realtime.events import publish_change
-from pennyglow.streaks.days import close_family_days, register_schedule_source
+from pennyglow.streaks.days import close_family_days
 from pennyglow.streaks.recalculation import load_window
-
-__all__ = ["close_days", "record_chore_facts", "record_memory_entry", "register_schedule_source"]
-
-
-def close_days(child: Child) -> None:
-    """Fix the past days under the current schedule. Call before changing child's schedule."""
-    close_family_days(child.family)
 
 
 def record_chore_facts(child: Child, day: date, *, approved_count: int, pending_count: int) -> None:

@@ -11,6 +11,7 @@ from tests.factories.bank import (
     list_celebration_kinds,
     post_entry,
 )
+from tests.factories.families import create_child, create_family
 from tests.support import create_id
 
 GOAL_FIELDS = {"name": "Skates", "icon": "star", "target": 2000}
@@ -188,3 +189,11 @@ def test_business_goals_share_savings_with_personal_goals(child):
     goals = list_goal_responses(child, GoalKind.BUSINESS)
 
     assert [(goal.name, goal.saved) for goal in goals] == [("Sponges", 100)]
+
+
+def test_other_familys_goal_does_not_reveal_its_child(parent_client):
+    goal = create_goal(create_child(create_family()))
+
+    response = parent_client.delete(f"/goals/{goal.id}")
+
+    assert response.json["message"] == f"goal {goal.id} does not exist"

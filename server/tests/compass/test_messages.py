@@ -223,3 +223,9 @@ def test_socket_of_parent_does_not_learn_when_a_child_chats(
         event = receive_event(socket, "data.changed")
 
     assert event["topics"] == ["wellbeing"]
+
+
+def test_id_of_a_reply_is_not_taken_as_a_resend(chat_client):
+    reply_id = send_message(chat_client, THREAT_TEXT)["reply"]["id"]
+
+    assert send_message(chat_client, "hi", id=reply_id)["code"] == "not_found"

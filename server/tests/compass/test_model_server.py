@@ -114,11 +114,15 @@ def test_default_replaces_a_doubtful_reply(generate_text, model_server, content)
 
 
 @pytest.mark.parametrize("is_configured", [False, True])
-def test_model_server_is_used_only_when_configured(
-    settings, model_server, monkeypatch, is_configured
-):
+def test_model_server_is_used_only_when_configured(model_server, monkeypatch, is_configured):
     monkeypatch.setenv("COMPASS_MODEL_URL", model_server.url if is_configured else "")
 
     generator = create_compass_services()[ReplyGenerator]
 
     assert isinstance(generator, ModelServerReplyGenerator) is is_configured
+
+
+def test_default_answers_when_the_reply_cannot_be_classified(generate_text, classifier):
+    classifier.is_failing = True
+
+    assert generate_text() == FALLBACK_TEXT

@@ -2,7 +2,7 @@ import pytest
 
 from pennyglow.accounts.models import ParentRole
 from pennyglow.memories.approvals import list_pending_approvals
-from tests.factories.accounts import create_parent
+from tests.factories.accounts import PASSWORD, create_parent
 from tests.factories.families import create_child, create_family
 from tests.factories.media import list_media_files
 from tests.factories.memories import create_memory
@@ -100,3 +100,13 @@ def test_decision_reaches_socket_of_child(server_address, parent_client, child_c
         decide_photo(parent_client, entry_id, "approve")
 
         assert receive_event(socket, "approval.decided")["id"] == str(entry_id)
+
+
+def test_decision_of_a_removed_parent_still_has_a_name(family, entry_id, parent_client):
+    coparent = create_parent(family, role=ParentRole.COPARENT)
+    decide_photo(ApiClient(coparent), entry_id, "approve")
+    parent_client.post(f"/coparents/{coparent.id}/removal", json={"password": PASSWORD})
+
+    response = decide_photo(parent_client, entry_id, "reject")
+
+    assert response.json["details"] == {"name": "A parent", "state": "approved"}

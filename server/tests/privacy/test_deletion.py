@@ -4,6 +4,7 @@ from pennyglow.accounts.models import Device
 from pennyglow.hashing import hash_token
 from tests.factories.accounts import PASSWORD, create_coparent, create_invitation
 from tests.factories.chores import create_chore, create_completion
+from tests.factories.families import create_child
 from tests.factories.media import create_photo, list_media_files
 from tests.factories.payday import set_tokens
 from tests.support import dump_database, run_due_jobs, save_record
@@ -106,3 +107,13 @@ def test_removing_a_coparent_keeps_their_decisions(child, parent_client):
     run_due_jobs()
 
     assert completion.decided_by is None
+
+
+def test_once_only_chore_ends_when_its_last_open_child_is_deleted(family, child, parent_client):
+    sibling = create_child(family, name="Theo")
+    completion = create_completion(sibling, create_chore(child, sibling, recurrence="once"))
+    parent_client.post(f"/completions/{completion.id}/approve", json={})
+
+    delete_child(parent_client, child)
+
+    assert parent_client.get("/chores").json["chores"] == []

@@ -8,10 +8,11 @@ from hypothesis import strategies as st
 from sqlalchemy import select
 
 from pennyglow.database import db
+from pennyglow.streaks.days import close_family_days
 from pennyglow.streaks.models import FamilyStreakDay
 from pennyglow.streaks.recalculation import load_window
 from pennyglow.streaks.rules import DayFacts, StreakState, apply_family_day, iterate_states
-from pennyglow.streaks.service import close_days, record_chore_facts
+from pennyglow.streaks.service import record_chore_facts
 from tests.factories.families import create_child, create_family
 
 DATES = [date(2027, 1, 11) + timedelta(days=offset) for offset in range(12)]
@@ -40,7 +41,7 @@ def test_stored_states_equal_the_pure_rules_for_any_write_order(set_time, writes
         )
         counts[child_index, day] = (approved_count > 0, pending_count > 0)
     set_time(f"{DATES[-1]} 12:00")
-    close_days(children[0])
+    close_family_days(children[0].family)
     db.session.commit()
 
     expected_states = [

@@ -103,5 +103,12 @@ class ModelServerReplyGenerator:
             0 < len(text) <= MAX_REPLY_LENGTH
             and text.replace("\n", " ").isprintable()
             and not REFUSED_PATTERN.search(text.replace("’", "'"))
-            and self._classifier.classify_message(text).risk_level is RiskLevel.NONE
+            and self._is_classified_harmless(text)
         )
+
+    def _is_classified_harmless(self, text: str) -> bool:
+        try:
+            return self._classifier.classify_message(text).risk_level is RiskLevel.NONE
+        except Exception as error:
+            logger.error("classification_failed", error_type=type(error).__name__)
+            return False
