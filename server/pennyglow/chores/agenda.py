@@ -18,6 +18,7 @@ from pennyglow.chores.schemas import (
 from pennyglow.families.models import Child, Family
 
 UPCOMING_DAY_COUNT = 14
+UPCOMING_OFFSETS = [timedelta(index + 1) for index in range(UPCOMING_DAY_COUNT)]
 MARK_DONE_DAY_COUNT = 7
 DONE_STATES = (OccurrenceState.PENDING, OccurrenceState.APPROVED)
 UNSETTLED_STATES = (OccurrenceState.PENDING, OccurrenceState.REJECTED)
@@ -26,7 +27,7 @@ UNDONE_STATES = (OccurrenceState.OPEN, OccurrenceState.REJECTED)
 
 def build_chore_agenda(child: Child) -> ChoreAgenda:
     today = child.family.today
-    upcoming_days = [today + timedelta(offset + 1) for offset in range(UPCOMING_DAY_COUNT)]
+    upcoming_days = [today + offset for offset in UPCOMING_OFFSETS]
     listed_occurrences, upcoming_chores = [], []
     for chore, completions in fetch_chore_rows(child.family_id, today, RETRY_WINDOW):
         occurrences = _list_occurrences(chore, completions, child.id, today)

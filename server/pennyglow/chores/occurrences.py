@@ -52,22 +52,25 @@ def build_occurrence(
     completion = find_standing_completion(attempts, child_id) or find_latest_attempt(
         attempts, child_id
     )
-    occurrence = build_open_occurrence(chore, completion.date if completion else day)
     if completion is None:
-        return occurrence
+        return build_open_occurrence(chore, day)
     if completion.child_id != child_id:
+        occurrence = build_open_occurrence(chore, completion.date)
         occurrence.state = OccurrenceState.TAKEN
         occurrence.taken_by_child_id = completion.child_id
         return occurrence
-    occurrence.state = OccurrenceState(completion.state)
-    occurrence.completion_id = completion.id
-    occurrence.photo_id = completion.photo_id
-    occurrence.note = completion.note
     if completion.state is not CompletionState.REJECTED:
-        occurrence.chore.title, occurrence.chore.tokens = completion.title, completion.tokens
-    elif chore.archived_on is None:
-        occurrence.retry_until = get_retry_deadline(completion)
-    return occurrence
+        chore = chore._replace(title=completion.title, tokens=completion.tokens)
+    return ChoreOccurrence(
+        chore=ChoreSummary.model_validate(chore),
+        date=completion.date,
+        state=OccurrenceState(completion.state),
+        completion_id=completion.id,
+        photo_id=completion.photo_id,
+        note=completion.note,
+        retry_until=None if chore.archived_on else get_retry_deadline(completion),
+        taken_by_child_id=None,
+    )
 
 
 def build_open_occurrence(chore: ChoreRow, day: date) -> ChoreOccurrence:

@@ -21,7 +21,7 @@ from pennyglow.database import fetch_rows
 
 
 class ChoreRow(NamedTuple):
-    """Each field is the attribute of Chore with that name."""
+    """Each field is the attribute of Chore with that name. child_ids, a subquery, is last."""
 
     id: uuid.UUID
     title: str
@@ -85,16 +85,16 @@ def fetch_chore_rows(
 
 @cache
 def _build_query() -> Select[*tuple[Any, ...]]:
-    all_completions = select(
-        Completion.chore_id, *(getattr(Completion, name) for name in CompletionRow._fields)
-    )
-    family_completions = all_completions.where(Completion.family_id == bindparam("family_id"))
+    # Each execution hashes the statement, and a table's column hashes faster than an attribute.
+    chore, completion = Chore.__table__.c, Completion.__table__.c
+    all_completions = select(completion.chore_id, *completion[CompletionRow._fields])
+    family_completions = all_completions.where(completion.family_id == bindparam("family_id"))
     recent = union_all(
-        family_completions.where(Completion.decided_at.is_(None)),
-        family_completions.where(Completion.decided_at > bindparam("decided_after")),
+        family_completions.where(completion.decided_at.is_(None)),
+        family_completions.where(completion.decided_at > bindparam("decided_after")),
     ).cte("recent")
     rejected_chore_ids = select(recent.c.chore_id).where(recent.c.state == CompletionState.REJECTED)
-    is_active = (Chore.family_id == bindparam("family_id")) & Chore.is_active
+    is_active = (chore.family_id == bindparam("family_id")) & chore.is_active
     relevant = union(
         select(recent).where(
             or_(
@@ -103,19 +103,18 @@ def _build_query() -> Select[*tuple[Any, ...]]:
                 recent.c.chore_id.in_(rejected_chore_ids.correlate(None)),
             )
         ),
-        all_completions.join(Completion.chore).where(
+        all_completions.join(Chore.__table__, chore.id == completion.chore_id).where(
             is_active,
-            Chore.recurrence == Recurrence.ONCE,
-            Completion.date >= Chore.start_date,
-            Completion.state == CompletionState.APPROVED,
+            chore.recurrence == Recurrence.ONCE,
+            completion.date >= chore.start_date,
+            completion.state == CompletionState.APPROVED,
         ),
     ).cte("relevant")
-    chore_ids = union(select(Chore.id).where(is_active), select(relevant.c.chore_id))
+    chore_ids = union(select(chore.id).where(is_active), select(relevant.c.chore_id))
+    chore_columns = [*chore[ChoreRow._fields[:-1]], Chore.child_ids]
     return (
-        select(
-            *(getattr(Chore, name) for name in ChoreRow._fields), *relevant.c[CompletionRow._fields]
-        )
-        .outerjoin(relevant, relevant.c.chore_id == Chore.id)
-        .where(Chore.id.in_(chore_ids))
-        .order_by(Chore.created_at, Chore.id)
+        select(*chore_columns, *relevant.c[CompletionRow._fields])
+        .outerjoin(relevant, relevant.c.chore_id == chore.id)
+        .where(chore.id.in_(chore_ids))
+        .order_by(chore.created_at, chore.id)
     )

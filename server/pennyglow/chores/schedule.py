@@ -57,7 +57,11 @@ def list_due_dates(chore: AnyChore, child_id: uuid.UUID, days: Iterable[date]) -
     """Return those of days on which chore is due for child_id."""
     if chore.sharing is Sharing.ROTATION:
         return [day for day in days if child_id in list_due_child_ids(chore, day)]
-    return [day for day in days if is_due(chore, day)] if child_id in chore.child_ids else []
+    if child_id not in chore.child_ids:
+        return []
+    if chore.recurrence is Recurrence.DAILY:  # The common case, without a call for each day.
+        return [day for day in days if day >= chore.start_date]
+    return [day for day in days if is_due(chore, day)]
 
 
 def find_next_due_date(chore: AnyChore, first_day: date) -> date:

@@ -9,8 +9,9 @@ from pennyglow.api.principal import (
     get_current_family,
     get_current_parent,
 )
-from pennyglow.home import service
+from pennyglow.home.child_home import build_child_home
 from pennyglow.home.insights import list_insights_weeks
+from pennyglow.home.parent_home import build_parent_home
 from pennyglow.home.schemas import ChildHomeResponse, InsightsResponse, ParentHomeResponse
 
 blueprint = FeatureBlueprint("home", __name__)
@@ -20,14 +21,14 @@ blueprint = FeatureBlueprint("home", __name__)
 @blueprint.allow_roles(Role.CHILD, autocommit=True)
 @blueprint.output(ChildHomeResponse)
 def get_child_home() -> ChildHomeResponse:
-    return service.build_child_home(get_current_child())
+    return build_child_home(get_current_child())
 
 
 @blueprint.get("/home/parent")
 @blueprint.allow_roles(*PARENT_ROLES)
 @blueprint.output(ParentHomeResponse)
 def get_parent_home() -> ParentHomeResponse:
-    return service.build_parent_home(get_current_family(), get_current_parent())
+    return build_parent_home(get_current_family(), get_current_parent())
 
 
 @blueprint.get("/children/<uuid:child_id>/insights")

@@ -1,12 +1,14 @@
 """Read-only views of Payday."""
 
+from collections.abc import Sequence
+from typing import Any
+
 from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import selectinload
 
 from pennyglow.api.pagination import CARD_PAGE_SIZE, fetch_page
 from pennyglow.chores.approvals import count_pending_completions
 from pennyglow.chores.tokens import has_unpaid_tokens
-from pennyglow.database import fetch_rows
 from pennyglow.families.models import Child, Family
 from pennyglow.payday.models import PaydayExtras, PaydayLine, PaydayRun
 from pennyglow.payday.payout import Payout
@@ -29,7 +31,7 @@ from pennyglow.payday.weeks import calculate_payday_week
 CHILD_STATUS_QUERY = (
     select(
         PaydayRun.week_of,
-        PaydayExtras.allowance,
+        PaydayExtras.allowance.label("weekly_allowance"),
         PaydayExtras.interest_basis_points,
         PaydayLine.token_count,
         PaydayLine.allowance,
@@ -49,9 +51,9 @@ CHILD_STATUS_QUERY = (
 )
 
 
-def get_child_payday_status(child: Child) -> ChildPaydayStatus:
+def build_child_payday_status(child: Child, row: Sequence[Any]) -> ChildPaydayStatus:
+    """row holds the columns of CHILD_STATUS_QUERY."""
     family, today = child.family, child.family.today
-    (row,) = fetch_rows(CHILD_STATUS_QUERY, family_id=family.id, child_id=child.id)
     latest_run_week, allowance, interest_basis_points, *line_values = row
     week = calculate_payday_week(today, family.payday_weekday, latest_run_week)
     payout = calculate_child_payout(child, allowance or 0, interest_basis_points or 0)

@@ -14,7 +14,7 @@ from sqlalchemy import bindparam, func, select
 
 from pennyglow.database import db, fetch_rows, is_in_array
 from pennyglow.families.models import Child, Family
-from pennyglow.streaks.days import close_family_days, list_dates
+from pennyglow.streaks.days import close_family_days
 from pennyglow.streaks.models import FamilyStreakDay, StreakDay
 from pennyglow.streaks.pauses import get_pause_start_dates, list_unfinished_pauses
 from pennyglow.streaks.rules import (
@@ -37,24 +37,25 @@ from pennyglow.streaks.schemas import (
 # The past week, and the day before it, which holds the length that a reset ended.
 SUMMARY_WINDOW = timedelta(days=8)
 
-STATE_COLUMNS = StreakDay.__table__.c["status", "length", "best_length", "shield_count"]
+WEEK_OFFSETS = [timedelta(index) for index in range(7)]
+
+_day, _family_day = StreakDay.__table__.c, FamilyStreakDay.__table__.c
 RECENT_DAY_QUERY = (
     select(
-        StreakDay.child_id,
-        StreakDay.day,
-        StreakDay.is_paused,
-        FamilyStreakDay.length.label("family_length"),
-        *STATE_COLUMNS,
+        *_day["child_id", "day", "is_paused"],
+        _family_day.length.label("family_length"),
+        *_day["status", "length", "best_length", "shield_count"],
     )
-    .join(FamilyStreakDay, FamilyStreakDay.day == StreakDay.day)
+    .join(FamilyStreakDay.__table__, _family_day.day == _day.day)
     .where(
-        is_in_array(StreakDay.child_id, "child_ids"),
-        StreakDay.day >= bindparam("first_date"),
-        FamilyStreakDay.family_id == bindparam("family_id"),
-        FamilyStreakDay.day >= bindparam("first_date"),
+        _day.day >= bindparam("first_date"),
+        _family_day.family_id == bindparam("family_id"),
+        _family_day.day >= bindparam("first_date"),
     )
-    .order_by(StreakDay.day)
+    .order_by(_day.day)
 )
+"""Selects RecentDay's fields. Its user adds the condition on StreakDay.child_id."""
+CHILDREN_QUERY = RECENT_DAY_QUERY.where(is_in_array(StreakDay.child_id, "child_ids"))
 
 
 class RecentDay(NamedTuple):
@@ -116,11 +117,10 @@ def _load_summaries(family: Family, children: Sequence[Child]) -> dict[uuid.UUID
     child_ids = [child.id for child in children]
     rows = _fetch_recent_days(family, child_ids, today)
     if sum(row.day == today for row in rows) < len(child_ids):
-        db.session.commit()  # Ends autocommit, in which the family's lock would not be held.
         close_family_days(family)
         rows = _fetch_recent_days(family, child_ids, today)
     return {
-        child_id: _summarize_days([row for row in rows if row.child_id == child_id], today)
+        child_id: summarize_days([row for row in rows if row.child_id == child_id], today)
         for child_id in child_ids
     }
 
@@ -128,19 +128,20 @@ def _load_summaries(family: Family, children: Sequence[Child]) -> dict[uuid.UUID
 def _fetch_recent_days(family: Family, child_ids: list[uuid.UUID], today: date) -> list[RecentDay]:
     first_date = today - SUMMARY_WINDOW
     rows = fetch_rows(
-        RECENT_DAY_QUERY, family_id=family.id, child_ids=child_ids, first_date=first_date
+        CHILDREN_QUERY, family_id=family.id, child_ids=child_ids, first_date=first_date
     )
     return [RecentDay(*row) for row in rows]
 
 
-def _summarize_days(rows: Sequence[RecentDay], today: date) -> StreakSummary:
+def summarize_days(rows: Sequence[RecentDay], today: date) -> StreakSummary:
     # The last row is dated after today if the family has moved to an earlier time zone.
     last_row = rows[-1]
     state = StreakState(
         last_row.status, last_row.length, last_row.best_length, last_row.shield_count
     )
-    statuses = {row.day: _get_visible_status(row) for row in rows if row.day <= today}
     monday = today - timedelta(days=today.weekday())
+    statuses = {row.day: _get_visible_status(row) for row in rows if monday <= row.day <= today}
+    week_dates = [monday + offset for offset in WEEK_OFFSETS]
     return StreakSummary(
         today=today,
         length=state.length,
@@ -150,10 +151,7 @@ def _summarize_days(rows: Sequence[RecentDay], today: date) -> StreakSummary:
         reached_milestone_count=len(list_milestones_between(0, state.length)),
         next_milestone=get_next_milestone(state.length),
         is_paused=any(row.is_paused for row in rows if row.day == today),
-        week=[
-            StreakDaySummary(date=day, status=statuses.get(day, DayStatus.OPEN))
-            for day in list_dates(monday, monday + timedelta(days=6))
-        ],
+        week=[{"date": day, "status": statuses.get(day) or DayStatus.OPEN} for day in week_dates],
         notice=_find_notice(rows),
         family_length=last_row.family_length,
     )

@@ -1,4 +1,4 @@
-"""Each home screen's data, gathered from the features so that the screen needs one request."""
+"""Parent Home's data, gathered from the features so that the screen needs one request."""
 
 import uuid
 
@@ -6,29 +6,19 @@ from sqlalchemy import exists, select
 
 from pennyglow.accounts.models import Device, Parent
 from pennyglow.approvals.service import count_pending_approvals
-from pennyglow.chores.agenda import build_chore_agenda, count_chore_progress
+from pennyglow.chores.agenda import count_chore_progress
 from pennyglow.chores.models import Chore
 from pennyglow.database import db
 from pennyglow.families.models import Child, Family
 from pennyglow.families.schemas import ChildProfile
 from pennyglow.home.schemas import (
     ChildBalances,
-    ChildHomeResponse,
     ChildOverview,
     ParentHomeResponse,
 )
-from pennyglow.payday.status import get_child_payday_status, get_family_payday_status
-from pennyglow.streaks.summaries import get_family_streaks, get_streak_summary
+from pennyglow.payday.status import get_family_payday_status
+from pennyglow.streaks.summaries import get_family_streaks
 from pennyglow.wellbeing.alerts import summarize_open_alerts
-
-
-def build_child_home(child: Child) -> ChildHomeResponse:
-    return ChildHomeResponse(
-        balances=ChildBalances.model_validate(child),
-        streak=get_streak_summary(child),
-        payday=get_child_payday_status(child),
-        agenda=build_chore_agenda(child),
-    )
 
 
 def build_parent_home(family: Family, parent: Parent) -> ParentHomeResponse:
