@@ -11,14 +11,15 @@ import { Touchable } from './Touchable';
 const buttonVariants = cva('flex-row items-center justify-center gap-2 rounded-full', {
   variants: {
     variant: {
-      primary: 'bg-primary px-5',
-      danger: 'bg-danger px-5',
-      outline: 'border border-input-border px-5',
-      dashed: 'border border-dashed border-input-border px-5',
-      link: 'px-1',
-      dangerLink: 'px-1',
+      primary: 'bg-primary',
+      danger: 'bg-danger',
+      outline: 'border border-input-border',
+      dashed: 'border border-dashed border-input-border',
+      link: '',
+      dangerLink: '',
     },
-    size: { medium: 'py-2', large: 'py-4' },
+    padding: { link: 'px-1', narrow: 'px-3', wide: 'px-5' },
+    size: { small: 'py-2', medium: 'py-2', large: 'py-4' },
   },
 });
 
@@ -35,7 +36,7 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof CONTENT_COLORS;
-  size?: 'medium' | 'large';
+  size?: 'small' | 'medium' | 'large';
   icon?: LucideIcon;
   isLoading?: boolean;
   disabled?: boolean;
@@ -57,12 +58,14 @@ export function Button({
 }: ButtonProps) {
   const color = CONTENT_COLORS[variant];
   const colors = useThemeColors();
+  const pillPadding = size === 'small' ? 'narrow' : 'wide';
+  const padding = variant === 'link' || variant === 'dangerLink' ? 'link' : pillPadding;
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      className={buttonVariants({ variant, size, className })}
+      className={buttonVariants({ variant, size, padding, className })}
       onPress={onPress}
     >
       {isLoading ? (

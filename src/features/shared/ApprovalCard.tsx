@@ -78,7 +78,7 @@ export function ApprovalCard({ childId, title, children, ...props }: ApprovalCar
           label={translateMessage('approvals.reject')}
           accessibilityLabel={translateMessage('approvals.rejectItem', { title })}
           variant="outline"
-          size="medium"
+          size={isCompact ? 'small' : 'medium'}
           className="grow"
           disabled={isRestricted || isApproving}
           onPress={() => setNoteDecision('reject')}
@@ -95,7 +95,7 @@ export function ApprovalCard({ childId, title, children, ...props }: ApprovalCar
           label={translateMessage('approvals.approve')}
           accessibilityLabel={translateMessage('approvals.approveItem', { title })}
           icon={isCompact ? undefined : Check}
-          size="medium"
+          size={isCompact ? 'small' : 'medium'}
           className="grow"
           disabled={isRestricted}
           isLoading={isApproving}
