@@ -35,7 +35,7 @@ class DemoClient:
         self._open_path("POST", "/media", data=form)
         return photo_id
 
-    def _open_path(self, method: str, path: str, **content: object) -> Any:
+    def _open_path(self, method: str, path: str, **content: Any) -> Any:
         with self._app.app_context():
             tokens = issue_tokens(db.session.get_one(Device, self._device_id))
         headers = {"Authorization": f"Bearer {tokens.access_token}"}

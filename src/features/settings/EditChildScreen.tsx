@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
 import type { Schemas } from '@/api/types';
-import { useChild } from '@/features/shared/children';
 import { ChildFields, type ChildrenFormValues } from '@/features/families/ChildFields';
 import { useUpdateChild } from '@/features/families/queries';
+import { useChild } from '@/features/shared/children';
 import { DiscardGuard } from '@/features/shared/DiscardGuard';
 import type { ScreenProps } from '@/features/shared/featureDefinition';
 import { NotFoundScreen } from '@/features/shared/NotFoundScreen';

@@ -47,7 +47,7 @@ export const privateModeMessages = {
   'privateMode.confirmCode': 'Type the code from the copy you saved.',
   'privateMode.replaceKey': 'Lost the key? Start a new one',
   'privateMode.replaceConfirm': 'Start a new key',
-  'privateMode.codeMistyped': 'Something is missing or mistyped. Check the code.',
+  'privateMode.codeMistyped': 'Part of it is missing or mistyped.',
   'privateMode.codeDifferent': 'That’s a different code from the one we just showed you.',
   'privateMode.codeNotCurrent': 'That code is an old one, or belongs to another family.',
 
