@@ -7,6 +7,8 @@ import { renderScreen, TODAY } from '@/testing/renderScreen';
 
 import { NewMemoryScreen } from './NewMemoryScreen';
 
+// Fake timers run the form's updates after a submission inside act().
+jest.useFakeTimers();
 jest.mock('expo-camera', () => {
   const permissionState = [null, jest.fn(), jest.fn()];
   return { useCameraPermissions: () => permissionState };
