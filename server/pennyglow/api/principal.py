@@ -5,6 +5,7 @@ import uuid
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from functools import cache
 
 import jwt
 from flask import current_app, g
@@ -55,13 +56,15 @@ PRINCIPAL_QUERY = (
 )
 
 
+_create_key = cache(jwt.Key.from_secret)
+
+
 def authenticate_token(access_token: str) -> Principal:
     """Load the caller in one query, which also makes a revocation take effect at once."""
     try:
         # Flask-JWT-Extended's decode_token parses a token three times.
-        key = jwt.Key.from_secret(
-            current_app.config["SECRET_KEY"], current_app.config["JWT_ALGORITHM"]
-        )
+        config = current_app.config
+        key = _create_key(config["SECRET_KEY"], config["JWT_ALGORITHM"])
         claims = jwt.decode(access_token, key, options={"require": ["exp", "sub", "version"]})
     except jwt.PyJWTError as error:
         raise UnauthenticatedError("access token is missing, malformed or expired") from error

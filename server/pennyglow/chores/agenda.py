@@ -11,7 +11,6 @@ from pennyglow.chores.schemas import (
     ChoreAgenda,
     ChoreOccurrence,
     ChoreProgress,
-    ChoreSummary,
     OccurrenceState,
     UpcomingChore,
 )
@@ -41,8 +40,7 @@ def build_chore_agenda(child: Child) -> ChoreAgenda:
             occurrence.state in UNDONE_STATES for occurrence in occurrences
         )
         if dates and not is_finished:
-            summary = ChoreSummary.model_validate(chore)
-            upcoming_chores.append(UpcomingChore(chore=summary, dates=dates))
+            upcoming_chores.append(UpcomingChore(chore=chore, dates=dates))
     return ChoreAgenda(occurrences=listed_occurrences, upcoming=upcoming_chores)
 
 

@@ -7,7 +7,7 @@ from typing import TypeVar
 
 from pennyglow.chores.models import Completion, CompletionState, Recurrence, Sharing
 from pennyglow.chores.rows import AnyChore, ChoreRow, CompletionRow
-from pennyglow.chores.schemas import ChoreOccurrence, ChoreSummary, OccurrenceState
+from pennyglow.chores.schemas import ChoreOccurrence, OccurrenceState
 
 RETRY_WINDOW = timedelta(hours=48)
 
@@ -62,7 +62,7 @@ def build_occurrence(
     if completion.state is not CompletionState.REJECTED:
         chore = chore._replace(title=completion.title, tokens=completion.tokens)
     return ChoreOccurrence(
-        chore=ChoreSummary.model_validate(chore),
+        chore=chore,
         date=completion.date,
         state=OccurrenceState(completion.state),
         completion_id=completion.id,
@@ -75,7 +75,7 @@ def build_occurrence(
 
 def build_open_occurrence(chore: ChoreRow, day: date) -> ChoreOccurrence:
     return ChoreOccurrence(
-        chore=ChoreSummary.model_validate(chore),
+        chore=chore,
         date=day,
         state=OccurrenceState.OPEN,
         completion_id=None,

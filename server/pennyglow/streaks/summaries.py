@@ -130,7 +130,7 @@ def _fetch_recent_days(family: Family, child_ids: list[uuid.UUID], today: date) 
     rows = fetch_rows(
         CHILDREN_QUERY, family_id=family.id, child_ids=child_ids, first_date=first_date
     )
-    return [RecentDay(*row) for row in rows]
+    return [RecentDay._make(row) for row in rows]
 
 
 def summarize_days(rows: Sequence[RecentDay], today: date) -> StreakSummary:
