@@ -23,7 +23,7 @@ from pennyglow.wellbeing.labels import Classification, RiskLevel
 
 MAX_FRAGMENT_WORD_COUNT = 14
 # Unrelated messages can resemble a disclosure when joined, so each one raises the threshold.
-PENALTY_PER_JOINED_MESSAGE = 2.0
+PENALTY_PER_JOINED_MESSAGE = 3.5
 
 
 @dataclass(frozen=True)
