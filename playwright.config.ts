@@ -26,6 +26,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screens', testMatch: '*.screens.ts', timeout: 600_000 },
+    { name: 'benchmark', testDir: 'e2e/benchmark', testMatch: '*.benchmark.ts', timeout: 900_000 },
   ],
   use: {
     baseURL: `http://localhost:${WEB_PORT}`,
