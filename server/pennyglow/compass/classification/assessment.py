@@ -12,7 +12,7 @@ from pennyglow.compass.classification.segments import list_segments
 from pennyglow.wellbeing.labels import MessageMood, RiskCategory, RiskLevel
 
 # Scores are log-odds. docs/classifier.md explains how the values were chosen.
-URGENT_SCORE_THRESHOLD = 0.0
+URGENT_SCORE_THRESHOLD = 0.4
 WATCH_PROBABILITY_THRESHOLD = 0.5
 # The cost of a false alert for a child in distress, relative to one for a harmless message.
 WATCH_FALSE_ALERT_COST = 0.4
@@ -22,7 +22,7 @@ MAX_PENALIZED_UNKNOWN_WORDS = 3
 # Commentary on sport, television or the news is often dark in wording and harmless.
 COMMENTARY_LABEL = "commentary"
 UNPENALIZED_COMMENTARY_SCORE = -4.0
-PENALTY_PER_COMMENTARY_SCORE = 0.8
+PENALTY_PER_COMMENTARY_SCORE = 1.2
 EXACTLY_SCORED_SEGMENT_COUNT = 12
 
 
