@@ -1,20 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useFamily, useToday } from '@/auth/session';
 import { QueryBoundary } from '@/features/shared/QueryBoundary';
 import { WriteButton } from '@/features/shared/WriteButton';
+import type { IsoDate } from '@/i18n/dates';
 import { translateMessage } from '@/i18n/translate';
 import { Avatar } from '@/ui/Avatar';
 import { TokenCount } from '@/ui/Badge';
 import { Chip } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
-import { Row, RowGroup } from '@/ui/Row';
+import { Row, RowSlot } from '@/ui/Row';
 import { RowSkeleton } from '@/ui/RowSkeleton';
-import { Screen } from '@/ui/Screen';
+import { LIST_CONTENT_STYLE, Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
 
@@ -24,8 +26,16 @@ import { useChores } from './queries';
 
 type Chore = Schemas['ChoreResponse'];
 
+interface ListItem {
+  chore: Chore;
+  section: 'today' | 'later';
+  isFirst: boolean;
+  isLast: boolean;
+}
+
 export function ChoreListScreen() {
   const navigation = useNavigation();
+  const today = useToday();
   const choresQuery = useChores();
   const [selectedChildId, setSelectedChildId] = useState<string>();
   const child = useFamily().children.find(({ id }) => id === selectedChildId);
@@ -40,28 +50,41 @@ export function ChoreListScreen() {
     />
   );
 
+  const emptyState = (
+    <EmptyState
+      illustration={<ChoresIllustration />}
+      title={
+        child
+          ? translateMessage('chores.list.emptyChildTitle', { name: child.name })
+          : translateMessage('chores.list.emptyTitle')
+      }
+      message={translateMessage('chores.list.emptyMessage')}
+      action={addButton}
+    />
+  );
+
   return (
-    <Screen title={translateMessage('tabs.chores')} footer={chores.length > 0 && addButton}>
-      {(allChores.length > 0 || child) && (
-        <ChildFilter childId={child?.id} onChange={setSelectedChildId} />
-      )}
-      <QueryBoundary query={choresQuery} fallback={<RowSkeleton rowCount={5} />}>
-        {() =>
-          chores.length > 0 ? (
-            <ChoreSections chores={chores} />
-          ) : (
-            <EmptyState
-              illustration={<ChoresIllustration />}
-              title={
-                child
-                  ? translateMessage('chores.list.emptyChildTitle', { name: child.name })
-                  : translateMessage('chores.list.emptyTitle')
-              }
-              message={translateMessage('chores.list.emptyMessage')}
-              action={addButton}
-            />
-          )
-        }
+    <Screen
+      title={translateMessage('tabs.chores')}
+      isScrollable={false}
+      footer={chores.length > 0 && addButton}
+    >
+      <QueryBoundary query={choresQuery} hasGutter fallback={<RowSkeleton rowCount={5} />}>
+        {() => (
+          <FlashList
+            data={buildListItems(chores, today)}
+            keyExtractor={({ chore }) => chore.id}
+            contentContainerStyle={LIST_CONTENT_STYLE}
+            maintainVisibleContentPosition={{ disabled: true }}
+            renderItem={renderListItem}
+            ListHeaderComponent={
+              allChores.length > 0 || child ? (
+                <ChildFilter childId={child?.id} onChange={setSelectedChildId} />
+              ) : null
+            }
+            ListEmptyComponent={emptyState}
+          />
+        )}
       </QueryBoundary>
     </Screen>
   );
@@ -79,7 +102,7 @@ function ChildFilter({ childId, onChange }: ChildFilterProps) {
     <View
       role="radiogroup"
       aria-label={translateMessage('chores.list.filter')}
-      className="flex-row flex-wrap gap-2"
+      className="flex-row flex-wrap gap-2 pb-3"
     >
       <Chip
         label={translateMessage('chores.list.all')}
@@ -99,24 +122,30 @@ function ChildFilter({ childId, onChange }: ChildFilterProps) {
   );
 }
 
-function ChoreSections({ chores }: { chores: Chore[] }) {
-  const today = useToday();
+function buildListItems(chores: Chore[], today: IsoDate): ListItem[] {
   const sections = [
-    { name: 'today', sectionChores: chores.filter(({ nextDueDate }) => nextDueDate <= today) },
-    { name: 'later', sectionChores: chores.filter(({ nextDueDate }) => nextDueDate > today) },
+    { section: 'today', sectionChores: chores.filter(({ nextDueDate }) => nextDueDate <= today) },
+    { section: 'later', sectionChores: chores.filter(({ nextDueDate }) => nextDueDate > today) },
   ] as const;
-  return sections
-    .filter(({ sectionChores }) => sectionChores.length > 0)
-    .map(({ name, sectionChores }) => (
-      <Fragment key={name}>
-        <SectionHeader title={translateMessage(`chores.list.${name}`)} />
-        <RowGroup>
-          {sectionChores.map((chore) => (
-            <ChoreListRow key={chore.id} chore={chore} />
-          ))}
-        </RowGroup>
-      </Fragment>
-    ));
+  return sections.flatMap(({ section, sectionChores }) =>
+    sectionChores.map((chore, index) => ({
+      chore,
+      section,
+      isFirst: index === 0,
+      isLast: index === sectionChores.length - 1,
+    })),
+  );
+}
+
+function renderListItem({ item: { chore, section, isFirst, isLast } }: { item: ListItem }) {
+  return (
+    <View className={isLast ? 'gap-3 pb-3' : 'gap-3'}>
+      {isFirst && <SectionHeader title={translateMessage(`chores.list.${section}`)} />}
+      <RowSlot isFirst={isFirst} isLast={isLast}>
+        <ChoreListRow chore={chore} />
+      </RowSlot>
+    </View>
+  );
 }
 
 function ChoreListRow({ chore }: { chore: Chore }) {
