@@ -33,7 +33,7 @@ beforeEach(() => {
 });
 
 test('a rejection sends its note', async () => {
-  const { requests } = await renderQueue([createCompletion('bed')], {
+  const { requests } = await renderQueue([createCompletion('bed'), createCompletion('pet')], {
     'POST /completions/bed/reject': {},
   });
   await pressButton('Reject: bed');
@@ -42,6 +42,17 @@ test('a rejection sends its note', async () => {
   await userEvent.press(screen.getByLabelText('Reject'));
 
   await waitFor(() => expect(requests.at(-1)?.body).toEqual({ note: 'Bed not made' }));
+});
+
+test('an approved completion leaves the queue without a refetch', async () => {
+  await renderQueue([createCompletion('bed'), createCompletion('pet')], {
+    'POST /completions/bed/approve': {},
+  });
+
+  await pressButton('Approve: bed');
+
+  await waitFor(() => expect(screen.queryByText('bed')).toBeNull());
+  expect(screen.getByText('pet')).toBeOnTheScreen();
 });
 
 test('a failed rejection keeps the note', async () => {

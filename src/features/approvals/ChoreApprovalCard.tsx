@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
@@ -11,7 +12,11 @@ import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import { useDecideCompletion } from './queries';
 
-export function ChoreApprovalCard({ completion }: { completion: Schemas['CompletionResponse'] }) {
+export const ChoreApprovalCard = memo(function ChoreApprovalCard({
+  completion,
+}: {
+  completion: Schemas['CompletionResponse'];
+}) {
   const { id, title, date, tokens, photoId } = completion;
   const { timeZone } = useFamily();
   const today = useToday();
@@ -51,4 +56,4 @@ export function ChoreApprovalCard({ completion }: { completion: Schemas['Complet
       )}
     </ApprovalCard>
   );
-}
+});

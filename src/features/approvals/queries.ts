@@ -1,9 +1,13 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { useApiMutation, useApiPages, useApiQuery } from '@/api/hooks';
+import type { Schemas } from '@/api/types';
+
+const QUEUE_KEY = ['approvals'];
 
 export function useApprovalQueue() {
-  return useApiQuery(
-    { key: ['approvals'], topics: ['approvals', 'family'], persist: true },
-    (api) => api.GET('/approvals'),
+  return useApiQuery({ key: QUEUE_KEY, topics: ['approvals', 'family'], persist: true }, (api) =>
+    api.GET('/approvals'),
   );
 }
 
@@ -14,12 +18,24 @@ export function useRecentDecisions() {
   );
 }
 
+/** Removes the completion from the cached queue on success, without waiting for the refetch. */
 export function useDecideCompletion(completionId: string, decision: 'approve' | 'reject') {
-  return useApiMutation((api, note: string | undefined) =>
-    api.POST(`/completions/{completion_id}/${decision}`, {
-      params: { path: { completion_id: completionId } },
-      body: { note },
-    }),
+  const queryClient = useQueryClient();
+  return useApiMutation(
+    (api, note: string | undefined) =>
+      api.POST(`/completions/{completion_id}/${decision}`, {
+        params: { path: { completion_id: completionId } },
+        body: { note },
+      }),
+    () =>
+      queryClient.setQueryData<Schemas['ApprovalQueueResponse']>(
+        QUEUE_KEY,
+        (queue) =>
+          queue && {
+            ...queue,
+            completions: queue.completions.filter(({ id }) => id !== completionId),
+          },
+      ),
   );
 }
 
