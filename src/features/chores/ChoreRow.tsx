@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useFamily, useToday } from '@/auth/session';
@@ -21,14 +22,20 @@ import { ParentNote } from './ParentNote';
 import { RefusalNotice } from './RefusalNotice';
 import { useSubmitCompletion } from './useSubmitCompletion';
 
-export function ChoreRow({ item, onOpen }: { item: ChoreItem; onOpen: () => void }) {
+interface ChoreRowProps {
+  item: ChoreItem;
+  onOpen: (item: ChoreItem) => void;
+}
+
+export const ChoreRow = memo(function ChoreRow({ item, onOpen }: ChoreRowProps) {
   const { title, icon, isPhotoRequired } = item.chore;
   const submission = useSubmitCompletion(item);
   const isRestricted = useWriteRestriction({ worksOffline: true }) !== null;
+  const openItem = () => onOpen(item);
   const buttonProps = {
     size: 'medium',
     disabled: isRestricted || submission.isPending,
-    onPress: isPhotoRequired ? onOpen : () => submission.mutate(null),
+    onPress: isPhotoRequired ? openItem : () => submission.mutate(null),
   } as const;
 
   return (
@@ -48,7 +55,7 @@ export function ChoreRow({ item, onOpen }: { item: ChoreItem; onOpen: () => void
             <ChoreStateBadge state={item.state} />
           )
         }
-        onPress={onOpen}
+        onPress={openItem}
       />
       {item.state === 'rejected' && item.note && <ParentNote note={item.note} tint="orange" />}
       {item.state === 'rejected' && canSubmit(item) && (
@@ -64,7 +71,7 @@ export function ChoreRow({ item, onOpen }: { item: ChoreItem; onOpen: () => void
       <ErrorNotice error={submission.error} />
     </View>
   );
-}
+});
 
 function ChoreRowDetails({ item }: { item: ChoreItem }) {
   const { chore, date, state } = item;

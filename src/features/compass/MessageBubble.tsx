@@ -1,6 +1,7 @@
 import Coffee from 'lucide-react-native/icons/coffee';
 import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -32,11 +33,16 @@ interface MessageBubbleProps {
   message: ChatMessage;
   /** The message is unanswered and the socket is down. */
   isDelayed: boolean;
-  onRetry: () => void;
-  onReport: () => void;
+  onRetry: (messageId: string) => void;
+  onReport: (replyId: string) => void;
 }
 
-export function MessageBubble({ message, isDelayed, onRetry, onReport }: MessageBubbleProps) {
+export const MessageBubble = memo(function MessageBubble({
+  message,
+  isDelayed,
+  onRetry,
+  onReport,
+}: MessageBubbleProps) {
   if (message.sender === 'child') {
     return (
       <>
@@ -53,7 +59,7 @@ export function MessageBubble({ message, isDelayed, onRetry, onReport }: Message
             size="medium"
             className="self-end"
             label={translateMessage('common.retry')}
-            onPress={onRetry}
+            onPress={() => onRetry(message.id)}
           />
         )}
       </>
@@ -66,7 +72,7 @@ export function MessageBubble({ message, isDelayed, onRetry, onReport }: Message
         <Touchable
           aria-label={translateMessage('compass.report.open')}
           className="items-center justify-center"
-          onPress={onReport}
+          onPress={() => onReport(message.id)}
         >
           <Icon icon={Flag} size={15} color="textSecondary" />
         </Touchable>
@@ -77,7 +83,7 @@ export function MessageBubble({ message, isDelayed, onRetry, onReport }: Message
       )}
     </>
   );
-}
+});
 
 function Bubble({ sender, text }: Pick<ChatMessage, 'sender' | 'text'>) {
   const tone = sender === 'child' ? 'onPrimary' : 'default';

@@ -15,6 +15,8 @@ import { ReportSheet } from './ReportSheet';
 import type { useConversation } from './useConversation';
 
 const LAYOUT_DELAY_MILLISECONDS = 300;
+/** In viewport heights. FlatList's default of 21 keeps most of a long history mounted. */
+const WINDOW_SIZE = 7;
 
 interface MessageListProps extends ReturnType<typeof useConversation> {
   query: ReturnType<typeof useCompassHistory>;
@@ -47,6 +49,7 @@ export function MessageList({ query, canSend, ...conversation }: MessageListProp
       <FlatList
         inverted
         ref={listRef}
+        windowSize={WINDOW_SIZE}
         data={newestFirst}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
@@ -67,8 +70,8 @@ export function MessageList({ query, canSend, ...conversation }: MessageListProp
               <MessageBubble
                 message={item}
                 isDelayed={Boolean(item.isUnanswered) && !isTyping}
-                onRetry={() => retryMessage(item.id)}
-                onReport={() => setReportedReplyId(item.id)}
+                onRetry={retryMessage}
+                onReport={setReportedReplyId}
               />
             </View>
           );

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import Utensils from 'lucide-react-native/icons/utensils';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
@@ -59,13 +60,7 @@ function ParentHome({ home }: { home: Schemas['ParentHomeResponse'] }) {
         trailing={home.hasChores && <FamilyStreakBadge length={home.familyStreakLength} />}
       />
       {home.children.map((overview) => (
-        <View key={overview.child.id} className="gap-3">
-          <ChildCard
-            overview={overview}
-            onPress={() => navigation.navigate('ChildDetail', { childId: overview.child.id })}
-          />
-          {!overview.hasDevice && <PairingPrompt child={overview.child} />}
-        </View>
+        <ChildSection key={overview.child.id} overview={overview} />
       ))}
       {home.hasChores && (
         <WriteButton
@@ -78,6 +73,23 @@ function ParentHome({ home }: { home: Schemas['ParentHomeResponse'] }) {
     </>
   );
 }
+
+const ChildSection = memo(function ChildSection({
+  overview,
+}: {
+  overview: Schemas['ChildOverview'];
+}) {
+  const navigation = useNavigation();
+  return (
+    <View className="gap-3">
+      <ChildCard
+        overview={overview}
+        onPress={() => navigation.navigate('ChildDetail', { childId: overview.child.id })}
+      />
+      {!overview.hasDevice && <PairingPrompt child={overview.child} />}
+    </View>
+  );
+});
 
 function FirstChorePrompt() {
   const navigation = useNavigation();
