@@ -1,6 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useFamily, useToday } from '@/auth/session';
@@ -22,20 +21,14 @@ import { ParentNote } from './ParentNote';
 import { RefusalNotice } from './RefusalNotice';
 import { useSubmitCompletion } from './useSubmitCompletion';
 
-interface ChoreRowProps {
-  item: ChoreItem;
-  onOpen: (item: ChoreItem) => void;
-}
-
-export const ChoreRow = memo(function ChoreRow({ item, onOpen }: ChoreRowProps) {
+export function ChoreRow({ item, onOpen }: { item: ChoreItem; onOpen: () => void }) {
   const { title, icon, isPhotoRequired } = item.chore;
   const submission = useSubmitCompletion(item);
   const isRestricted = useWriteRestriction({ worksOffline: true }) !== null;
-  const openItem = () => onOpen(item);
   const buttonProps = {
     size: 'medium',
     disabled: isRestricted || submission.isPending,
-    onPress: isPhotoRequired ? openItem : () => submission.mutate(null),
+    onPress: isPhotoRequired ? onOpen : () => submission.mutate(null),
   } as const;
 
   return (
@@ -55,7 +48,7 @@ export const ChoreRow = memo(function ChoreRow({ item, onOpen }: ChoreRowProps) 
             <ChoreStateBadge state={item.state} />
           )
         }
-        onPress={openItem}
+        onPress={onOpen}
       />
       {item.state === 'rejected' && item.note && <ParentNote note={item.note} tint="orange" />}
       {item.state === 'rejected' && canSubmit(item) && (
@@ -71,7 +64,7 @@ export const ChoreRow = memo(function ChoreRow({ item, onOpen }: ChoreRowProps) 
       <ErrorNotice error={submission.error} />
     </View>
   );
-});
+}
 
 function ChoreRowDetails({ item }: { item: ChoreItem }) {
   const { chore, date, state } = item;

@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
@@ -37,13 +37,10 @@ export function TodayChores({ agenda }: { agenda: Schemas['ChoreAgenda'] }) {
   const todayItems = items.filter(({ date }) => date === today);
   const hasTimes = todayItems.some(({ chore }) => chore.timeOfDay !== 'any_time');
 
-  const openItem = useCallback(
-    ({ chore, date }: ChoreItem) => {
-      seedAgenda(agenda);
-      navigation.navigate('ChoreDetail', { choreId: chore.id, date });
-    },
-    [agenda, navigation, seedAgenda],
-  );
+  function openItem({ chore, date }: ChoreItem): void {
+    seedAgenda(agenda);
+    navigation.navigate('ChoreDetail', { choreId: chore.id, date });
+  }
 
   return (
     <View className="gap-3">
@@ -153,7 +150,7 @@ function ChoreGroup({
       )}
       <RowGroup>
         {items.map((item) => (
-          <ChoreRow key={item.chore.id + item.date} item={item} onOpen={onOpen} />
+          <ChoreRow key={item.chore.id + item.date} item={item} onOpen={() => onOpen(item)} />
         ))}
       </RowGroup>
     </View>

@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 
 import { useApiMutation, useApiQuery } from '@/api/hooks';
 import type { Schemas } from '@/api/types';
@@ -37,10 +36,7 @@ export function useChoreAgenda() {
 /** Hands Child Home's copy of the agenda to Chore Detail, which then opens at once and offline. */
 export function useSeedChoreAgenda() {
   const queryClient = useQueryClient();
-  return useCallback(
-    (agenda: Schemas['ChoreAgenda']) => queryClient.setQueryData(AGENDA_KEY, agenda),
-    [queryClient],
-  );
+  return (agenda: Schemas['ChoreAgenda']) => queryClient.setQueryData(AGENDA_KEY, agenda);
 }
 
 export function useWithdrawCompletion() {
