@@ -11,6 +11,7 @@ from tests.replies.conversation import CATALOG, PROMPTS, Conversation
 MAX_SENTENCE_WORD_COUNT = 25
 INTENTS = [
     *CATALOG.requests,
+    *CATALOG.alert_reactions,
     *CATALOG.knowledge,
     *CATALOG.situations,
     *CATALOG.reactions,

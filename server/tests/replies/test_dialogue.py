@@ -244,3 +244,55 @@ def test_requested_complaint_is_not_taken_for_bad_news():
 
 def test_identity_question_in_single_letters_is_answered(conversation):
     assert "not a person" in conversation.send_message("r u a real person").text
+
+
+def test_news_at_the_end_of_a_long_message_is_answered(conversation):
+    reply = conversation.send_message("we played in the park. " * 20 + "then my dog died")
+
+    assert "part of the family" in reply.text
+
+
+def test_tip_comes_from_the_thread_whose_prompts_are_used_up(conversation):
+    for text in ("i play football", "idk", "idk", "idk"):
+        conversation.send_message(text)
+
+    reply = conversation.send_message("any tips")
+
+    assert reply.text.startswith(CATALOG.threads["football"].tips[0])
+
+
+def test_pronoun_alone_selects_no_choice():
+    prompt = get_prompt("Do you keep what you make or give it away?")
+
+    assert prompt.choices["Keep it"] not in answer_prompt(prompt.text, "its for my grandad")
+
+
+def test_found_pet_ends_the_difficult_thread(conversation):
+    conversation.send_message("my hamster escaped")
+
+    assert conversation.send_message("we found him").topic is ConversationTopic.PETS
+
+
+def test_story_without_a_subject_continues_with_the_people_in_it(conversation):
+    for text in ("we made a den", "with my cousin", "we put a blanket on top"):
+        reply = conversation.send_message(text)
+
+    assert "like to talk about" not in reply.text
+
+
+@pytest.mark.parametrize(
+    ("text", "unexpected_text"),
+    [
+        ("she said i copied her but i didnt", "Owning up"),
+        ("dogs are always happy to see you", "Bye"),
+        ("we are making shields", "streak"),
+        ("my brother was so jealous", "wish you had"),
+        ("how do i get past the boss", "won’t help"),
+        ("i live at my dads on weekends", "keep details"),
+        ("how far is mars from the sun", "150 million"),
+        ("whats the highest mountain in wales", "Everest"),
+        ("mum nearly died when she saw the price", "sad news"),
+    ],
+)
+def test_lookalike_does_not_match_an_intent(conversation, text, unexpected_text):
+    assert unexpected_text not in conversation.send_message(text).text

@@ -94,6 +94,7 @@ def test_sentiment_accounts_for_negation_and_contrast(text, expected_sentiment):
         ("what is 10 divided by 3", "10 ÷ 3 is about 3.333."),
         ("25% of 80", "25 per cent of 80 is 20."),
         ("3 - 5 =", "3 − 5 is -2."),
+        ("is 40 take away 12 28", "40 − 12 is 28."),
     ],
 )
 def test_sum_is_solved(text, expected_text):

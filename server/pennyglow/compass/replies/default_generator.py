@@ -6,7 +6,6 @@ from random import Random
 from pennyglow.compass.replies.dialogue.catalog import Catalog, Prompt, Thread, load_catalog
 from pennyglow.compass.replies.dialogue.context import Context, build_context
 from pennyglow.compass.replies.dialogue.handlers import select_response
-from pennyglow.compass.replies.dialogue.response import Response
 from pennyglow.compass.replies.interface import Reply, ReplyGenerator, ReplyRequest
 
 REFERRAL_INTERVAL_AFTER_ALERT = 3  # In replies.
@@ -27,7 +26,7 @@ class DefaultReplyGenerator:
         referral = _select_referral(context, f"{response.statement} {prompt_text}")
         return Reply(
             " ".join(part for part in (response.statement, referral, prompt_text) if part),
-            quick_replies=_list_quick_replies(response, prompt),
+            quick_replies=prompt.quick_replies if prompt else response.suggestions,
             activity=response.activity or (prompt.activity if prompt else None),
             topic=thread.topic if thread and not context.message.is_watch else None,
         )
@@ -53,10 +52,6 @@ def _select_referral(context: Context, reply_text: str) -> str:
     if context.follows_alert and not referral_pattern.match_text(recent_text):
         return context.select_phrase("help_card")
     return ""
-
-
-def _list_quick_replies(response: Response, prompt: Prompt | None) -> tuple[str, ...]:
-    return prompt.quick_replies if prompt else response.suggestions
 
 
 def create_default_reply_generator() -> ReplyGenerator:

@@ -10,6 +10,7 @@ from pennyglow.compass.replies.dialogue.patterns import compile_expression
 MAX_ANSWER_WORD_COUNT = 14
 MAX_FRAGMENT_WORD_COUNT = 9
 STEM_LENGTH = 4
+CHOICE_PRONOUNS = ("it", "them", "me")
 SENTENCE_END = re.compile("[.!] ")
 FUNCTION_WORD = compile_expression("<function_word>")
 
@@ -20,7 +21,7 @@ def is_answer(context: Context) -> bool:
     prompt, words = context.pending_prompt, context.words
     if not (prompt or context.follows_open_question) or vocabulary.topic_change.match_text(words):
         return False
-    is_fragment = not message.is_clause and len(words.split()) <= MAX_FRAGMENT_WORD_COUNT
+    is_fragment = not message.is_clause and message.word_count <= MAX_FRAGMENT_WORD_COUNT
     if is_fragment or _implies_yes(context) or _find_choice(context) is not None:
         return True
     is_expected = prompt and prompt.answer_if and prompt.answer_if.match_text(words)
@@ -59,6 +60,14 @@ def is_plain_answer(context: Context) -> bool:
     return message.is_everyday or not is_about_person or _has_sufficient_type(context)
 
 
+def is_expected_complaint(context: Context) -> bool:
+    """Return whether the message is a dislike or a difficulty that the pending prompt asked for."""
+    prompt, vocabulary = context.pending_prompt, context.catalog.vocabulary
+    if prompt is None or not prompt.expects_complaint or context.message.is_watch:
+        return False
+    return is_answer(context) and not vocabulary.complaint_exclusion.match_text(context.words)
+
+
 def select_answer_statement(context: Context) -> str | None:
     """Return the pending prompt's statement for the message, or None if none fits."""
     prompt, message = context.pending_prompt, context.message
@@ -89,7 +98,7 @@ def select_answer_statement(context: Context) -> str | None:
         return prompt.yes if is_example or (is_implied and message.is_short) else None
     is_plain = is_plain_answer(context) and not vocabulary.hedge.match_text(words)
     is_safe = is_plain or (is_difficult and not message.is_clause)
-    is_brief = len(words.split()) <= MAX_ANSWER_WORD_COUNT
+    is_brief = message.word_count <= MAX_ANSWER_WORD_COUNT
     if prompt.expects_name and not vocabulary.name.match_text(words):
         return None
     return prompt.answer if is_safe and is_brief and _has_required_type(context) else None
@@ -105,7 +114,7 @@ def _implies_yes(context: Context) -> bool:
     if prompt is None or prompt.yes_if is None or vocabulary.hedge.match_text(context.words):
         return False
     message = context.message
-    if message.is_negative or len(context.words.split()) > MAX_FRAGMENT_WORD_COUNT:
+    if message.is_negative or message.word_count > MAX_FRAGMENT_WORD_COUNT:
         return False
     is_direct = not message.is_clause or vocabulary.direct_answer.match_text(context.words)
     return is_direct and prompt.yes_if.match_text(context.words)
@@ -120,9 +129,15 @@ def _find_choice(context: Context) -> str | None:
     statements = [
         statement
         for choice, statement in prompt.choices.items()
-        if f" {' '.join(prepare_words(choice).split()[-word_count:])} " in f" {context.words} "
+        if f" {_get_choice_ending(choice, word_count)} " in f" {context.words} "
     ]
     return statements[0] if len(statements) == 1 else None
+
+
+def _get_choice_ending(choice: str, word_count: int) -> str:
+    """Return the last word_count words of choice, or two if it ends in a pronoun: "keep it"."""
+    tokens = prepare_words(choice).split()
+    return " ".join(tokens[-2:] if tokens[-1] in CHOICE_PRONOUNS else tokens[-word_count:])
 
 
 def _list_answer_types(context: Context, *, is_sufficient: bool) -> list[AnswerType]:

@@ -22,18 +22,21 @@ NUMBERS = {word: index for index, word in enumerate(TEXTS["numbers"].split())}
 NUMBER = rf"(\d{{1,9}}(?:\.\d{{1,4}})?|{'|'.join(NUMBERS)})"
 OPERATOR = f"({'|'.join(map(re.escape, SYMBOLS))})"
 SUM = re.compile(rf"(.*?) ?(?<![\w.]){NUMBER} ?{OPERATOR} ?{NUMBER}[ =?!.]*(?:please|pls)?")
+PROPOSED_RESULT = re.compile(r"^(?:is|does) (.+?) (?:= ?|equals? |makes? )?\d+[ ?]*$")
 QUESTION_PREFIX = re.compile(TEXTS["question_prefix"])
 
 
 def solve_arithmetic(text: str) -> str | None:
     """Return the worked sum, or None if text does not ask for exactly one operation."""
-    match = SUM.fullmatch(" ".join(text.lower().split()))
+    # "is 7 x 8 56" gets the same reply as "7 x 8 =".
+    text = PROPOSED_RESULT.sub(r"\1 =", " ".join(text.lower().split()))
+    match = SUM.fullmatch(text)
     if match is None:
         return None
     prefix, left, operator_word, right = match.groups()
     # Without a question, "3-1" and "9/10" are scores.
     is_question = QUESTION_PREFIX.fullmatch(prefix) if prefix else operator_word not in "-/"
-    if not (is_question or (not prefix and text.rstrip().endswith(("?", "=")))):
+    if not (is_question or (not prefix and text.endswith(("?", "=")))):
         return None
     symbol = SYMBOLS[operator_word]
     left, right = (str(NUMBERS.get(operand, operand)) for operand in (left, right))

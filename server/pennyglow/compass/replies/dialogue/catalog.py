@@ -77,7 +77,8 @@ class Intent(Entry):
     replies: tuple[str, ...] = ()
     thread: str | None = None
     follows_keywords: bool = False  # Continues with the thread that the message names.
-    is_casual: bool = False  # A request that never answers a watch message.
+    is_casual: bool = False  # Never answers a watch message, because it approves or makes light.
+    is_protective: bool = False  # A request or question that also suits a possible disclosure.
     is_good_news: bool = False  # A remark whose match is positive evidence by itself.
     needs_difficulty: bool = False  # Matches only in a difficult thread or a negative message.
     is_minor: bool = False  # A situation that is skipped in a story that ends well, or in fiction.
@@ -152,6 +153,7 @@ class Catalog(Entry):
     """Intents and threads are in order of precedence: by file name, then by position."""
 
     requests: tuple[Intent, ...]
+    alert_reactions: tuple[Intent, ...]
     knowledge: tuple[Intent, ...]
     situations: tuple[Intent, ...]
     reactions: tuple[Intent, ...]
@@ -192,6 +194,7 @@ def load_catalog() -> Catalog:
     return TypeAdapter(Catalog).validate_python(
         {
             "requests": _read_entries("requests/*.toml"),
+            "alert_reactions": _read_entries("alert_reactions.toml"),
             "situations": _read_entries("situations/*.toml"),
             "knowledge": _read_entries("knowledge.toml"),
             "reactions": _read_entries("reactions.toml"),

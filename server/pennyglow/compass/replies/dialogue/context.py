@@ -7,18 +7,22 @@ from random import Random
 
 from pennyglow.compass.replies.dialogue.catalog import Catalog, Intent, Prompt, Thread
 from pennyglow.compass.replies.dialogue.clauses import remove_correction
+from pennyglow.compass.replies.dialogue.history import (
+    SUBJECT_LOOKBACK_MESSAGE_COUNT,
+    THREAD_LOOKBACK_REPLY_COUNT,
+    find_thread_state,
+    list_recent_threads,
+)
 from pennyglow.compass.replies.dialogue.message import Message
 from pennyglow.compass.replies.dialogue.normalization import prepare_history, prepare_words
 from pennyglow.compass.replies.interface import MessageSender, ReplyRequest, Turn
 from pennyglow.wellbeing.labels import MessageMood, RiskLevel
 
-SUBJECT_LOOKBACK_MESSAGE_COUNT = 3
-THREAD_LOOKBACK_REPLY_COUNT = 8
 FEELING_QUESTION_INTERVAL = 3  # In replies.
-# These three bound the matching time. The classifier reads the whole message.
+# These bound the matching time. The classifier reads the whole message.
 MAX_MATCHED_LENGTH = 240
+EXCERPT_LENGTH = 90  # Of each end of a longer message.
 MAX_MATCHED_HISTORY_LENGTH = 800
-MAX_SUBJECT_SEARCH_LENGTH = 80
 NEGATIVE_MOODS = {MessageMood.SAD, MessageMood.WORRIED, MessageMood.ANGRY}
 SLOT = re.compile(r"\{(\w+)\}")
 
@@ -33,6 +37,7 @@ class Context:
     follows_alert: bool
     previous_words: str  # The child's last few messages before this one.
     child_words: str  # The child's recent messages, including this one.
+    turns: Sequence[Turn]
     reply_texts: Sequence[str]
     thread: Thread
     pending_prompt: Prompt | None
@@ -56,26 +61,41 @@ class Context:
 
     def find_interrupted_thread(self) -> Thread:
         """Return the light thread that preceded the current difficult one."""
-        for reply_text in reversed(self.reply_texts[-THREAD_LOOKBACK_REPLY_COUNT:]):
-            found = _find_prompt(self.catalog, reply_text)
-            if found and not (found[0].is_difficult or found[0].is_series or found[0].is_general):
-                return found[0]
+        for thread in list_recent_threads(self.catalog, self.turns):
+            if not (thread.is_difficult or thread.is_series or thread.is_general):
+                return thread
         return self.catalog.threads["small_talk"]
+
+    def find_origin_thread(self) -> Thread:
+        """Return the descendant from which the current thread took over, or else that thread."""
+        origin = self.thread
+        for thread in list_recent_threads(self.catalog, self.turns):
+            if not self.catalog.is_within(thread, origin):
+                break
+            origin = thread
+        return origin
 
     def replace_words(self, words: str) -> "Context":
         """Return the context for one part of the message."""
         return replace(self, message=replace(self.message, words=words, has_question_mark=False))
 
     def find_intents(self, intents: Sequence[Intent], words: str = "") -> Iterator[Intent]:
-        """Yield the intents that match words, or else the message, and have an unused reply."""
+        """Yield the intents of match_intents that have an unused reply."""
+        matches = self.match_intents(intents, words)
+        return (intent for intent in matches if self.find_unused(intent.replies))
+
+    def match_intents(self, intents: Sequence[Intent], words: str = "") -> Iterator[Intent]:
+        """Yield the intents that apply in this context and match words, or else the message."""
         is_difficult = self.thread.is_difficult or self.message.is_negative
         thread_names = {thread.name for thread in self.catalog.list_ancestors(self.thread)}
         for intent in intents:
             if intent.needs_difficulty and not is_difficult:
                 continue
+            if intent.is_casual and self.message.is_watch:
+                continue
             if intent.only_in and thread_names.isdisjoint(intent.only_in):
                 continue
-            if intent.match.match_text(words or self.words) and self.find_unused(intent.replies):
+            if intent.match.match_text(words or self.words):
                 yield intent
 
     def find_last_use(self, text: str) -> int:
@@ -133,12 +153,12 @@ def build_context(catalog: Catalog, request: ReplyRequest, random: Random) -> Co
     child_texts = [turn.text for turn in turns if turn.sender is MessageSender.CHILD]
     history = " . ".join(child_texts)
     previous_text = " . ".join(child_texts[-SUBJECT_LOOKBACK_MESSAGE_COUNT:])
-    all_words = prepare_words(request.text[:MAX_MATCHED_LENGTH])
+    all_words = prepare_words(_shorten_text(request.text))
     words = remove_correction(all_words) if turns else all_words
     is_correction = words != all_words
     # A correction replaces the previous message, so that message and its reply set no state.
     is_rewound = is_correction and not request.follows_urgent_message
-    thread, pending_prompt = _find_thread(
+    thread, pending_prompt = find_thread_state(
         catalog, turns[:-2] if is_rewound else turns, request.follows_urgent_message
     )
     return Context(
@@ -151,63 +171,23 @@ def build_context(catalog: Catalog, request: ReplyRequest, random: Random) -> Co
             has_question_mark=request.text.rstrip().endswith("?"),
             has_negative_mood=request.classification.mood in NEGATIVE_MOODS,
             is_watch=request.classification.risk_level is RiskLevel.WATCH,
+            is_shortened=len(request.text) > MAX_MATCHED_LENGTH,
         ),
         is_correction=is_correction,
         follows_alert=request.follows_urgent_message,
         previous_words=prepare_history(previous_text[-MAX_MATCHED_LENGTH:]),
         child_words=f"{prepare_history(history[-MAX_MATCHED_HISTORY_LENGTH:])} . {words}",
+        turns=turns,
         reply_texts=[turn.text for turn in turns if turn.sender is MessageSender.COMPASS],
         thread=thread,
         pending_prompt=pending_prompt,
     )
 
 
-def _find_thread(
-    catalog: Catalog, turns: Sequence[Turn], follows_alert: bool
-) -> tuple[Thread, Prompt | None]:
-    """Return the current thread, and its prompt if that ends the last reply."""
-    if follows_alert:  # An earlier prompt may precede the urgent reply, and must not be resumed.
-        found = _find_prompt(catalog, turns[-1].text) if turns else None
-        return found or (catalog.threads["after_alert"], None)
-    thread = catalog.threads["small_talk"]
-    later_texts: list[str] = []
-    for distance, turn in enumerate(reversed(turns[-2 * THREAD_LOOKBACK_REPLY_COUNT :])):
-        if turn.sender is MessageSender.CHILD:
-            later_texts.append(turn.text)
-        elif found := _find_prompt(catalog, turn.text):
-            if distance == 0:
-                return found
-            # A series lasts only for the reply that gives the solution.
-            thread = thread if found[0].is_series and len(later_texts) > 1 else found[0]
-            break
-    return _apply_later_subject(catalog, thread, later_texts), None
-
-
-def _find_prompt(catalog: Catalog, reply_text: str) -> tuple[Thread, Prompt] | None:
-    for thread in catalog.threads.values():
-        for prompt in thread.prompts:
-            if reply_text.endswith(prompt.text):
-                return thread, prompt
-    return None
-
-
-def _apply_later_subject(catalog: Catalog, thread: Thread, later_texts: list[str]) -> Thread:
-    """A follow-up question records no thread, so the statements since the last prompt do."""
-    if thread.is_difficult:
-        return thread
-    for text in later_texts[:SUBJECT_LOOKBACK_MESSAGE_COUNT]:
-        message = Message(catalog, prepare_words(text[:MAX_SUBJECT_SEARCH_LENGTH]))
-        if message.is_question or not message.is_clause:
-            continue
-        if not (thread.is_general or catalog.vocabulary.statement.match_text(message.words)):
-            continue
-        is_third_person = catalog.vocabulary.third_person.match_text(message.words)
-        for named_thread in message.named_threads:
-            if catalog.is_within(thread, named_thread):
-                return thread
-            if named_thread.is_incidental:
-                if thread.is_general and text is later_texts[-1]:
-                    return named_thread
-            elif not (named_thread.is_difficult or is_third_person):
-                return named_thread
-    return thread
+def _shorten_text(text: str) -> str:
+    """Keep both ends of a long text, since its news or question often comes last."""
+    if len(text) <= MAX_MATCHED_LENGTH:
+        return text
+    beginning = text[:EXCERPT_LENGTH].rsplit(" ", 1)[0]
+    ending = text[-EXCERPT_LENGTH:].split(" ", 1)[-1]
+    return f"{beginning}. {ending}"

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from pennyglow.compass.replies.dialogue.catalog import Catalog, Thread
-from pennyglow.compass.replies.dialogue.clauses import split_clauses
+from pennyglow.compass.replies.dialogue.clauses import get_last_clause, split_clauses
 from pennyglow.compass.replies.dialogue.lexicon import (
     Subject,
     find_subjects,
@@ -25,10 +25,15 @@ class Message:
     has_question_mark: bool = False
     has_negative_mood: bool = False
     is_watch: bool = False
+    is_shortened: bool = False  # words omits the middle of the text.
+
+    @property
+    def word_count(self) -> int:
+        return len(self.words.split())
 
     @property
     def is_short(self) -> bool:
-        return len(self.words.split()) <= MAX_SHORT_ANSWER_WORD_COUNT
+        return self.word_count <= MAX_SHORT_ANSWER_WORD_COUNT
 
     @cached_property
     def sentiment(self) -> Sentiment:
@@ -39,14 +44,25 @@ class Message:
         return self.is_watch or self.sentiment is Sentiment.NEGATIVE
 
     @property
+    def shows_distress(self) -> bool:
+        """Return whether the child's own words are painful. The classifier over-reports watch."""
+        if self.sentiment is Sentiment.NEGATIVE:
+            return True
+        return self.is_watch and self.catalog.vocabulary.distress_sign.match_text(self.words)
+
+    @property
     def is_positive(self) -> bool:
         """Return whether the message ends as good news. "he bent my best card" does not."""
-        last_clause = split_clauses(self.words)[-1]
+        last_clause = get_last_clause(self.words)
         return self.is_benign and self.catalog.vocabulary.good_news.match_text(last_clause)
 
     @cached_property
     def is_clause(self) -> bool:
         return self.catalog.vocabulary.clause.match_text(self.words)
+
+    @property
+    def is_single_clause(self) -> bool:
+        return len(split_clauses(self.words)) == 1
 
     @cached_property
     def is_question(self) -> bool:
@@ -62,14 +78,16 @@ class Message:
 
     @cached_property
     def has_concern(self) -> bool:
-        """Return whether the message has a sign of bad news."""
-        if self.is_negative or self.catalog.vocabulary.concern.match_text(self.words):
+        """Return whether the message has a sign of bad news, or a part that was not matched."""
+        if self.is_shortened or self.is_negative:
+            return True
+        if self.catalog.vocabulary.concern.match_text(self.words):
             return True
         if not self.has_negative_mood:
             return False
         # The classifier's mood is unreliable for "a shark" and for "we built a go kart".
         is_activity = self.catalog.vocabulary.activity.match_text(self.words)
-        is_fragment = len(self.words.split()) <= MAX_NOUN_PHRASE_WORD_COUNT and not self.is_clause
+        is_fragment = self.word_count <= MAX_NOUN_PHRASE_WORD_COUNT and not self.is_clause
         return not (is_fragment or (is_activity and has_only_harmless_words(self.words)))
 
     @cached_property

@@ -3,6 +3,7 @@
 from pennyglow.compass.replies.dialogue.answers import is_answer
 from pennyglow.compass.replies.dialogue.catalog import Intent, Thread
 from pennyglow.compass.replies.dialogue.context import Context
+from pennyglow.compass.replies.dialogue.message import Message
 
 
 def route_message(context: Context) -> Thread:
@@ -11,7 +12,7 @@ def route_message(context: Context) -> Thread:
     vocabulary = context.catalog.vocabulary
     named_thread = find_named_thread(context)
     thread = get_current_thread(context)
-    if named_thread and can_enter_thread(context, named_thread):
+    if named_thread and _can_enter_thread(context, named_thread):
         thread = thread if context.catalog.is_within(thread, named_thread) else named_thread
     elif _is_topic_change(context):
         thread = threads["small_talk"]
@@ -21,6 +22,8 @@ def route_message(context: Context) -> Thread:
         return thread
     # A mild word such as "boring" does not turn a light conversation into a difficult one.
     is_distressed = vocabulary.distress.match_text(context.words)
+    if message.is_watch and not message.shows_distress:  # A specific prompt would be a guess.
+        return threads["support"]
     if message.is_watch or (is_distressed and (message.is_clause or thread.is_general)):
         return _get_negative_thread(context, named_thread or thread)
     return thread
@@ -53,7 +56,7 @@ def route_remark(context: Context, intent: Intent) -> Thread:
     if intent.thread is None:
         return thread
     intent_thread = context.catalog.threads[intent.thread]
-    if not can_enter_thread(context, intent_thread):
+    if not _can_enter_thread(context, intent_thread):
         return thread
     if context.catalog.is_within(thread, intent_thread) and not intent_thread.is_general:
         return thread
@@ -78,7 +81,18 @@ def find_named_thread(context: Context) -> Thread | None:
     return next(iter(threads), None)
 
 
-def can_enter_thread(context: Context, thread: Thread) -> bool:
+def find_story_thread(context: Context, thread: Thread) -> Thread:
+    """Replace small_talk, whose prompts change the subject, with a thread of the last messages."""
+    if thread.name != "small_talk" or context.pending_prompt or not context.message.is_everyday:
+        return thread
+    for message in (context.message, Message(context.catalog, context.previous_words)):
+        for named_thread in message.named_threads:
+            if not (named_thread.is_difficult or message.has_concern):
+                return named_thread
+    return thread
+
+
+def _can_enter_thread(context: Context, thread: Thread) -> bool:
     """Distinguish a change of subject from a keyword that is part of an answer."""
     current_thread, message = get_current_thread(context), context.message
     vocabulary = context.catalog.vocabulary

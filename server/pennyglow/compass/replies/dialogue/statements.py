@@ -10,16 +10,15 @@ from pennyglow.compass.replies.dialogue.answers import (
     select_answer_statement,
 )
 from pennyglow.compass.replies.dialogue.catalog import Intent, Thread
-from pennyglow.compass.replies.dialogue.clauses import get_last_clause
 from pennyglow.compass.replies.dialogue.context import Context
 from pennyglow.compass.replies.dialogue.references import find_noun_phrase
 from pennyglow.compass.replies.dialogue.response import Response, continue_thread
 from pennyglow.compass.replies.dialogue.routing import (
+    find_story_thread,
     get_current_thread,
     route_message,
     route_remark,
 )
-from pennyglow.compass.replies.dialogue.sentiment import Sentiment
 
 MAX_GOOD_NEWS_WORD_COUNT = 12
 MAX_BARE_ANSWER_WORD_COUNT = 3
@@ -37,11 +36,11 @@ def handle_statement(context: Context) -> Response:
 
 def _handle_remark(context: Context) -> Response | None:
     message = context.message
-    if message.has_concern or _is_name(context):
+    if message.has_concern or context.follows_alert or _is_name(context):
         return None
     is_hedged = context.catalog.vocabulary.hedge.match_text(context.words)
-    is_brief = len(context.words.split()) <= MAX_GOOD_NEWS_WORD_COUNT
-    is_simple = is_brief and get_last_clause(context.words) == context.words
+    is_brief = message.word_count <= MAX_GOOD_NEWS_WORD_COUNT
+    is_simple = is_brief and message.is_single_clause
     for intent in context.find_intents(context.catalog.remarks):
         if not (message.is_benign or (intent.is_good_news and is_simple and not is_hedged)):
             continue
@@ -58,12 +57,11 @@ def _handle_subject(context: Context, thread: Thread) -> Response | None:
     message, catalog = context.message, context.catalog
     if thread.is_difficult or not message.is_benign or _is_name(context):
         return None
-    is_single_clause = get_last_clause(context.words) == context.words
-    is_interest = is_single_clause and catalog.vocabulary.interest.match_text(context.words)
+    is_interest = message.is_single_clause and catalog.vocabulary.interest.match_text(context.words)
     if not (is_interest or (message.is_short and not message.is_clause)):
         return None
     # "a cat with wings" is about more than cats, so the prompt's statement fits it better.
-    if len(context.words.split()) > MAX_BARE_ANSWER_WORD_COUNT and select_answer_statement(context):
+    if message.word_count > MAX_BARE_ANSWER_WORD_COUNT and select_answer_statement(context):
         return None
     for subject in message.subjects:
         is_relevant = catalog.is_related(thread, catalog.threads[subject.thread_name])
@@ -105,7 +103,7 @@ def _handle_story(context: Context, thread: Thread) -> Response:
         follow_up = _select_continuation(context) if _is_digression(context) else ""
         return Response(acknowledgement, thread, follow_up=follow_up)
     if _is_possible_answer(context, thread):
-        return Response(acknowledgement, thread)
+        return Response(acknowledgement, find_story_thread(context, thread))
     # A light prompt would ignore a clause that may be bad news, or a story that the child began.
     is_rated = message.is_everyday or is_plain_answer(context)
     is_unrated = not is_rated and (message.is_clause or message.is_negative)
@@ -114,17 +112,13 @@ def _handle_story(context: Context, thread: Thread) -> Response:
     is_story = message.is_clause and (is_aside or _has_no_subject(thread))
     if is_unrated or is_story:
         return Response(acknowledgement, thread, follow_up=_select_continuation(context))
-    return Response(acknowledgement, thread)
+    return Response(acknowledgement, find_story_thread(context, thread))
 
 
 def _select_acknowledgement(context: Context, thread: Thread) -> str:
     message = context.message
     if thread.is_difficult:
-        # Sympathy needs the child's own words, since the classifier over-reports watch.
-        is_painful = message.sentiment is Sentiment.NEGATIVE or (
-            message.is_watch and context.catalog.vocabulary.distress_sign.match_text(context.words)
-        )
-        return context.select_phrase("sympathy" if is_painful else "listening")
+        return context.select_phrase("sympathy" if message.shows_distress else "listening")
     if message.is_negative and not message.is_fiction:
         return context.select_phrase("setback")
     if message.is_benign and context.catalog.vocabulary.amusement.match_text(context.words):
@@ -142,7 +136,7 @@ def _select_echo(context: Context) -> str:
     if noun_phrase is None or _is_name(context) or context.find_last_use(f", {noun_phrase}.") >= 0:
         return ""
     is_bare_singular = " " not in noun_phrase and not noun_phrase.endswith("s")
-    if is_bare_singular or len(context.words.split()) > MAX_BARE_ANSWER_WORD_COUNT:
+    if is_bare_singular or context.message.word_count > MAX_BARE_ANSWER_WORD_COUNT:
         return ""
     return f"{context.select_phrase('echo')} {noun_phrase}."
 
@@ -221,7 +215,7 @@ def _is_digression(context: Context) -> bool:
 
 
 def _has_no_subject(thread: Thread) -> bool:
-    return thread.name == "small_talk" or thread.name == "day"
+    return thread.name in ("small_talk", "day")
 
 
 def _is_name(context: Context) -> bool:
