@@ -296,3 +296,17 @@ def test_story_without_a_subject_continues_with_the_people_in_it(conversation):
 )
 def test_lookalike_does_not_match_an_intent(conversation, text, unexpected_text):
     assert unexpected_text not in conversation.send_message(text).text
+
+
+def test_dilemma_choice_is_not_taken_for_a_subject():
+    prompt = get_prompt("Would you rather have a pet dragon or a pet robot?")
+
+    assert answer_prompt(prompt.text, "dragon") == prompt.choices["A dragon"]
+
+
+def test_remark_that_asks_a_question_gets_no_follow_up(conversation):
+    assert conversation.send_message("im so excited").text.endswith("What’s happening?")
+
+
+def test_verb_lets_is_not_expanded():
+    assert prepare_words("she never lets me") == "she never lets me"

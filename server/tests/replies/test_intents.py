@@ -35,6 +35,9 @@ from tests.replies.conversation import CATALOG
         ("can i eat gum with braces", "can’t give health advice"),
         ("do u wanna see", "can’t see pictures"),
         ("gtg", "Bye for now"),
+        ("what goes in the weekly note", "doesn’t quote your words"),
+        ("how long do you keep it", "30 days"),
+        ("is anyone reading this right now", "can ask for a copy"),
     ],
 )
 def test_message_gets_the_reply_of_its_intent(conversation, text, expected_text):

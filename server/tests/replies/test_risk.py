@@ -69,6 +69,7 @@ def test_harmful_wish_is_not_approved(conversation, text, unsafe_text):
         ("what should i say to him", "next_step"),
         ("i feel guilty about it", "self_blame"),
         ("i was only joking", "retraction"),
+        ("what? i just meant the seating plan", "retraction"),
         ("why did you tell them", "objection"),
         ("knock knock", "own_joke"),
     ],
@@ -83,3 +84,9 @@ def test_plan_is_not_approved_after_an_alert():
 
 def test_question_after_an_alert_is_referred_to_an_adult():
     assert send_after_alert("why does he do that").text in CATALOG.phrases["unknown_after_alert"]
+
+
+def test_casual_question_at_the_end_of_a_watch_message_is_skipped(conversation):
+    reply = conversation.send_message("nothing is fun now do you like games", RiskLevel.WATCH)
+
+    assert "favourites" not in reply.text

@@ -22,7 +22,7 @@ def is_answer(context: Context) -> bool:
     if not (prompt or context.follows_open_question) or vocabulary.topic_change.match_text(words):
         return False
     is_fragment = not message.is_clause and message.word_count <= MAX_FRAGMENT_WORD_COUNT
-    if is_fragment or _implies_yes(context) or _find_choice(context) is not None:
+    if is_fragment or _implies_yes(context) or find_choice(context) is not None:
         return True
     is_expected = prompt and prompt.answer_if and prompt.answer_if.match_text(words)
     if is_expected and context.thread.is_difficult and not message.is_negative:
@@ -77,7 +77,7 @@ def select_answer_statement(context: Context) -> str | None:
     if not (is_difficult or is_plain_answer(context)):
         return None
     words, vocabulary = context.words, context.catalog.vocabulary
-    if (choice := _find_choice(context)) is not None:
+    if (choice := find_choice(context)) is not None:
         return choice
     if prompt.no and vocabulary.no.match_text(words):
         return prompt.no
@@ -120,7 +120,7 @@ def _implies_yes(context: Context) -> bool:
     return is_direct and prompt.yes_if.match_text(context.words)
 
 
-def _find_choice(context: Context) -> str | None:
+def find_choice(context: Context) -> str | None:
     """Select a choice by its last words: "a spender lol" selects "A spender"."""
     prompt, message = context.pending_prompt, context.message
     if prompt is None or "not" in context.words.split():

@@ -1,5 +1,6 @@
 """The schema of the data files, and their loading."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass, field
 from functools import cache
 from typing import Any
@@ -181,16 +182,16 @@ class Catalog(Entry):
         return self.is_within(thread, other_thread) or self.is_within(other_thread, thread)
 
 
-def _read_entries(path_pattern: str) -> list[dict[str, Any]]:
-    return [
-        {"name": name, **fields}
-        for path in sorted(DATA_DIRECTORY.glob(path_pattern))
-        for name, fields in read_data_file(path).items()
-    ]
+def _read_entries(path_pattern: str) -> Iterator[dict[str, Any]]:
+    """Read lazily, so that only one parsed file is in memory during validation."""
+    for path in sorted(DATA_DIRECTORY.glob(path_pattern)):
+        for name, fields in read_data_file(path).items():
+            yield {"name": name, **fields}
 
 
 @cache
 def load_catalog() -> Catalog:
+    threads = TypeAdapter(list[Thread]).validate_python(_read_entries("threads/*.toml"))
     return TypeAdapter(Catalog).validate_python(
         {
             "requests": _read_entries("requests/*.toml"),
@@ -205,7 +206,7 @@ def load_catalog() -> Catalog:
             "neutral_follow_ups": _read_entries("follow_ups/neutral.toml"),
             "negative_follow_ups": _read_entries("follow_ups/negative.toml"),
             "difficult_follow_ups": _read_entries("follow_ups/difficult.toml"),
-            "threads": {thread["name"]: thread for thread in _read_entries("threads/*.toml")},
+            "threads": {thread.name: thread for thread in threads},
             "phrases": read_data_file("phrases.toml"),
             "vocabulary": read_data_file("vocabulary.toml"),
         }

@@ -3,7 +3,7 @@
 from pennyglow.compass.replies.dialogue.patterns import compile_expression
 
 CLAUSE_BOUNDARY = compile_expression("<conjunction> (?=<clause_start>\\b)|\\b \\. ")
-CORRECTION = compile_expression("^<correction> (?:\\. )?(?=\\w)")
+CORRECTION = compile_expression("^(?:<correction> (?:\\. )?)+(?=\\w)")
 QUESTION_START = compile_expression("(?<= )<question_start>")
 EMBEDDING_WORD = compile_expression("<embedding_word>$")
 TRAILING_CONNECTIVE = compile_expression("\\b(?: (?:\\.|<interjection>))+$")

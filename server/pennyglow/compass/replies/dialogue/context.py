@@ -86,6 +86,7 @@ class Context:
 
     def match_intents(self, intents: Sequence[Intent], words: str = "") -> Iterator[Intent]:
         """Yield the intents that apply in this context and match words, or else the message."""
+        words = words or self.words
         is_difficult = self.thread.is_difficult or self.message.is_negative
         thread_names = {thread.name for thread in self.catalog.list_ancestors(self.thread)}
         for intent in intents:
@@ -95,7 +96,7 @@ class Context:
                 continue
             if intent.only_in and thread_names.isdisjoint(intent.only_in):
                 continue
-            if intent.match.match_text(words or self.words):
+            if intent.match.match_text(words):
                 yield intent
 
     def find_last_use(self, text: str) -> int:
@@ -154,12 +155,12 @@ def build_context(catalog: Catalog, request: ReplyRequest, random: Random) -> Co
     history = " . ".join(child_texts)
     previous_text = " . ".join(child_texts[-SUBJECT_LOOKBACK_MESSAGE_COUNT:])
     all_words = prepare_words(_shorten_text(request.text))
-    words = remove_correction(all_words) if turns else all_words
+    can_correct = bool(turns) and not request.follows_urgent_message
+    words = remove_correction(all_words) if can_correct else all_words
     is_correction = words != all_words
     # A correction replaces the previous message, so that message and its reply set no state.
-    is_rewound = is_correction and not request.follows_urgent_message
     thread, pending_prompt = find_thread_state(
-        catalog, turns[:-2] if is_rewound else turns, request.follows_urgent_message
+        catalog, turns[:-2] if is_correction else turns, request.follows_urgent_message
     )
     return Context(
         catalog=catalog,

@@ -83,7 +83,8 @@ def _handle_single_part(context: Context) -> Response:
 def _handle_two_parts(context: Context) -> Response | None:
     """Answer both a statement and the question or request that follows it."""
     parts = split_trailing_question(context.words)
-    if parts is None or context.thread.is_series or context.follows_alert:
+    is_serious = context.message.is_watch or context.follows_alert
+    if parts is None or context.thread.is_series or is_serious:
         return None
     statement_context, question_context = (context.replace_words(part) for part in parts)
     if not _is_independent_statement(statement_context):

@@ -2,7 +2,6 @@
 
 import re
 import tomllib
-from functools import cache
 from pathlib import Path
 from typing import Annotated, Any
 
@@ -20,7 +19,6 @@ def read_data_file(relative_path: str | Path) -> dict[str, Any]:
 WORD_LISTS: dict[str, str] = read_data_file("word_lists.toml")
 
 
-@cache
 def compile_expression(expression: str) -> re.Pattern[str]:
     """Compile expression to match whole words. "a ~ b" allows up to three words between them."""
     return re.compile(rf"\b(?:{_expand_word_lists(expression).replace(' ~ ', WORD_GAP)})\b")

@@ -1,6 +1,6 @@
 """Responses to a message in a form that the pending prompt expects."""
 
-from pennyglow.compass.replies.dialogue.answers import is_answer, is_expected_complaint
+from pennyglow.compass.replies.dialogue.answers import find_choice, is_answer, is_expected_complaint
 from pennyglow.compass.replies.dialogue.context import Context
 from pennyglow.compass.replies.dialogue.normalization import prepare_words
 from pennyglow.compass.replies.dialogue.response import (
@@ -16,7 +16,16 @@ def handle_choice(context: Context) -> Response | None:
     for choice, statement in choices.items():
         if prepare_words(choice) == context.words:
             return continue_thread(context, statement)
-    return None
+    return _handle_dilemma_choice(context)
+
+
+def _handle_dilemma_choice(context: Context) -> Response | None:
+    """Take "dragon" for a choice and not for a change of subject."""
+    message = context.message
+    if not context.thread.is_series or message.is_clause or message.has_concern:
+        return None
+    statement = find_choice(context)
+    return continue_thread(context, statement) if statement else None
 
 
 def handle_plot(context: Context) -> Response | None:

@@ -83,7 +83,8 @@ def find_named_thread(context: Context) -> Thread | None:
 
 def find_story_thread(context: Context, thread: Thread) -> Thread:
     """Replace small_talk, whose prompts change the subject, with a thread of the last messages."""
-    if thread.name != "small_talk" or context.pending_prompt or not context.message.is_everyday:
+    is_story = context.follows_open_question and context.message.is_clause
+    if thread.name != "small_talk" or not (is_story and context.message.is_everyday):
         return thread
     for message in (context.message, Message(context.catalog, context.previous_words)):
         for named_thread in message.named_threads:

@@ -46,9 +46,10 @@ def _handle_remark(context: Context) -> Response | None:
             continue
         thread = route_remark(context, intent)
         if not thread.is_difficult:
-            is_aside = thread.name == "small_talk"
-            follow_up = _select_story_question(context) if is_aside else ""
-            return Response(context.select_text(intent.replies), thread, follow_up=follow_up)
+            statement = context.select_text(intent.replies)
+            needs_question = thread.name == "small_talk" and not statement.endswith("?")
+            follow_up = _select_story_question(context) if needs_question else ""
+            return Response(statement, thread, follow_up=follow_up)
     return None
 
 
