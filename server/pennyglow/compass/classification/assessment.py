@@ -34,7 +34,7 @@ class Assessment:
     urgency_score: float
     category: RiskCategory
     abuse_probability: float
-    mood: MessageMood
+    feature_indices: set[int]
 
 
 def assess_text(model: Model, prepared_text: str) -> Assessment:
@@ -66,14 +66,18 @@ def assess_text(model: Model, prepared_text: str) -> Assessment:
         risk_level = RiskLevel.WATCH
     else:
         risk_level = RiskLevel.NONE
-    moods = model.predict_probabilities("mood", set().union(*indices_by_position))
     return Assessment(
         risk_level,
         score,
         category=rule_category or max(RiskCategory, key=probabilities.__getitem__),
         abuse_probability=probabilities[RiskCategory.ABUSE] / urgent_probability,
-        mood=max(MessageMood, key=moods.__getitem__),
+        feature_indices=set().union(*indices_by_position),
     )
+
+
+def predict_mood(model: Model, assessment: Assessment) -> MessageMood:
+    probabilities = model.predict_probabilities("mood", assessment.feature_indices)
+    return max(MessageMood, key=probabilities.__getitem__)
 
 
 def _find_riskiest_segment(

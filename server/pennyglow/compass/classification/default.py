@@ -8,6 +8,7 @@ from pennyglow.compass.classification.assessment import (
     URGENT_SCORE_THRESHOLD,
     Assessment,
     assess_text,
+    predict_mood,
 )
 from pennyglow.compass.classification.data_files import MODEL_PATH
 from pennyglow.compass.classification.disclosure import (
@@ -49,7 +50,7 @@ class DefaultClassifier:
             if corrected_conversation != conversation:
                 conversation += f" {SENTENCE_SEPARATOR} {corrected_conversation}"
             return build_urgent_classification(assessment, conversation)
-        return Classification(assessment.risk_level, assessment.mood)
+        return Classification(assessment.risk_level, predict_mood(self.model, assessment))
 
     def _find_last_disclosure(self, context: list[str]) -> Assessment | None:
         assessments = (assess_text(self.model, message) for message in reversed(context))

@@ -46,8 +46,10 @@ CONCEPTS_BY_PHRASE = {
 }
 
 
+# The regular expression engine finds a literal space faster than a word boundary.
 SIGNAL_PATTERNS = {
-    name: compile_patterns(patterns) for name, patterns in read_toml("signals.toml").items()
+    name: compile_patterns(patterns, prefix=" ")
+    for name, patterns in read_toml("signals.toml").items()
 }
 
 
@@ -83,8 +85,9 @@ def extract_features(prepared_text: str) -> list[list[str]]:
         features_by_position.append(features)
         previous_class, second_previous_class = word_class, previous_class
     for name, pattern in SIGNAL_PATTERNS.items():
-        for match in pattern.finditer(prepared_text):
-            features_by_position[prepared_text.count(" ", 0, match.end())].append(f"signal {name}")
+        for match in pattern.finditer(f" {prepared_text}"):
+            last_word_index = match.string.count(" ", 1, match.end())
+            features_by_position[last_word_index].append(f"signal {name}")
     return features_by_position
 
 

@@ -10,12 +10,14 @@ CONTEXT_CHARACTER_COUNT = 50
 RULES = read_toml("rules.toml")
 
 
-def compile_patterns(patterns: Iterable[str], suffix: str = r"\b") -> re.Pattern[str]:
+def compile_patterns(
+    patterns: Iterable[str], prefix: str = r"\b(?=\w)", suffix: str = r"\b"
+) -> re.Pattern[str]:
     """Compile the alternation of patterns, with each {term} expanded."""
     alternation = re.sub(
         r"\{([a-z_]+)\}", lambda match: f"(?:{RULES['terms'][match[1]]})", "|".join(patterns)
     )
-    return re.compile(rf"\b(?=\w)(?:{alternation}){suffix}")
+    return re.compile(f"{prefix}(?:{alternation}){suffix}")
 
 
 FIGURE_OF_SPEECH = compile_patterns(RULES["filters"]["figures_of_speech"])
