@@ -5,6 +5,7 @@ import {
   createChore,
   earnTokens,
   getChoreRow,
+  openChoreDetail,
   submitCompletion,
 } from './support/chores';
 import { openCompass } from './support/compass';
@@ -47,12 +48,17 @@ async function setDeviceToYesterday(page, child) {
   await page.unrouteAll({ behavior: 'wait' });
 }
 
-/** Leaves the entry stored on the server and queued on the device, which is then offline. */
-async function addMemoryWithLostResponse(page, child, text: string) {
-  await page.route(matchApiPath('/memories'), async (route) => {
+/** Lets each POST to `pathname` reach the server, and fails every request to it on the device. */
+function dropResponses(page, pathname: string) {
+  return page.route(matchApiPath(pathname), async (route) => {
     if (route.request().method() === 'POST') await route.fetch();
     await route.abort();
   });
+}
+
+/** Leaves the entry stored on the server and queued on the device, which is then offline. */
+async function addMemoryWithLostResponse(page, child, text: string) {
+  await dropResponses(page, '/memories');
   await addMemory(page, text, { hasPhoto: true });
   await expect.poll(() => listMemories(child)).toHaveLength(1);
   await disconnectNetwork(page);
@@ -144,6 +150,28 @@ test('an entry deleted offline after a lost response stays deleted', async ({
 
   await expect.poll(() => countQueuedData(page)).toEqual(EMPTY_QUEUE);
   expect(await listMemories(child)).toEqual([]);
+});
+
+test('a chore withdrawn offline after a lost response stays withdrawn', async ({
+  family,
+  openChildDevice,
+}) => {
+  await createChore(family);
+  const page = await openChildDevice(family);
+  await openChoreDetail(page, TITLE);
+  await dropResponses(page, '/completions');
+  await page.route(matchApiPath('/agenda'), (route) => route.abort());
+  await getButton(page, 'Done').click();
+  await expect.poll(() => listPendingCompletions(family)).toHaveLength(1);
+  await disconnectNetwork(page);
+  await page.unrouteAll({ behavior: 'wait' });
+  await getButton(page, 'I haven’t finished yet').click();
+  await getButton(page, 'Take it back').click();
+  await expect(getButton(page, 'Done')).toBeVisible();
+
+  await page.context().setOffline(false);
+
+  await expect.poll(() => listPendingCompletions(family)).toEqual([]);
 });
 
 test('a refused chore shows its reason and a later entry still syncs', async ({

@@ -26,7 +26,7 @@ const MEMORY = {
   sealedText: null,
   date: TODAY,
 };
-const DELETION = { kind: 'memoryDeletion', id: 'd1', memoryId: MEMORY.id, date: TODAY };
+const DELETION = { kind: 'memoryDeletion', id: 'd1', recordId: MEMORY.id, date: TODAY };
 const PHOTO_MEMORY = { ...MEMORY, photoUri: 'file:///camera.jpg' };
 const ROUTES = { 'POST /completions': {}, 'POST /memories': {}, 'POST /media': {} };
 const RETRY_TIMEOUT = { timeout: 10_000 };
@@ -168,6 +168,18 @@ test('the deletion of an entry that the server lacks is complete', async () => {
   onlineManager.setOnline(false);
   await storeItems([DELETION]);
   await startApp({ routes: { 'DELETE /memories/m1': createErrorResponse('not_found', 404) } });
+  await waitFor(() => expect(queue.items).toHaveLength(1));
+
+  act(() => onlineManager.setOnline(true));
+
+  await waitForEmptyQueue();
+});
+
+test('the withdrawal of a completion that a parent has decided is dropped', async () => {
+  onlineManager.setOnline(false);
+  await storeItems([{ ...DELETION, kind: 'completionDeletion', recordId: 'c1' }]);
+  const refusal = createErrorResponse('completion_decided', 409);
+  await startApp({ routes: { 'DELETE /completions/c1': refusal } });
   await waitFor(() => expect(queue.items).toHaveLength(1));
 
   act(() => onlineManager.setOnline(true));

@@ -14,9 +14,9 @@ export interface MemoryContent extends StoredText {
   memoryKind: 'gratitude' | 'moment';
 }
 
-export interface MemoryDeletionContent {
-  kind: 'memoryDeletion';
-  memoryId: string;
+export interface DeletionContent {
+  kind: 'completionDeletion' | 'memoryDeletion';
+  recordId: string;
 }
 
 export interface QueueFields {
@@ -32,9 +32,10 @@ export interface QueueFields {
 
 export type QueuedCompletion = CompletionContent & QueueFields;
 export type QueuedMemory = MemoryContent & QueueFields;
-export type QueuedItem = QueuedCompletion | QueuedMemory | (MemoryDeletionContent & QueueFields);
+export type QueuedDeletion = DeletionContent & QueueFields;
+export type QueuedItem = QueuedCompletion | QueuedMemory | QueuedDeletion;
 
-export type NewItem = (CompletionContent | MemoryContent | MemoryDeletionContent) &
+export type NewItem = (CompletionContent | MemoryContent | DeletionContent) &
   Pick<QueueFields, 'id' | 'date'> & {
     /** A temporary file. The queue keeps a copy and deletes this one. */
     photoUri?: string | null;
@@ -43,6 +44,10 @@ export type NewItem = (CompletionContent | MemoryContent | MemoryDeletionContent
 /** Returns the refusal as an error for `ErrorNotice` or `translateError`, or null. */
 export function getRefusalError({ id, refusal }: QueuedItem): ApiError | null {
   return refusal && new ApiError(refusal.code, `item ${id} was refused`, {}, refusal.details);
+}
+
+export function isDeletion(item: QueuedItem): item is QueuedDeletion {
+  return 'recordId' in item;
 }
 
 export function hasPlaintext(item: QueuedItem): item is QueuedMemory & { text: string } {

@@ -1,13 +1,13 @@
 import { type ApiClient, unwrapResponse } from '@/api/client';
 import { ApiError, hasErrorCode, isTransientError } from '@/api/errors';
 
-import type { QueuedItem } from './queuedItems';
+import { isDeletion, type QueuedDeletion, type QueuedItem } from './queuedItems';
 import type { QueueStore } from './queueStore';
 import { uploadPhoto } from './uploads';
 
 /** Uploads the item's photo, then creates or deletes its record. Each step is safe to repeat. */
 export async function sendItem(api: ApiClient, store: QueueStore, item: QueuedItem): Promise<void> {
-  if (item.kind === 'memoryDeletion') return deleteMemory(api, item.memoryId);
+  if (isDeletion(item)) return deleteRecord(api, item);
   const { id, date, photoId } = item;
   if (photoId) {
     const file = await store.readPhoto(photoId);
@@ -27,13 +27,18 @@ export async function sendItem(api: ApiClient, store: QueueStore, item: QueuedIt
   }
 }
 
-async function deleteMemory(api: ApiClient, memoryId: string): Promise<void> {
-  const params = { path: { memory_id: memoryId } };
+async function deleteRecord(api: ApiClient, { kind, recordId }: QueuedDeletion): Promise<void> {
+  const request =
+    kind === 'memoryDeletion'
+      ? api.DELETE('/memories/{memory_id}', { params: { path: { memory_id: recordId } } })
+      : api.DELETE('/completions/{completion_id}', {
+          params: { path: { completion_id: recordId } },
+        });
   try {
-    await unwrapResponse(api.DELETE('/memories/{memory_id}', { params }));
+    await unwrapResponse(request);
   } catch (error) {
-    // The entry never reached the server, or an earlier attempt deleted it.
-    if (!hasErrorCode(error, 'not_found')) throw error;
+    // A refusal ends the deletion: the record does not exist, or a parent has decided it.
+    if (!isRefusal(error)) throw error;
   }
 }
 

@@ -9,7 +9,7 @@ import { invalidateTopics } from '@/api/queryClient';
 import type { Topic } from '@/api/types';
 import { useFamilyCipher } from '@/auth/familyCipher';
 
-import { hasPlaintext, type QueuedItem } from './queuedItems';
+import { hasPlaintext, isDeletion, type QueuedItem } from './queuedItems';
 import type { QueueStore } from './queueStore';
 import { isRefusal, sendItem } from './sendItem';
 import { useUploadClient } from './uploads';
@@ -17,6 +17,7 @@ import { useUploadClient } from './uploads';
 const MAX_RETRY_DELAY_MILLISECONDS = 60_000;
 const CHANGED_TOPICS: Record<QueuedItem['kind'], Topic[]> = {
   completion: ['chores', 'streaks'],
+  completionDeletion: ['chores', 'streaks'],
   memory: ['memories', 'streaks', 'celebrations'],
   memoryDeletion: ['memories'],
 };
@@ -45,7 +46,7 @@ export function useQueueSync(store: QueueStore): unknown {
 
     async function syncItem(item: QueuedItem): Promise<void> {
       // A deletion must not overtake the request that creates its record.
-      if (item.kind === 'memoryDeletion') await startedRequests.current;
+      if (isDeletion(item)) await startedRequests.current;
       const request = sendItem(api, store, item);
       startedRequests.current = Promise.allSettled([startedRequests.current, request]).then(
         () => {},

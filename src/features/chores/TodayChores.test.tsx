@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { OfflineQueueProvider } from '@/offline/OfflineQueueProvider';
 import { createChoreSummary, createOccurrence } from '@/testing/choreData';
@@ -22,6 +23,8 @@ function renderDetail(occurrence, routes = {}) {
     routes: { 'GET /agenda': { occurrences: [occurrence], upcoming: [] }, ...routes },
   });
 }
+
+afterEach(() => act(() => onlineManager.setOnline(true)));
 
 test('Done sends a completion with the date of the occurrence', async () => {
   const { requests } = await renderList([createOccurrence()], {
@@ -78,6 +81,21 @@ test('the detail withdraws a pending completion', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Take it back' }));
 
   await waitFor(() => expect(requests.at(-1)?.route).toBe(route));
+});
+
+test('a completion withdrawn offline is withdrawn on the server after reconnecting', async () => {
+  const { requests } = await renderDetail(createOccurrence());
+  await userEvent.press(await screen.findByRole('button', { name: 'Done' }));
+  await waitFor(() => expect(requests.at(-1)?.route).toBe('POST /completions'));
+  const expectedRoute = `DELETE /completions/${requests.at(-1).body.id}`;
+  act(() => onlineManager.setOnline(false));
+  await userEvent.press(await screen.findByRole('button', { name: 'I haven’t finished yet' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Take it back' }));
+  await screen.findByRole('button', { name: 'Done' });
+
+  act(() => onlineManager.setOnline(true));
+
+  await waitFor(() => expect(requests.map(({ route }) => route)).toContain(expectedRoute));
 });
 
 test('a once-only chore rejected yesterday hides the empty state', async () => {

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 
@@ -6,7 +5,7 @@ import { useIsOnline } from '@/api/network';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { WriteButton } from '@/features/shared/WriteButton';
 import { translateMessage } from '@/i18n/translate';
-import { useOfflineQueue } from '@/offline/OfflineQueueProvider';
+import { useQueuedDeletion } from '@/offline/useQueuedDeletion';
 import { ConfirmSheet } from '@/ui/Sheet';
 
 import type { ChoreItem } from './choreItems';
@@ -16,12 +15,12 @@ import { useWithdrawCompletion } from './queries';
 export function WithdrawButton({ item }: { item: ChoreItem }) {
   const { state, completionId, queuedCompletion } = item;
   const serverWithdrawal = useWithdrawCompletion();
-  const { discardItem } = useOfflineQueue();
-  const queueWithdrawal = useMutation({ networkMode: 'always', mutationFn: discardItem });
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
+  const closeSheet = () => setIsConfirming(false);
+  const queueWithdrawal = useQueuedDeletion('completionDeletion', closeSheet);
 
-  // Online, a queued completion may already be on its way, so only the server can withdraw it.
+  // Online, a queued completion is about to become pending, and the server then withdraws it.
   const isQueued = state === 'queued' && !isOnline;
   const id = isQueued ? queuedCompletion?.id : state === 'pending' && completionId;
   if (!id) return null;
@@ -47,8 +46,8 @@ export function WithdrawButton({ item }: { item: ChoreItem }) {
           )}
           confirmLabel={translateMessage('chores.withdraw.confirm')}
           isLoading={withdrawal.isPending}
-          onConfirm={() => withdrawal.mutate(id, { onSuccess: () => setIsConfirming(false) })}
-          onClose={() => setIsConfirming(false)}
+          onConfirm={() => withdrawal.mutate(id, { onSuccess: closeSheet })}
+          onClose={closeSheet}
         >
           <ErrorNotice error={withdrawal.error} />
         </ConfirmSheet>

@@ -10,7 +10,6 @@ import type { ChoreItem } from './choreItems';
 export function useSubmitCompletion({ chore: { id: choreId, title }, date }: ChoreItem) {
   const { enqueueItem } = useOfflineQueue();
   return useMutation({
-    networkMode: 'always',
     mutationFn: (photoUri: string | null) =>
       enqueueItem({ kind: 'completion', id: randomUUID(), choreId, title, date, photoUri }),
     onSuccess: () => playChoreDone(title),

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useFamilyCipher } from '@/auth/familyCipher';
 import { ErrorNotice } from '@/features/shared/ErrorNotice';
 import { translateMessage } from '@/i18n/translate';
+import { useQueuedDeletion } from '@/offline/useQueuedDeletion';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Sheet } from '@/ui/Sheet';
@@ -12,7 +13,6 @@ import { Text } from '@/ui/Text';
 
 import type { Memory } from './memory';
 import { MemoryCard } from './MemoryCard';
-import { useDeleteMemory } from './queries';
 import { QueuedMemoryStatus } from './QueuedMemoryStatus';
 
 interface MemorySheetProps {
@@ -76,7 +76,7 @@ function DeleteConfirmation({
   onDeleted: () => void;
   onCancel: () => void;
 }) {
-  const deleteMutation = useDeleteMemory(memory.id, onDeleted);
+  const deleteMutation = useQueuedDeletion('memoryDeletion', onDeleted);
   return (
     <>
       <Text tone="secondary">
@@ -87,7 +87,7 @@ function DeleteConfirmation({
         variant="danger"
         label={translateMessage('common.delete')}
         isLoading={deleteMutation.isPending}
-        onPress={() => deleteMutation.mutate()}
+        onPress={() => deleteMutation.mutate(memory.id)}
       />
       <Button
         variant="outline"

@@ -1,7 +1,7 @@
 import Heart from 'lucide-react-native/icons/heart';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
-import type { QueuedItem, QueuedMemory } from '@/offline/queuedItems';
+import { isDeletion, type QueuedItem, type QueuedMemory } from '@/offline/queuedItems';
 import type { Tint } from '@/ui/tints';
 
 import type { MemoryRecord } from './queries';
@@ -32,11 +32,7 @@ export function mergeMemories(
   storedCount: number,
 ): { memories: Memory[]; totalCount: number } {
   const storedIds = new Set(records.map(({ id }) => id));
-  const deletedIds = new Set(
-    queuedItems.flatMap((item) =>
-      item.kind === 'memoryDeletion' && !item.refusal ? item.memoryId : [],
-    ),
-  );
+  const deletedIds = new Set(queuedItems.filter(isDeletion).map(({ recordId }) => recordId));
   const queuedMemories = queuedItems
     .flatMap((item) =>
       item.kind === 'memory' && !storedIds.has(item.id) ? convertQueuedItem(item) : [],

@@ -1,13 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type InfiniteData, useMutation, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
+import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useApiMutation, useApiPages } from '@/api/hooks';
 import type { Schemas } from '@/api/types';
 import { type FamilyCipher, useFamilyCipher } from '@/auth/familyCipher';
-import { useToday } from '@/auth/session';
-import { useOfflineQueue } from '@/offline/OfflineQueueProvider';
 
 export type MemoryRecord = Schemas['MemoryResponse'];
 
@@ -63,22 +60,6 @@ export function usePickRandomMemory() {
   return useApiMutation((api, excludedId: string | undefined) =>
     api.GET('/memories/random', { params: { query: { excludedId } } }),
   );
-}
-
-/**
- * Deletes through the queue. The server may hold even a queued entry, if the response to its
- * creation was lost.
- */
-export function useDeleteMemory(memoryId: string, onSuccess: () => void) {
-  const { enqueueItem, discardItem } = useOfflineQueue();
-  const today = useToday();
-  return useMutation({
-    async mutationFn() {
-      await enqueueItem({ kind: 'memoryDeletion', id: randomUUID(), memoryId, date: today });
-      await discardItem(memoryId);
-    },
-    onSuccess,
-  });
 }
 
 export function useDecidePhoto(memoryId: string) {
