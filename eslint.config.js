@@ -46,6 +46,14 @@ module.exports = defineConfig([
     files: ['src/**'],
     rules: {
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal',
+          message: 'A string outside <Text> is an error on a phone, although the web accepts it.',
+        },
+      ],
     },
   },
   restrictImports(['src/**', 'index.ts'], []),

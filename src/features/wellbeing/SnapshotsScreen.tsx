@@ -14,14 +14,13 @@ export function SnapshotsScreen({ route }: ScreenProps<'Snapshots'>) {
   const snapshotsQuery = useSnapshots(route.params.childId);
   const name = useChildName(route.params.childId);
   return (
-    <Screen title={translateMessage('snapshots.earlier')} subtitle={name}>
+    <Screen title={translateMessage('snapshots.earlier')} overline={name}>
       <QueryBoundary query={snapshotsQuery} fallback={<Skeleton heights={[240, 240]} />}>
         {({ items }) =>
           items.length === 0 ? (
             <SnapshotsEmptyState />
           ) : (
             <>
-              {' '}
               <Text variant="secondary">{translateMessage('snapshots.disclaimer')}</Text>
               {items.map((snapshot) => (
                 <SnapshotCard key={snapshot.id} snapshot={snapshot} />
