@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 const LAYOUT_CLASS_NAMES = {
   content: 'px-4',
   stretch: 'grow px-2',
+  twoColumns: 'min-w-[45%] grow px-2',
   fourColumns: 'min-w-[22.5%] px-2',
 };
 

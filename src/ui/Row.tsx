@@ -10,6 +10,9 @@ import { Text, type TextTone } from './Text';
 import { Touchable } from './Touchable';
 import { useIsTextLarge } from './useIsTextLarge';
 
+/** A word that would break in the middle beside a badge on a phone. */
+const LONG_WORD_PATTERN = /[^\s-]{15}/;
+
 interface RowProps {
   title: string;
   subtitle?: ReactNode;
@@ -43,8 +46,8 @@ export function Row({ title, subtitle, leading, trailing, tone, onPress, testID 
       )}
     </>
   );
-  // With large text, a wide `trailing` moves to a line of its own instead of squeezing the title.
-  const isWrapping = useIsTextLarge() && Boolean(trailing);
+  // With large text or a long word, a wide `trailing` moves to a line of its own.
+  const isWrapping = (useIsTextLarge() || LONG_WORD_PATTERN.test(title)) && Boolean(trailing);
   const contentClassName = `flex-row items-center gap-3 ${isWrapping ? 'grow basis-4/5' : 'flex-1'}`;
   return (
     <View

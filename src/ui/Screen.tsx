@@ -93,7 +93,7 @@ function ScreenHeader({
   const onBack = props.onBack ?? chrome.onBack;
   const isTitleLong = useIsLayoutCompact() && (title ?? '').length > MAX_COMPACT_TITLE_LENGTH;
   return (
-    <View className="flex-row items-center gap-3 px-5 py-3">
+    <View className={`flex-row items-center gap-3 px-5 py-3 ${title ? 'min-h-[72px]' : ''}`}>
       {onBack && (
         <IconButton icon={ChevronLeft} label={translateMessage('common.back')} onPress={onBack} />
       )}

@@ -43,6 +43,7 @@ export function AdjustmentScreen({ route }: ScreenProps<'Adjustment'>) {
             name="sign"
             render={({ field }) => (
               <ChipGroup
+                layout="twoColumns"
                 label={translateMessage('bank.adjustment.direction')}
                 options={SIGN_OPTIONS}
                 value={field.value}

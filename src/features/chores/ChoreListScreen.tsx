@@ -19,6 +19,7 @@ import { RowSkeleton } from '@/ui/RowSkeleton';
 import { LIST_CONTENT_STYLE, Screen } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
+import { useIsLayoutCompact } from '@/ui/useIsLayoutCompact';
 
 import { ChoreRowIcon, ChoresIllustration } from './ChoreIcon';
 import { formatAssignees, formatSchedule } from './choreText';
@@ -97,6 +98,7 @@ interface ChildFilterProps {
 
 function ChildFilter({ childId, onChange }: ChildFilterProps) {
   const { children } = useFamily();
+  const isCompact = useIsLayoutCompact();
   if (children.length < 2) return null;
   return (
     <View
@@ -113,7 +115,7 @@ function ChildFilter({ childId, onChange }: ChildFilterProps) {
         <Chip
           key={id}
           label={name}
-          leading={<Avatar name={avatar} size={26} />}
+          leading={!isCompact && <Avatar name={avatar} size={26} />}
           isSelected={id === childId}
           onPress={() => onChange(id)}
         />

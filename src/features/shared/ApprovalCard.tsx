@@ -73,7 +73,7 @@ export function ApprovalCard({ childId, title, children, ...props }: ApprovalCar
       />
       {children}
       <ErrorNotice error={error} />
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <Button
           label={translateMessage('approvals.reject')}
           accessibilityLabel={translateMessage('approvals.rejectItem', { title })}

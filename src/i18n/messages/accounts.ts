@@ -128,7 +128,7 @@ export const accountsMessages = {
     other: 'That’s too many tries for this address. Please try again in {count} hours.',
   },
   'errors.password_attempt_limit_reached':
-    'That’s too many wrong passwords. Try again in {minutes} min, or reset your password.',
+    'That’s too many wrong passwords. Try again in {minutes}\u00A0min, or reset your password.',
   'errors.coparent_limit_reached':
     'A family can have up to {limit} co-parents, counting invitations.',
   'errors.already_in_family': 'That person is already a parent in your family.',
@@ -138,7 +138,7 @@ export const accountsMessages = {
     'That code is wrong or has expired. Check it, or send another email.',
   'errors.invalid_pairing': 'That code and PIN don’t match. Try again, or ask for a new code.',
   'errors.invalid_pin': 'That’s not it. Have another go.',
-  'errors.profile_locked': 'Too many tries. You can try again in {minutes} min.',
+  'errors.profile_locked': 'Too many tries. You can try again in {minutes}\u00A0min.',
   'errors.device_removed':
     'This profile isn’t on this device any more. Ask your grown-up for a new code.',
   'errors.consent_required': 'Your grown-up needs to give consent in their app first.',

@@ -201,12 +201,12 @@ export const businessMessages = {
     'An invoice tells a customer what to pay. Make one from an approved job.',
   'business.invoices.empty.parent': 'Invoices for approved jobs appear here, ready to share.',
 
-  'business.approval.booking.detail': 'booking for {date}',
+  'business.approval.booking.detail': 'Job on {date}',
   'business.approval.booking.rejectionHint': 'The job is declined. A note helps explain why.',
-  'business.approval.card.detail': 'business card',
+  'business.approval.card.detail': 'Business card',
   'business.approval.card.rejectionHint': 'The image is deleted, and the card can be edited.',
   'business.approval.payment.title': 'Payment from {customer}',
-  'business.approval.payment.detail': 'invoice {number}',
+  'business.approval.payment.detail': 'Invoice {number}',
   'business.approval.payment.message':
     'Approve once you’ve seen the money. It adds {amount} to Everyday and can’t be undone.',
   'business.approval.payment.rejectionHint': 'The invoice stays unpaid and can be reported again.',

@@ -27,6 +27,7 @@ export function ExtraFields({ control }: FieldProps) {
     <>
       <SharingField control={control} />
       <ChipGroup
+        layout="twoColumns"
         label={translateMessage('chores.editor.timeOfDay')}
         options={TIMES_OF_DAY.map((value) => ({
           value,
