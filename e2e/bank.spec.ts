@@ -1,4 +1,4 @@
-import { createGoal, getBalance, getGoal, openChildLink, recordGift } from './support/bank';
+import { createGoal, getBalance, getGoal, recordGift } from './support/bank';
 import { dismissCelebration, markCelebrationsSeen } from './support/celebrations';
 import { createFamily } from './support/family';
 import {
@@ -9,6 +9,7 @@ import {
   getText,
   openTab,
 } from './support/fixtures';
+import { openChildDetail } from './support/home';
 
 const test = baseTest.extend({
   openKidBank: async ({ openChildDevice }, provide) =>
@@ -139,7 +140,7 @@ test('a parent’s gift reaches the child’s open bank', async ({
   const childPage = await openKidBank(family);
   const parentPage = await openParentDevice(family);
 
-  await openChildLink(parentPage, 'Bank');
+  await openChildDetail(parentPage, 'Bank');
   await getButton(parentPage, 'Gift').click();
   await getField(parentPage, 'How much?').fill('5');
   await getField(parentPage, 'Who is it from?').fill('Gran');
@@ -153,7 +154,7 @@ test('a parent corrects a balance', async ({ family, openParentDevice }) => {
   await recordGift(family, 500);
   const page = await openParentDevice(family);
 
-  await openChildLink(page, 'Bank');
+  await openChildDetail(page, 'Bank');
   await getButton(page, 'Adjust').click();
   await page.getByRole('radio', { name: 'Take away' }).click();
   await getField(page, 'How much?').fill('2');

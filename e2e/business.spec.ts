@@ -7,12 +7,12 @@ import {
   createSentInvoice,
   downloadSharedFile,
   fillBookingForm,
-  openChildBusiness,
   requestBooking,
   submitCard,
 } from './support/business';
 import { dismissCelebration } from './support/celebrations';
 import { expect, getButton, getField, getText, openTab, test } from './support/fixtures';
+import { openChildDetail } from './support/home';
 
 test('an invoice is blocked until a parent approves the booking', async ({
   family,
@@ -94,7 +94,7 @@ test('a parent shares an edited card at print size after approving it', async ({
   const parentPage = await openParentDevice(family);
   await openTab(parentPage, 'Approvals');
   await getButton(parentPage, 'Approve: Bubbles').click();
-  await openChildBusiness(parentPage);
+  await openChildDetail(parentPage, 'Business');
 
   const download = await downloadSharedFile(parentPage, 'Share card');
 
@@ -116,7 +116,7 @@ test('markup typed by a child stays text in the shared invoice', async ({
   await createBusiness(family);
   await createSentInvoice(family, { items: [{ description, quantity: 1, unitPrice: 600 }] });
   const page = await openParentDevice(family);
-  await openChildBusiness(page);
+  await openChildDetail(page, 'Business');
   await openTab(page, 'Invoices');
   await getButton(page, /^Auntie Jo/).click();
 

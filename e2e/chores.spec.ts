@@ -5,14 +5,13 @@ import {
   createChore,
   getApprovalCard,
   getChoreRow,
-  openChildAction,
   openChoreDetail,
   rejectCompletion,
   submitCompletion,
 } from './support/chores';
 import { getDate } from './support/family';
 import { expect, getButton, getField, getText, openTab, test } from './support/fixtures';
-import { startNextDayOffline } from './support/home';
+import { openChildDetail, startNextDayOffline } from './support/home';
 
 async function getTokenCount(family) {
   return (await family.api.get('/payday/preview')).lines[0]?.tokenCount ?? 0;
@@ -117,7 +116,7 @@ test('an undone approval returns to the queue', async ({ family, openParentDevic
 test('a parent marks yesterday’s chore done', async ({ family, openParentDevice }) => {
   await backdateChore(await createChore(family), 1);
   const page = await openParentDevice(family);
-  await openChildAction(page, 'Maya', 'Mark a chore done');
+  await openChildDetail(page, 'Mark a chore done');
 
   await page.getByRole('radio', { name: 'Yesterday' }).click();
   await getButton(page, 'Done: Make your bed').click();

@@ -19,6 +19,7 @@ import {
   test,
   typeDigits,
 } from './support/fixtures';
+import { openChildDetail } from './support/home';
 import { readDeviceStorage, restartApp } from './support/offline';
 
 test('an urgent message creates an alert and a push reaches the parent’s device', async ({
@@ -144,8 +145,7 @@ test('a tapped alert asks for the password while a child’s profile is open', a
 }) => {
   const page = await openParentDevice(family);
   const deviceId = await waitForPushDevice(family);
-  await page.getByTestId('child-card').click();
-  await getButton(page, /^Pair a device/).click();
+  await openChildDetail(page, 'Pair a device');
   await getButton(page, /^Share this phone instead/).click();
   await typeDigits(page, PIN);
   await openCompass(page);

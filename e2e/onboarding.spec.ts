@@ -9,6 +9,7 @@ import {
   test,
   typeDigits,
 } from './support/fixtures';
+import { openChildDetail } from './support/home';
 import { submitConsentCode, submitFirstChild, submitSignUpForm } from './support/onboarding';
 import { receiveEmailedCode } from './support/server';
 import { openPairing } from './support/settings';
@@ -112,23 +113,44 @@ test('one device holds the profiles of two children', async ({ openChildDevice }
   await expect(getText(page, 'Hi, Maya!')).toBeVisible();
 });
 
+async function sharePhone(page) {
+  await openChildDetail(page, 'Pair a device');
+  await getButton(page, /^Share this phone instead/).click();
+  await typeDigits(page, PIN);
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+}
+
+async function unlockParent(page) {
+  await page.reload();
+  await getButton(page, /^Ada/).click();
+  await getField(page, 'Password').fill(PASSWORD);
+  await getButton(page, 'Unlock').click();
+}
+
 test('a shared phone returns to the parent only with the password', async ({
   family,
   openParentDevice,
 }) => {
   const page = await openParentDevice(family);
-  await page.getByTestId('child-card').click();
-  await getButton(page, 'Pair a device').click();
-  await getButton(page, /^Share this phone instead/).click();
-  await typeDigits(page, PIN);
-  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+  await sharePhone(page);
 
-  await page.reload();
-  await getButton(page, /^Ada/).click();
-  await getField(page, 'Password').fill(PASSWORD);
-  await getButton(page, 'Unlock').click();
+  await unlockParent(page);
 
   await expect(page.getByRole('tab', { name: 'Approvals' })).toBeVisible();
+});
+
+test('a parent whose child only shares their phone is asked for push permission', async ({
+  family,
+  openParentDevice,
+}) => {
+  const page = await openParentDevice(family);
+  await page.evaluate(() => localStorage.setItem('dev.pushPermission', 'undetermined'));
+  await page.reload();
+  await sharePhone(page);
+
+  await unlockParent(page);
+
+  await expect(getText(page, 'Hear straight away')).toBeVisible();
 });
 
 test('a child who goes back from the shared phone’s first PIN finds the parent locked', async ({

@@ -1,13 +1,7 @@
-import {
-  getBalance,
-  openChildLink,
-  openPaydayPreview,
-  recordGift,
-  recordSpend,
-  runPayday,
-} from './support/bank';
+import { getBalance, openPaydayPreview, recordGift, recordSpend, runPayday } from './support/bank';
 import { earnTokens } from './support/chores';
 import { expect, getButton, getField, getText, test } from './support/fixtures';
+import { openChildDetail } from './support/home';
 
 test('allowance and interest are separate lines in the preview and the ledger', async ({
   family,
@@ -15,7 +9,7 @@ test('allowance and interest are separate lines in the preview and the ledger', 
 }) => {
   await recordGift(family, 2000, 'savings');
   const page = await openParentDevice(family);
-  await openChildLink(page, 'Allowance');
+  await openChildDetail(page, 'Allowance');
   await page.getByRole('switch', { name: 'Weekly allowance' }).click();
   await getField(page, 'Amount each week').fill('5');
   await page.getByRole('switch', { name: 'Interest on Savings' }).click();
@@ -29,7 +23,7 @@ test('allowance and interest are separate lines in the preview and the ledger', 
   await getButton(page, 'Pay £5.30').click();
   await getButton(page, 'Done').click();
 
-  await openChildLink(page, 'Bank');
+  await openChildDetail(page, 'Bank');
   await expect(getBalance(page, 'savings')).toContainText('£20.80');
   await expect(getText(page, /^Allowance$/)).toBeVisible();
   await expect(getText(page, /^Interest$/)).toBeVisible();
@@ -44,7 +38,7 @@ test('the weekly charts show chores done and money earned, saved and spent', asy
   await recordSpend(family, 350);
   const page = await openParentDevice(family);
 
-  await openChildLink(page, 'Week by week');
+  await openChildDetail(page, 'Week by week');
 
   await expect(page.getByTestId('insights-choreCount')).toContainText('1 in 8 weeks');
   await expect(page.getByTestId('insights-earned')).toContainText('£10.00');

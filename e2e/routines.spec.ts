@@ -1,7 +1,8 @@
 import { dismissCelebration } from './support/celebrations';
-import { createChore, getChoreRow, openChildAction, submitCompletion } from './support/chores';
+import { createChore, getChoreRow, submitCompletion } from './support/chores';
 import { createFamily, getDate, MAYA, THEO } from './support/family';
 import { expect, getButton, getField, getText, openTab, test } from './support/fixtures';
+import { openChildDetail } from './support/home';
 
 const createFamilyOfTwo = () => createFamily({ children: [MAYA, THEO] });
 
@@ -121,7 +122,7 @@ test('bonus tokens are celebrated with their praise', async ({
 }) => {
   const childPage = await openChildDevice(family);
   const parentPage = await openParentDevice(family);
-  await openChildAction(parentPage, 'Maya', 'Give bonus tokens');
+  await openChildDetail(parentPage, 'Give bonus tokens');
 
   await getField(parentPage, 'Tokens').fill('15');
   await getField(parentPage, 'What’s it for?').fill('So kind to Gran');

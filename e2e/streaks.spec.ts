@@ -2,12 +2,8 @@ import { dismissCelebration, getCelebration } from './support/celebrations';
 import { approveCompletion, createChore, earnTokens, submitCompletion } from './support/chores';
 import { getDate, PIN } from './support/family';
 import { expect, getButton, getText, openTab, test, typeDigits } from './support/fixtures';
-import {
-  advanceStreakDay,
-  createActiveDays,
-  getStreakCard,
-  openChildDetail,
-} from './support/streaks';
+import { openChildDetail } from './support/home';
+import { advanceStreakDay, createActiveDays, getStreakCard } from './support/streaks';
 
 async function restartApp(childPage) {
   await childPage.reload();
@@ -98,7 +94,7 @@ test('a backdated pause brings back a streak that ended', async ({
   const childPage = await openChildDevice(family);
   await expect(getStreakCard(childPage)).toContainText('You kept it going for 4 days');
   const page = await openParentDevice(family);
-  await openChildDetail(page, 'Maya');
+  await openChildDetail(page);
   await getStreakCard(page).click();
 
   await getButton(page, 'Pause the streak').click();
@@ -113,7 +109,7 @@ test('a backdated pause brings back a streak that ended', async ({
 
 test('a parent ends a pause', async ({ family, openParentDevice }) => {
   const page = await openParentDevice(family);
-  await openChildDetail(page, 'Maya');
+  await openChildDetail(page);
   await getStreakCard(page).click();
   await getButton(page, 'Pause the streak').click();
   await getButton(page, 'Pause').click();

@@ -1,7 +1,6 @@
 import {
   createGoal,
   getBalance,
-  openChildLink,
   recordGift,
   recordSpend,
   recordTransfer,
@@ -11,6 +10,7 @@ import { markCelebrationsSeen } from '../support/celebrations';
 import { earnTokens } from '../support/chores';
 import { createFamily, MAYA } from '../support/family';
 import { expect, getButton, getField, getText, openTab, test } from '../support/fixtures';
+import { openChildDetail } from '../support/home';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 import { lapseFamily, runSql } from '../support/server';
 
@@ -92,7 +92,7 @@ test('a child manages goals', async ({ family, openChildDevice }) => {
 test('a parent opens a child’s bank and charts', async ({ family, openParentDevice }) => {
   await createBankHistory(family);
   const page = await openParentDevice(family);
-  await openChildLink(page, 'Bank');
+  await openChildDetail(page, 'Bank');
   await expect(getBalance(page, 'savings')).toBeVisible();
   await captureScreen(page, 'bank/parent');
   await captureAndGoBack(page, 'Gift', 'bank/gift');
@@ -108,7 +108,7 @@ test('a parent opens a child’s bank and charts', async ({ family, openParentDe
 
 test('a parent opens an empty bank and empty charts', async ({ family, openParentDevice }) => {
   const page = await openParentDevice(family);
-  await openChildLink(page, 'Week by week');
+  await openChildDetail(page, 'Week by week');
   await expect(getText(page, 'Nothing to chart yet')).toBeVisible();
   await captureScreen(page, 'insights/empty');
   await getButton(page, 'Back').click();
@@ -134,7 +134,7 @@ test('a lapsed family has long text and large amounts', async ({
   await captureScreen(page, 'bank/child-lapsed-long-text');
 
   const parentPage = await openParentDevice(family);
-  await openChildLink(parentPage, 'Bank');
+  await openChildDetail(parentPage, 'Bank');
   await expect(getBalance(parentPage, 'savings')).toBeVisible();
   await captureScreen(parentPage, 'bank/parent-lapsed-long-text');
   await getText(parentPage, 'Gift from').scrollIntoViewIfNeeded();

@@ -7,11 +7,11 @@ import {
   createSentInvoice,
   downloadSharedFile,
   fillBookingForm,
-  openChildBusiness,
   requestBooking,
   submitCard,
 } from '../support/business';
 import { expect, getButton, getField, getText, openTab, test } from '../support/fixtures';
+import { openChildDetail } from '../support/home';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 import { lapseFamily } from '../support/server';
 
@@ -75,7 +75,7 @@ test('a child starts a business', async ({ family, openChildDevice, openParentDe
   await openTab(parentPage, 'Approvals');
   await expect(getButton(parentPage, 'Approve: Payment from Grandad')).toBeVisible();
   await captureScreen(parentPage, 'business/approvals');
-  await openChildBusiness(parentPage);
+  await openChildDetail(parentPage, 'Business');
   await expect(getButton(parentPage, 'Open Approvals')).toBeVisible();
   await captureScreen(parentPage, 'business/parent-card-pending');
   await decideCard(family);
@@ -142,13 +142,13 @@ test('a child invoices a job', async ({ family, openChildDevice }) => {
   await captureScreen(page, 'business/overview-offline');
   await lapseFamily(family);
   await page.context().setOffline(false);
-  await expect(getText(page, 'This is paused for now').first()).toBeVisible();
+  await expect(getText(page, 'Paused for now').first()).toBeVisible();
   await captureScreen(page, 'business/overview-lapsed');
 });
 
 test('a business has long text', async ({ family, openChildDevice, openParentDevice }) => {
   const parentPage = await openParentDevice(family);
-  await openChildBusiness(parentPage);
+  await openChildDetail(parentPage, 'Business');
   await expect(getText(parentPage, 'No business yet')).toBeVisible();
   await captureScreen(parentPage, 'business/parent-empty');
 

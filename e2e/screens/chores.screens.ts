@@ -4,13 +4,13 @@ import {
   backdateChore,
   createChore,
   getChoreRow,
-  openChildAction,
   openChoreDetail,
   rejectCompletion,
   submitCompletion,
 } from '../support/chores';
 import { createFamily, getDate, getWeekday, MAYA, THEO } from '../support/family';
 import { expect, getButton, getField, getText, openTab, test } from '../support/fixtures';
+import { openChildDetail } from '../support/home';
 import { takePhoto } from '../support/media';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 import { lapseFamily } from '../support/server';
@@ -71,7 +71,7 @@ test('a parent manages chores', async ({ openParentDevice }) => {
   await getButton(page, 'Back').click();
 
   await captureLoadingAndError(page, 'chores/mark-done', /occurrences$/, () =>
-    openChildAction(page, 'Maya', 'Mark a chore done'),
+    openChildDetail(page, 'Mark a chore done'),
   );
   await expect(getButton(page, `Done: ${LONG_TITLE}`)).toBeVisible();
   await captureScreen(page, 'chores/mark-done');
@@ -89,7 +89,7 @@ test('a parent manages chores', async ({ openParentDevice }) => {
   await openTab(page, 'Chores');
   await expect(getButton(page, 'Add a chore')).toBeDisabled();
   await captureScreen(page, 'chores/list-lapsed');
-  await openChildAction(page, 'Maya', 'Mark a chore done');
+  await openChildDetail(page, 'Mark a chore done');
   await expect(getButton(page, `Done: ${LONG_TITLE}`)).toBeDisabled();
   await captureScreen(page, 'chores/mark-done-lapsed');
 });

@@ -1,8 +1,9 @@
-import { openChildLink, openPaydayPreview, recordGift } from '../support/bank';
+import { openPaydayPreview, recordGift } from '../support/bank';
 import { getCelebration, markCelebrationsSeen } from '../support/celebrations';
 import { createChore, earnTokens, submitCompletion } from '../support/chores';
 import { createFamily, getWeekday, MAYA, THEO } from '../support/family';
 import { expect, getButton, getField, getText, test } from '../support/fixtures';
+import { openChildDetail } from '../support/home';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 import { lapseFamily } from '../support/server';
 
@@ -63,7 +64,7 @@ test('a parent adds an allowance and interest', async ({ openParentDevice }) => 
   await submitCompletion(child, await createChore(family));
   const page = await openParentDevice(family);
   await captureLoadingAndError(page, 'payday/extras', /\/payday-extras$/, () =>
-    openChildLink(page, 'Allowance'),
+    openChildDetail(page, 'Allowance'),
   );
   await page.getByRole('switch', { name: 'Weekly allowance' }).click();
   await getField(page, 'Amount each week').fill('12345.50');

@@ -161,6 +161,7 @@ test('a parent reviews privacy and data', async ({ family, openParentDevice }) =
   await captureScreen(page, 'privacy/export');
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Delete Maya’s profile').click();
+  await expect(getButton(page, 'Delete for good')).toBeVisible();
   await captureScreen(page, 'privacy/delete-child');
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Delete family').click();

@@ -1,8 +1,9 @@
 import { createChore, submitCompletion } from '../support/chores';
 import { expect, getButton, getText, test } from '../support/fixtures';
+import { openChildDetail } from '../support/home';
 import { captureLoadingAndError, captureScreen } from '../support/screenshots';
 import { lapseFamily } from '../support/server';
-import { createActiveDays, getStreakCard, openChildDetail } from '../support/streaks';
+import { createActiveDays, getStreakCard } from '../support/streaks';
 
 test('a long streak with a used shield', async ({ family, openChildDevice }) => {
   const [child] = family.children;
@@ -35,7 +36,7 @@ test('a reset and a pause', async ({ family, openChildDevice, openParentDevice }
   await captureScreen(childPage, 'streaks/card-reset');
 
   const page = await openParentDevice(family);
-  await openChildDetail(page, 'Maya');
+  await openChildDetail(page);
   await getStreakCard(page).click();
   await expect(getText(page, 'Milestones')).toBeVisible();
   await captureScreen(page, 'streaks/parent-reset');

@@ -39,9 +39,3 @@ export function getGoal(page, name: string) {
 export function openPaydayPreview(page) {
   return getButton(page, /Payday/).click();
 }
-
-/** Opens one of the screens that Maya's detail screen links to, from Parent Home. */
-export async function openChildLink(page, label: string) {
-  await getButton(page, /^Maya/).click();
-  await getButton(page, new RegExp(`^${label}`)).click();
-}

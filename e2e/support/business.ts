@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { API_URL } from './environment';
 import { getDate } from './family';
-import { expect, getButton, getField, getText, openTab } from './fixtures';
+import { expect, getButton, getField, getText } from './fixtures';
 
 const PIXEL_PNG =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==';
@@ -75,12 +75,6 @@ export async function addInvoiceLine(page, position: number, values: [string, st
 export async function submitCard(page) {
   await getButton(page, 'Send to my grown-up').click();
   await expect(getText(page, 'Your grown-up is checking your card.')).toBeVisible();
-}
-
-export async function openChildBusiness(parentPage, childName = 'Maya') {
-  await openTab(parentPage, 'Home');
-  await getButton(parentPage, new RegExp(`^${childName}`)).click();
-  await getButton(parentPage, /^Business/).click();
 }
 
 /** Presses a share button and returns the file that the browser stand-in downloads. */

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { getDate } from './family';
-import { getButton, openTab } from './fixtures';
 import { runSql } from './server';
 
 /** Creates a daily 20-token chore for the first child, unless `fields` says otherwise. */
@@ -55,11 +54,4 @@ export function getApprovalCard(page, title: string) {
 
 export function openChoreDetail(page, title: string) {
   return getChoreRow(page, title).getByRole('button').first().click();
-}
-
-/** Opens a child's detail screen from Parent Home, and presses the row named `label`. */
-export async function openChildAction(page, childName: string, label: string) {
-  await openTab(page, 'Home');
-  await getButton(page, new RegExp(`^${childName}`)).click();
-  await getButton(page, new RegExp(`^${label}`)).click();
 }

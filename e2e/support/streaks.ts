@@ -29,7 +29,3 @@ export async function advanceStreakDay(family) {
 export function getStreakCard(page) {
   return page.getByTestId('streak-card').filter({ visible: true });
 }
-
-export async function openChildDetail(parentPage, name: string) {
-  await parentPage.getByTestId('child-card').filter({ hasText: name }).click();
-}
