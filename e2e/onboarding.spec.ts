@@ -143,6 +143,8 @@ test('a parent whose child only shares their phone is asked for push permission'
   family,
   openParentDevice,
 }) => {
+  const { devices } = await family.api.get('/devices');
+  await family.api.delete(`/devices/${devices.find(({ name }) => name === 'Tablet').id}`);
   const page = await openParentDevice(family);
   await page.evaluate(() => localStorage.setItem('dev.pushPermission', 'undetermined'));
   await page.reload();
