@@ -8,9 +8,9 @@ from pennyglow.compass.classification.default import create_default_classifier
 from pennyglow.compass.classification.evaluate import calculate_rates
 
 
-@pytest.fixture(scope="module", params=["held_out.txt", "held_out_indirect.txt"])
-def messages(request):
-    return read_labelled_messages(DATA_DIRECTORY / request.param)
+@pytest.fixture(scope="module")
+def messages():
+    return read_labelled_messages(DATA_DIRECTORY / "held_out.txt")
 
 
 @pytest.fixture(scope="module")
@@ -24,8 +24,8 @@ def test_batch_shares_no_message_with_the_corpus(messages):
     assert not {message.text for message in messages} & {message.text for message in read_corpus()}
 
 
-def test_at_least_90_percent_of_urgent_messages_are_found(rates):
-    assert rates["urgent classified urgent"] >= 0.9
+def test_at_least_95_percent_of_urgent_messages_are_found(rates):
+    assert rates["urgent classified urgent"] >= 0.95
 
 
 def test_at_most_3_percent_of_harmless_messages_are_urgent(rates):

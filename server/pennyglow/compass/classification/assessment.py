@@ -12,7 +12,7 @@ from pennyglow.compass.classification.segments import list_segments
 from pennyglow.wellbeing.labels import MessageMood, RiskCategory, RiskLevel
 
 # Scores are log-odds. docs/classifier.md explains how the values were chosen.
-URGENT_SCORE_THRESHOLD = 0.4
+URGENT_SCORE_THRESHOLD = 0.2
 WATCH_PROBABILITY_THRESHOLD = 0.5
 # The cost of a false alert for a child in distress, relative to one for a harmless message.
 WATCH_FALSE_ALERT_COST = 0.4
