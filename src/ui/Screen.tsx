@@ -67,7 +67,7 @@ export function Screen({
           {isScrollable ? (
             <FormScrollView hasDivider={Boolean(footer)}>{children}</FormScrollView>
           ) : (
-            <View className="flex-1">{children}</View>
+            <View className={`flex-1 ${footer ? 'border-b border-border' : ''}`}>{children}</View>
           )}
           {footer && <View className="gap-2 px-5 pb-3 pt-2">{footer}</View>}
         </View>
